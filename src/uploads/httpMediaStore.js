@@ -1,0 +1,80 @@
+import { CodedError, ErrorCode } from '../../functions/shared/errorCodes.js';
+
+const STALL_TIMEOUT_MS = 120_000;
+
+function parseErrorCode({ status, body }) {
+  // A proxy in front of the media function answers without a JSON body.
+  const defaultCode = status === 413 ? ErrorCode.UPLOAD_TOO_LARGE : ErrorCode.INVALID_ARGUMENT;
+  try {
+    return JSON.parse(body).errorCode ?? defaultCode;
+  } catch {
+    return defaultCode;
+  }
+}
+
+/** Resolves if `responsePromise` gives a 2xx status, and otherwise throws a `CodedError`. */
+async function checkResponse(description, responsePromise) {
+  const response = await responsePromise.catch((cause) => {
+    if (cause instanceof CodedError) throw cause;
+    throw new CodedError(ErrorCode.NETWORK, `${description} received no response`, { cause });
+  });
+  if (response.status >= 200 && response.status < 300) return;
+
+  const isClientError = response.status >= 400 && response.status < 500;
+  const errorCode = isClientError ? parseErrorCode(response) : ErrorCode.NETWORK;
+  throw new CodedError(errorCode, `${description} returned status ${response.status}`);
+}
+
+/**
+ * Creates a MediaStore that talks to the media function.
+ *
+ * `putFile({ localUri, url, headers, onProgress, signal })` is the platform's transport. It reports
+ * progress from 0 to 1, resolves to `{ status, body }` for any response, and rejects without one.
+ */
+export function createHttpMediaStore({ mediaUrl, getIdToken, putFile }) {
+  function urlFor(key, rendition) {
+    return rendition ? `${mediaUrl}/${key}?rendition=${rendition}` : `${mediaUrl}/${key}`;
+  }
+
+  async function getAuthorizationHeader() {
+    return { Authorization: `Bearer ${await getIdToken()}` };
+  }
+
+  async function sendPutRequest(localUri, key, onProgress, signal) {
+    const controller = new AbortController();
+    const abortRequest = () => controller.abort();
+    if (signal?.aborted) abortRequest();
+    signal?.addEventListener('abort', abortRequest);
+    let stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+
+    try {
+      return await putFile({
+        localUri,
+        url: urlFor(key),
+        headers: { ...(await getAuthorizationHeader()), 'Content-Type': 'image/jpeg' },
+        signal: controller.signal,
+        onProgress(progress) {
+          clearTimeout(stallTimer);
+          stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+          onProgress?.(progress);
+        },
+      });
+    } finally {
+      clearTimeout(stallTimer);
+      signal?.removeEventListener('abort', abortRequest);
+    }
+  }
+
+  async function sendDeleteRequest(key) {
+    const headers = await getAuthorizationHeader();
+    const response = await fetch(urlFor(key), { method: 'DELETE', headers });
+    return { status: response.status, body: await response.text() };
+  }
+
+  return {
+    urlFor,
+    upload: (localUri, key, onProgress, signal) =>
+      checkResponse(`PUT ${key}`, sendPutRequest(localUri, key, onProgress, signal)),
+    remove: (key) => checkResponse(`DELETE ${key}`, sendDeleteRequest(key)),
+  };
+}

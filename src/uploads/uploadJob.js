@@ -1,0 +1,71 @@
+import { ErrorCode } from '../../functions/shared/errorCodes.js';
+
+export const JobState = Object.freeze({
+  QUEUED: 'queued',
+  UPLOADING: 'uploading',
+  WAITING_NETWORK: 'waitingNetwork',
+  DONE: 'done',
+  FAILED: 'failed',
+  CANCELLED: 'cancelled',
+});
+
+export const MAX_ATTEMPT_COUNT = 8;
+const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
+const TRANSIENT_ERROR_CODES = [ErrorCode.NETWORK, ErrorCode.INTERNAL];
+
+/** `id` is also the id of the post that the job creates. */
+export function createJob({ id, ownerId, width, height, shareOptions }) {
+  return {
+    id,
+    ownerId,
+    // Relative to the document directory, which moves between iOS installs.
+    localUri: `uploads/${id}.jpg`,
+    width,
+    height,
+    draftShareOptions: shareOptions,
+    hasChangedOptions: false,
+    isCellularAllowed: false,
+    state: JobState.QUEUED,
+    attempts: 0,
+    lastError: null,
+    progress: 0,
+    createdAt: Date.now(),
+    postedAt: null,
+  };
+}
+
+export function isValidJob(job) {
+  return (
+    [job?.id, job?.ownerId, job?.localUri, job?.draftShareOptions?.caption].every(
+      (value) => typeof value === 'string',
+    ) &&
+    Object.values(JobState).includes(job.state) &&
+    Number.isInteger(job.attempts)
+  );
+}
+
+export function getStorageKey(job) {
+  return `posts/${job.ownerId}/${job.id}`;
+}
+
+/** Returns true while the job holds a photo that is neither posted nor cancelled. */
+export function isPendingJob(job) {
+  return job.state !== JobState.DONE && job.state !== JobState.CANCELLED;
+}
+
+export function canUseNetwork(job, { isConnected, isWifi, isWifiOnly }) {
+  return isConnected && (isWifi || !isWifiOnly || job.isCellularAllowed);
+}
+
+export function getRetryDelayMs(attemptCount) {
+  return RETRY_DELAYS_MS[Math.min(attemptCount, RETRY_DELAYS_MS.length) - 1];
+}
+
+/** Returns the fields of `job` that change when an attempt throws `error`. */
+export function getFailureChanges(job, error) {
+  const attempts = job.attempts + 1;
+  const lastError = error.errorCode ?? ErrorCode.INTERNAL;
+  const shouldRetry = TRANSIENT_ERROR_CODES.includes(lastError) && attempts < MAX_ATTEMPT_COUNT;
+  const state = shouldRetry ? JobState.WAITING_NETWORK : JobState.FAILED;
+  return { state, attempts, lastError, progress: 0 };
+}
