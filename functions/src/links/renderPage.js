@@ -1,0 +1,27 @@
+import { readFileSync } from 'node:fs';
+import { compileTemplate } from './templates.js';
+
+const renderTemplate = compileTemplate(new URL('page.hbs', import.meta.url));
+const styleElement = `<style>${readFileSync(new URL('page.css', import.meta.url), 'utf8')}</style>`;
+
+const PAGE_HEADERS = {
+  // A cached page would outlive a change of visibility.
+  'Cache-Control': 'no-store',
+  'Content-Security-Policy':
+    "default-src 'none'; img-src 'self'; font-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'",
+  'Referrer-Policy': 'no-referrer',
+  'X-Content-Type-Options': 'nosniff',
+};
+
+/**
+ * Returns the HTML of `page`, whose values are all plain text:
+ * `{ title, byline?, message?, imageUrls?, action?: { label, url },
+ * preview?: { url, description, imageUrl? } }`.
+ */
+export function renderPage(page) {
+  return `<!doctype html>\n${renderTemplate({ ...page, styleElement })}`;
+}
+
+export function sendPage(response, page) {
+  response.set(PAGE_HEADERS).type('html').send(renderPage(page));
+}
