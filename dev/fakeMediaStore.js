@@ -22,6 +22,8 @@ export function createFakeMediaStore({ fileStore }) {
 
     urlFor: (key, rendition = 'original') => `memory://media/${key}?rendition=${rendition}`,
 
+    download: async (key) => files.get(key),
+
     async remove(key) {
       files.delete(key);
     },

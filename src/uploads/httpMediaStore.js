@@ -12,13 +12,13 @@ function parseErrorCode({ status, body }) {
   }
 }
 
-/** Resolves if `responsePromise` gives a 2xx status, and otherwise throws a `CodedError`. */
+/** Resolves to the body of a 2xx response, and otherwise throws a `CodedError`. */
 async function checkResponse(description, responsePromise) {
   const response = await responsePromise.catch((cause) => {
     if (cause instanceof CodedError) throw cause;
     throw new CodedError(ErrorCode.NETWORK, `${description} received no response`, { cause });
   });
-  if (response.status >= 200 && response.status < 300) return;
+  if (response.status >= 200 && response.status < 300) return response.body;
 
   const isClientError = response.status >= 400 && response.status < 500;
   const errorCode = isClientError ? parseErrorCode(response) : ErrorCode.NETWORK;
@@ -65,16 +65,17 @@ export function createHttpMediaStore({ mediaUrl, getIdToken, putFile }) {
     }
   }
 
-  async function sendDeleteRequest(key) {
-    const headers = await getAuthorizationHeader();
-    const response = await fetch(urlFor(key), { method: 'DELETE', headers });
-    return { status: response.status, body: await response.text() };
+  async function sendRequest(method, key) {
+    const response = await fetch(urlFor(key), { method, headers: await getAuthorizationHeader() });
+    const body = response.ok ? new Uint8Array(await response.arrayBuffer()) : await response.text();
+    return { status: response.status, body };
   }
 
   return {
     urlFor,
     upload: (localUri, key, onProgress, signal) =>
       checkResponse(`PUT ${key}`, sendPutRequest(localUri, key, onProgress, signal)),
-    remove: (key) => checkResponse(`DELETE ${key}`, sendDeleteRequest(key)),
+    download: (key) => checkResponse(`GET ${key}`, sendRequest('GET', key)),
+    remove: (key) => checkResponse(`DELETE ${key}`, sendRequest('DELETE', key)),
   };
 }

@@ -1,0 +1,23 @@
+import { Image } from 'expo-image';
+import { useServices } from '../../hooks/useServices.js';
+import { useTheme } from '../../styles/theme.js';
+import { getStorageKey, isPendingJob } from '../../uploads/uploadJob.js';
+import { PostImage } from './PostImage.js';
+
+/** An upload job's photo: the local file until it is posted, then the post's thumbnail. */
+export function JobImage({ job, style }) {
+  const { colors } = useTheme();
+  const { fileStore } = useServices();
+
+  if (!isPendingJob(job)) {
+    const post = { storageKey: getStorageKey(job) };
+    return <PostImage post={post} rendition="thumbnail" style={style} />;
+  }
+  return (
+    <Image
+      source={fileStore.getUri(job.localUri)}
+      recyclingKey={job.id}
+      style={[{ backgroundColor: colors.fill }, style]}
+    />
+  );
+}

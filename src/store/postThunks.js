@@ -1,0 +1,23 @@
+import { postRemoved } from './feedSlice.js';
+import { clearDoneUploads } from './uploadsSlice.js';
+
+export function deletePost(postId) {
+  return async (dispatch, getState, { api }) => {
+    await api.posts.deletePost(postId);
+    dispatch(postRemoved(postId));
+    await dispatch(clearDoneUploads([postId]));
+  };
+}
+
+export function savePostToGallery(post) {
+  return async (dispatch, getState, { services }) => {
+    const { fileStore, mediaStore, photoLibrary } = services;
+    const path = `downloads/${post.id}.jpg`;
+    try {
+      await fileStore.writeBytes(path, await mediaStore.download(post.storageKey));
+      await photoLibrary.saveToGallery(fileStore.getUri(path));
+    } finally {
+      await fileStore.remove(path);
+    }
+  };
+}
