@@ -1,0 +1,43 @@
+import { CodedError, ErrorCode } from '../../functions/shared/errorCodes.js';
+import { copyToRaster, decodeImage, encodeImage } from './images.js';
+import { renderEdit } from './renderEdit.js';
+import { withScope } from './scope.js';
+import { getImageSize } from './sizes.js';
+
+// Shares of the progress bar; encoding takes the rest.
+const DECODE_SHARE = 0.15;
+const RENDER_SHARE = 0.6;
+
+/**
+ * Applies `edit` to an imported photo and resolves to `{ bytes, width, height }`. Other options:
+ * `readBrushBitmap(uri)`, `maxEdge`, `format` ('jpeg' or 'png'), `onProgress(fraction)`, `signal`.
+ */
+export async function exportPhoto(runtime, options) {
+  const { photoBytes, format = 'jpeg', onProgress, signal, ...renderOptions } = options;
+
+  async function reportProgress(fraction) {
+    onProgress?.(fraction);
+    // Lets React draw the progress, and handle touches, between passes.
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    if (signal?.aborted) {
+      throw new CodedError(ErrorCode.RENDER_FAILED, 'signal aborted the export');
+    }
+  }
+
+  await reportProgress(0);
+  const sourceImage = decodeImage(runtime.Skia, photoBytes);
+  const texture = await renderEdit(runtime, sourceImage, {
+    ...renderOptions,
+    onPass: (fraction) => reportProgress(DECODE_SHARE + fraction * RENDER_SHARE),
+  }).finally(() => sourceImage.dispose());
+  const image = withScope((own) => copyToRaster(own(texture)));
+
+  try {
+    await reportProgress(DECODE_SHARE + RENDER_SHARE);
+    const bytes = encodeImage(image, format);
+    onProgress?.(1);
+    return { bytes, ...getImageSize(image) };
+  } finally {
+    image.dispose();
+  }
+}

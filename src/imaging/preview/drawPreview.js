@@ -1,0 +1,75 @@
+import { isSelectionInverted } from '../masks/selectionLayer.js';
+import { drawGroup, drawInSourceSpace, drawOutput } from '../render/drawOutput.js';
+import { filterSteps } from '../render/steps.js';
+import { BlendMode } from '../skiaEnums.js';
+import { getEarlierPixelSteps, planLiveSteps } from './framePlan.js';
+
+const OVERLAY_COLOR = '#FF1F3D';
+const OVERLAY_ALPHA = 0.55;
+
+/** Draws the selection as alpha, with the stroke in progress added to it or erased from it. */
+function drawCoverage(canvas, context, { images, earlierSteps, step, stroke }) {
+  context.drawLayer(canvas, images.createLiveSelection(context, earlierSteps, step));
+  if (stroke) {
+    const isAdding = stroke.isEraser === isSelectionInverted(step);
+    const blendMode = isAdding ? BlendMode.SrcOver : BlendMode.DstOut;
+    drawGroup(canvas, context, { blendMode }, () => stroke.draw(canvas));
+  }
+}
+
+// A stroke is not in the brush bitmap yet, so the blend is composited instead of being a shader.
+function drawPaintedStep(canvas, context, { images, earlierSteps, step, stroke }) {
+  const createLayer = (steps) => images.createPhotoLayer(context, steps, earlierSteps.length);
+  context.drawLayer(canvas, createLayer(earlierSteps));
+  drawGroup(canvas, context, {}, () => {
+    drawCoverage(canvas, context, { images, earlierSteps, step, stroke });
+    const effect = createLayer([...earlierSteps, { ...step, mask: null }]);
+    context.drawLayer(canvas, effect, BlendMode.SrcIn);
+  });
+}
+
+function drawMaskOverlay(canvas, context, coverage) {
+  drawGroup(canvas, context, { alpha: OVERLAY_ALPHA }, () => {
+    drawCoverage(canvas, context, coverage);
+    canvas.drawColor(context.Skia.Color(OVERLAY_COLOR), BlendMode.SrcIn);
+  });
+}
+
+/** Draws one frame of the preview on a canvas whose coordinates are output pixels. */
+export function drawPreview(canvas, context, frame) {
+  const { images, geometry, liveOperationId, selection } = frame;
+  const isEdited = (step) => step.id === selection?.operationId;
+  const steps = frame.steps.map((step) =>
+    isEdited(step) ? { ...step, mask: selection.mask } : step,
+  );
+  const pixelSteps = filterSteps(steps, 'pixel');
+  const earlierSteps = getEarlierPixelSteps(steps, selection?.operationId);
+  const stroke = selection?.stroke;
+
+  function drawPhoto() {
+    const paintedStep = stroke && pixelSteps.find(isEdited);
+    if (paintedStep) {
+      drawPaintedStep(canvas, context, { images, earlierSteps, step: paintedStep, stroke });
+      return;
+    }
+    const { cachedSteps, liveSteps } = planLiveSteps(steps, liveOperationId);
+    const drawnSteps = [
+      ...cachedSteps,
+      ...liveSteps.map((step) => ({ ...step, isSelectionCached: !isEdited(step) })),
+    ];
+    context.drawLayer(canvas, images.createPhotoLayer(context, drawnSteps, cachedSteps.length));
+  }
+
+  function drawSelection(step) {
+    const coverage = { images, earlierSteps: pixelSteps, step, stroke: isEdited(step) && stroke };
+    drawCoverage(canvas, context, coverage);
+  }
+
+  drawOutput(canvas, context, { steps, geometry, drawPhoto, drawSelection });
+  if (selection?.isOverlayVisible) {
+    const step = { mask: selection.mask };
+    drawInSourceSpace(canvas, geometry, () =>
+      drawMaskOverlay(canvas, context, { images, earlierSteps, step, stroke }),
+    );
+  }
+}

@@ -1,0 +1,58 @@
+import { strength } from '../paramSchemas.js';
+import { LUMA_SKSL } from './sksl.js';
+
+const NEUTRAL_STRENGTH = 50;
+
+function definePointwiseTool({ sksl, result, getUniforms, ...tool }) {
+  const source = `
+uniform shader photo;
+uniform float2 photoSize;
+uniform float amount;
+${LUMA_SKSL}
+${sksl}
+
+half4 main(float2 position) {
+  float3 color = photo.eval(position).rgb;
+  float3 mapped = saturate(mapColor(color, position / photoSize));
+  return half4(${result}, 1);
+}`;
+
+  return {
+    ...tool,
+    kind: 'pixel',
+    isPointwise: true,
+    apply: (context, { photo }, params) =>
+      context.createLayer(source, {
+        photo,
+        photoSize: context.toPixels({ x: 1, y: 1 }),
+        ...getUniforms(context, params),
+      }),
+  };
+}
+
+/**
+ * An effect that maps each color independently; strength mixes it with the photo.
+ * `sksl` defines `float3 mapColor(float3 color, float2 point)`, with `point` in fractions.
+ */
+export function defineColorTool({ sksl, params, getUniforms }) {
+  return definePointwiseTool({
+    sksl,
+    result: 'mix(color, mapped, amount)',
+    params: { strength: strength(100), ...params },
+    getUniforms: (context, values) => ({
+      amount: values.strength / 100,
+      ...getUniforms?.(context, values),
+    }),
+  });
+}
+
+/** A two-way adjustment. Its `mapColor` reads `amount`, which goes from -1 to 1 with strength. */
+export function defineAdjustment(sksl) {
+  return definePointwiseTool({
+    sksl,
+    result: 'mapped',
+    neutralStrength: NEUTRAL_STRENGTH,
+    params: { strength: strength(NEUTRAL_STRENGTH) },
+    getUniforms: (context, params) => ({ amount: params.strength / NEUTRAL_STRENGTH - 1 }),
+  });
+}
