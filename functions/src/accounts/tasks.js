@@ -1,0 +1,3 @@
+import { purgeAccount } from './accountDeletion.js';
+
+export const tasks = { 'accounts.purge': purgeAccount };
