@@ -1,0 +1,58 @@
+import { onIdTokenChanged } from 'firebase/auth';
+
+const STORAGE_KEY = 'session';
+const STORAGE_VERSION = 1;
+
+async function loadSession(authStorage) {
+  try {
+    const { version, session } = JSON.parse(await authStorage.getItem(STORAGE_KEY));
+    return version === STORAGE_VERSION ? session : null;
+  } catch {
+    return null;
+  }
+}
+
+async function saveSession(authStorage, session) {
+  try {
+    await authStorage.setItem(STORAGE_KEY, JSON.stringify({ version: STORAGE_VERSION, session }));
+  } catch {
+    // Firebase stores the login itself; without this copy the next launch only reports it later.
+  }
+}
+
+/**
+ * Reports `{ userId, email, isEmailVerified, idToken }` or null. At launch Firebase reports nothing
+ * until its request for the user ends, which takes a minute on a stalled connection, so the first
+ * report is a stored copy of the last session.
+ */
+export function subscribeToSession({ auth, authStorage }, listener) {
+  let isSubscribed = true;
+  let lastIdToken = null;
+
+  function reportSession(session) {
+    lastIdToken = session?.idToken ?? null;
+    if (isSubscribed) listener(session);
+  }
+
+  const firstReport = loadSession(authStorage).then(reportSession);
+  const unsubscribe = onIdTokenChanged(auth, async (user) => {
+    await firstReport;
+    // An expired token cannot be refreshed offline.
+    const idToken = await user?.getIdToken().catch(() => lastIdToken);
+    if (user !== auth.currentUser) return;
+
+    const session = user && {
+      userId: user.uid,
+      email: user.email,
+      isEmailVerified: user.emailVerified,
+      idToken,
+    };
+    reportSession(session);
+    await saveSession(authStorage, session);
+  });
+
+  return () => {
+    isSubscribed = false;
+    unsubscribe();
+  };
+}

@@ -1,0 +1,6 @@
+export function createReportsApi({ callAction }) {
+  return {
+    createReport: ({ targetType, targetId, reason }) =>
+      callAction('reports.create', { targetType, targetId, reason }),
+  };
+}

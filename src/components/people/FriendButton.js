@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import UserCheck from 'lucide-react-native/icons/user-round-check';
+import UserPlus from 'lucide-react-native/icons/user-round-plus';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useFriendship } from '../../hooks/useFriendship.js';
+import { useApi } from '../../hooks/useServices.js';
+import { selectUserId } from '../../store/sessionSlice.js';
+import { radii } from '../../styles/tokens.js';
+import { Button } from '../Button.js';
+import { requestConfirmation } from '../ConfirmDialog.js';
+import { Skeleton } from '../Skeleton.js';
+import { FriendRequestButtons } from './FriendRequestButtons.js';
+
+const BUTTON_PROPS = {
+  none: { label: 'Add friend', icon: UserPlus },
+  outgoing: { label: 'Cancel request', variant: 'secondary' },
+  friends: {
+    label: 'Friends',
+    accessibilityLabel: 'Friends. Unfriend',
+    icon: UserCheck,
+    variant: 'secondary',
+  },
+};
+
+/** Offers the next step of the viewer's relationship with `user`, which is `{ id, displayName }`. */
+export function FriendButton({ user, size = 'small', style }) {
+  const { friendships } = useApi();
+  const navigation = useNavigation();
+  const viewerId = useSelector(selectUserId);
+  const { relationship, isLoading } = useFriendship(user.id);
+  const [runAction, isRunning] = useAsyncAction((action) => action(user.id));
+
+  async function confirmUnfriend() {
+    const isConfirmed = await requestConfirmation({
+      title: `Unfriend ${user.displayName}?`,
+      message:
+        'You’ll leave each other’s feeds, and stop seeing what each of you shares with friends.',
+      confirmLabel: 'Unfriend',
+      isDestructive: true,
+    });
+    if (isConfirmed) await runAction(friendships.unfriendUser);
+  }
+
+  function changeRelationship() {
+    if (!viewerId) navigation.navigate('SignIn', { shouldReturn: true });
+    else if (relationship === 'friends') confirmUnfriend();
+    else if (relationship === 'outgoing') runAction(friendships.cancelRequest);
+    else runAction(friendships.sendRequest);
+  }
+
+  if (isLoading) return <Skeleton style={[styles[size], style]} />;
+  if (relationship === 'incoming') return <FriendRequestButtons userId={user.id} size={size} />;
+  return (
+    <Button
+      {...BUTTON_PROPS[relationship]}
+      size={size}
+      style={style}
+      isLoading={isRunning}
+      onPress={changeRelationship}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  small: { width: 116, height: 36, borderRadius: radii.pill },
+  large: { height: 52, borderRadius: radii.pill },
+});

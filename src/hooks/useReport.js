@@ -1,0 +1,62 @@
+import { REPORT_REASONS } from '../../functions/shared/accounts.js';
+import { showErrorToast, showToast } from '../components/Toasts.js';
+import { useActionMenu } from './useActionMenu.js';
+import { useApi } from './useServices.js';
+
+const REASON_LABELS = {
+  spam: 'Spam or a scam',
+  harassment: 'Bullying or hate',
+  sexual: 'Nudity or sexual content',
+  violence: 'Violence or self-harm',
+  rights: 'Impersonation or stolen work',
+  other: 'Something else',
+};
+
+const PROMPTS = {
+  user: {
+    title: 'Why are you reporting this person?',
+    message:
+      'This also blocks them, which ends your friendship and takes you out of each other’s albums. They won’t know who reported them.',
+  },
+  post: {
+    title: 'Why are you reporting this photo?',
+    message: 'We’ll hide it from you. Its owner won’t know who reported it.',
+  },
+  comment: {
+    title: 'Why are you reporting this comment?',
+    message: 'We’ll hide it from you. Its author won’t know who reported it.',
+  },
+};
+
+/**
+ * Returns `sendReport(targetType, targetId)`, which asks for a reason and resolves to whether a
+ * report was sent. `targetType` is 'user', 'post' or 'comment'.
+ */
+export function useReport() {
+  const api = useApi();
+  const showActionMenu = useActionMenu();
+
+  function requestReason(targetType) {
+    return new Promise((resolve) => {
+      const actions = REPORT_REASONS.map((reason) => ({
+        label: REASON_LABELS[reason],
+        onPress: () => resolve(reason),
+      }));
+      showActionMenu({ ...PROMPTS[targetType], actions, onCancel: () => resolve(null) });
+    });
+  }
+
+  return async function sendReport(targetType, targetId) {
+    const reason = await requestReason(targetType);
+    if (!reason) return false;
+
+    try {
+      await api.reports.createReport({ targetType, targetId, reason });
+      showToast('Thanks for telling us. We’ll review your report.');
+      return true;
+    } catch (error) {
+      showErrorToast(error);
+      return false;
+    }
+  };
+}

@@ -1,0 +1,34 @@
+import { AppBar } from '../../components/AppBar.js';
+import { AppText } from '../../components/AppText.js';
+import { FormScrollView } from '../../components/FormScrollView.js';
+import { Row } from '../../components/Row.js';
+import { RowGroup } from '../../components/RowGroup.js';
+import { Screen } from '../../components/Screen.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useServices } from '../../hooks/useServices.js';
+import { CREDITS } from './credits.js';
+
+export function CreditsScreen() {
+  const [openUrl] = useAsyncAction(useServices().system.openUrl);
+  return (
+    <Screen>
+      <AppBar title="Credits" />
+      <FormScrollView>
+        <AppText color="textSecondary">
+          Dapple is made with work that these people share freely.
+        </AppText>
+        <RowGroup>
+          {CREDITS.map(({ title, detail, url }) => (
+            <Row
+              key={title}
+              role="link"
+              label={title}
+              detail={detail}
+              onPress={() => openUrl(url)}
+            />
+          ))}
+        </RowGroup>
+      </FormScrollView>
+    </Screen>
+  );
+}

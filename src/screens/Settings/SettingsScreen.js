@@ -1,0 +1,58 @@
+import Info from 'lucide-react-native/icons/info';
+import LogIn from 'lucide-react-native/icons/log-in';
+import { useSelector } from 'react-redux';
+import { AppBar } from '../../components/AppBar.js';
+import { FormScrollView } from '../../components/FormScrollView.js';
+import { LinkedNetworkRows } from '../../components/networks/LinkedNetworkRows.js';
+import { OfflineBanner } from '../../components/OfflineBanner.js';
+import { Row } from '../../components/Row.js';
+import { RowGroup } from '../../components/RowGroup.js';
+import { Screen } from '../../components/Screen.js';
+import { selectAccount } from '../../store/sessionSlice.js';
+import { AccountRows } from './AccountRows.js';
+import { PrivacyRows } from './PrivacyRows.js';
+import { SettingsSection } from './SettingsSection.js';
+import { SignOutRows } from './SignOutRows.js';
+import { UploadRows } from './UploadRows.js';
+
+export function SettingsScreen({ navigation }) {
+  const account = useSelector(selectAccount);
+
+  return (
+    <Screen>
+      <AppBar title="Settings" />
+      <OfflineBanner message="You’re offline. Reconnect to change your account." />
+      <FormScrollView>
+        {account ? (
+          <>
+            <SettingsSection title="Privacy">
+              <PrivacyRows userId={account.userId} />
+            </SettingsSection>
+            <SettingsSection title="Linked networks">
+              <LinkedNetworkRows />
+            </SettingsSection>
+            <SettingsSection title="Uploads">
+              <UploadRows />
+            </SettingsSection>
+            <SettingsSection title="Account">
+              <AccountRows account={account} />
+            </SettingsSection>
+          </>
+        ) : (
+          <RowGroup>
+            <Row
+              icon={LogIn}
+              label="Sign in"
+              detail="Manage your privacy, linked networks and uploads"
+              onPress={() => navigation.navigate('SignIn', { shouldReturn: true })}
+            />
+          </RowGroup>
+        )}
+        <RowGroup>
+          <Row icon={Info} label="About Dapple" onPress={() => navigation.navigate('About')} />
+        </RowGroup>
+        {account && <SignOutRows />}
+      </FormScrollView>
+    </Screen>
+  );
+}

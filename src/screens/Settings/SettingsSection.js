@@ -1,0 +1,16 @@
+import { StyleSheet, View } from 'react-native';
+import { SectionTitle } from '../../components/SectionTitle.js';
+import { spacing } from '../../styles/tokens.js';
+
+export function SettingsSection({ title, children }) {
+  return (
+    <View style={styles.section}>
+      <SectionTitle>{title}</SectionTitle>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 10, marginBottom: spacing.xs },
+});

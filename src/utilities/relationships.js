@@ -1,0 +1,27 @@
+import { getFeedRule, getOtherUserId } from '../../functions/shared/friendships.js';
+
+/** Returns 'friends', 'incoming', 'outgoing' or 'none', from the side of `userId`. */
+export function getRelationship(friendship, userId) {
+  if (friendship?.status === 'accepted') return 'friends';
+  if (friendship?.status !== 'pending') return 'none';
+  return friendship.requesterId === userId ? 'outgoing' : 'incoming';
+}
+
+/** Sorts friendship documents into lists of `{ userId, rule, createdAt }`, newest first. */
+export function groupFriendships(friendships, userId) {
+  const listPeople = (relationship) =>
+    friendships
+      .filter((friendship) => getRelationship(friendship, userId) === relationship)
+      .map((friendship) => ({
+        userId: getOtherUserId(friendship, userId),
+        rule: getFeedRule(friendship, userId),
+        createdAt: friendship.createdAt,
+      }))
+      .sort((first, second) => second.createdAt - first.createdAt);
+
+  return {
+    friends: listPeople('friends'),
+    incomingRequests: listPeople('incoming'),
+    outgoingRequests: listPeople('outgoing'),
+  };
+}
