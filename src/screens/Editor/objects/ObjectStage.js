@@ -1,0 +1,88 @@
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
+import Pencil from 'lucide-react-native/icons/pencil';
+import X from 'lucide-react-native/icons/x';
+
+import { useServices } from '../../../hooks/useServices.js';
+import { getTool } from '../../../imaging/tools/registry.js';
+import { withParams } from '../../../store/editSession.js';
+import { Stage } from '../canvas/Stage.js';
+import { useEditor, useViewport } from '../editorContext.js';
+import { ObjectHandles } from './ObjectHandles.js';
+import { containsPoint, getObjectLayout, isOnHandle } from './objectLayout.js';
+import { dragObject } from './objectTransforms.js';
+import { useObjectGestures } from './useObjectGestures.js';
+
+const DUPLICATE_OFFSET = { from: { x: 0, y: 0 }, to: { x: 32, y: 32 } };
+
+/** Selects and transforms text and stickers. `onTapPhoto(point)` is a tap with nothing selected. */
+export function ObjectStage({
+  areHandlesVisible,
+  actions,
+  onAdjustingChange,
+  onEditText,
+  onTapPhoto,
+}) {
+  const { imagingRuntime } = useServices();
+  const editor = useEditor();
+  const { draft, operations, activeOperation, activateOperation, commitOperation } = editor;
+  const viewport = useViewport();
+  const getLayout = (operation) =>
+    getObjectLayout(operation, { runtime: imagingRuntime, viewport, sourceSize: draft });
+  const activeLayout = activeOperation && getLayout(activeOperation);
+  const gestureHandlers = useObjectGestures({ activeLayout, findLayoutAt, onAdjustingChange });
+
+  function findLayoutAt(point) {
+    return operations
+      .filter(({ tool }) => getTool(tool).kind === 'object')
+      .map(getLayout)
+      .findLast((layout) => containsPoint(layout, point));
+  }
+
+  function selectAtTouch({ screen: point, isOnPhoto }) {
+    if (Object.values(activeLayout?.handles ?? {}).some((handle) => isOnHandle(handle, point)))
+      return;
+    const operation = findLayoutAt(point)?.operation ?? null;
+    if (operation !== activeOperation) activateOperation(operation?.id ?? null);
+    else if (operation?.tool === 'text') onEditText(operation);
+    else if (!operation && isOnPhoto) onTapPhoto?.(point);
+  }
+
+  function flipSticker() {
+    commitOperation(withParams(activeOperation, { isFlipped: !activeOperation.params.isFlipped }));
+  }
+
+  function duplicateSticker() {
+    const { id } = editor.createOperation('sticker');
+    commitOperation(
+      withParams({ ...activeOperation, id }, dragObject(activeLayout, DUPLICATE_OFFSET, viewport)),
+    );
+  }
+
+  function getCornerButtons({ id, tool }) {
+    const topRight = {
+      icon: X,
+      label: `Delete ${tool}`,
+      onPress: () => editor.removeOperation(id),
+    };
+    if (tool === 'text') {
+      return {
+        topLeft: { icon: Pencil, label: 'Edit text', onPress: () => onEditText(activeOperation) },
+        topRight,
+      };
+    }
+    return {
+      topLeft: { icon: FlipHorizontal, label: 'Flip sticker', onPress: flipSticker },
+      topRight,
+      bottomLeft: { icon: CopyPlus, label: 'Duplicate sticker', onPress: duplicateSticker },
+    };
+  }
+
+  return (
+    <Stage actions={actions} onTap={selectAtTouch} {...gestureHandlers}>
+      {activeLayout && areHandlesVisible && (
+        <ObjectHandles layout={activeLayout} buttons={getCornerButtons(activeOperation)} />
+      )}
+    </Stage>
+  );
+}
