@@ -12,3 +12,39 @@ export const NETWORK_IDS = Object.keys(NETWORKS);
 
 /** Where an OAuth server sends the browser after the user approves or denies access. */
 export const OAUTH_REDIRECT_URL = 'dapple://network-link';
+
+const DOMAIN_PATTERN = /^(?=.{4,253}$)([\p{L}\p{N}-]+\.)+\p{L}[\p{L}\p{N}-]+$/u;
+const APP_PASSWORD_PATTERN = /^[a-z0-9]{4}(-[a-z0-9]{4}){3}$/;
+
+/** Text copied from a profile often contains invisible direction marks. */
+function normalizeInput(text) {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase();
+}
+
+/** Returns the host in a domain name, a URL or `@name@host`, or null if `text` has none. */
+export function parseServerHost(text) {
+  const [authority] = normalizeInput(text)
+    .replace(/^https?:\/\//, '')
+    .split(/[/?#]/);
+  const host = authority.split('@').pop().replace(/\.$/, '');
+  return DOMAIN_PATTERN.test(host) ? host : null;
+}
+
+/** Returns the Bluesky handle in `name`, `@name.domain` or a profile URL, or null. */
+export function parseHandle(text) {
+  const [name] = normalizeInput(text)
+    .replace(/^(https?:\/\/)?(bsky\.app\/profile\/)?@?/, '')
+    .split(/[/?#]/);
+  const handle = name.includes('.') ? name : `${name}.bsky.social`;
+  return DOMAIN_PATTERN.test(handle) ? handle : null;
+}
+
+/** Returns null unless `text` has the format of an app password, so no main password is sent. */
+export function parseAppPassword(text) {
+  const appPassword = normalizeInput(text);
+  return APP_PASSWORD_PATTERN.test(appPassword) ? appPassword : null;
+}
