@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { getPorts } from '../addresses.js';
 import { startInbox } from '../inbox/inbox.js';
+import { startFakeNetworks } from '../networks/fakeNetworks.js';
 import { startEmulators } from './emulators.js';
 import { assertPortsAvailable, assertToolsInstalled } from './prerequisites.js';
 
@@ -39,6 +40,8 @@ export async function runWithBackend(options, run) {
         previewUrl: `http://${host}:${previewPort}`,
       }),
     );
+    const statePath = dataDirectory && path.join(dataDirectory, 'networks.json');
+    servers.push(await startFakeNetworks({ host: listenHost, ports, statePath }));
     const emulators = await startEmulators({
       names: emulatorNames,
       host: listenHost,

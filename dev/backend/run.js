@@ -5,6 +5,7 @@ import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 
 import { getPorts, PROJECT_ID } from '../addresses.js';
+import { seedBackend } from '../seed/seedBackend.js';
 import { LOOPBACK_HOST, runWithBackend } from './backend.js';
 import { runCommand, runMain } from './processes.js';
 
@@ -31,6 +32,7 @@ await runMain((signal) => {
   const emulatorNames = values.only?.split(',');
 
   return runWithBackend({ portBase, emulatorNames }, async ({ logPath }) => {
+    if (values.seed) await seedBackend(portBase);
     if (command.length > 0) {
       return runCommand(command, { environment: getClientEnvironment(portBase), signal });
     }
