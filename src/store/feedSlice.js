@@ -2,10 +2,12 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { createRecordStore } from '../utilities/recordStore.js';
 import { selectHiddenItemIds, selectHiddenUserIds, selectUserId } from './sessionSlice.js';
+import { subscribeToSelector } from './subscribeToSelector.js';
 
 /** The newest entries have one listener, and their posts are cached on the device. */
 export const LIVE_ENTRY_COUNT = 50;
 export const OLDER_PAGE_SIZE = 20;
+const CACHE_RECORD_ID = 'posts';
 
 // `entries` is null until the cache or the server has supplied it.
 const initialState = { userId: null, entries: null, postsById: {}, hasMore: false };
@@ -99,21 +101,26 @@ export async function startFeed({ store, services }) {
     version: 1,
     isValid: isValidCache,
   });
+  const clearCache = () => cache.remove(CACHE_RECORD_ID);
   const launchUserId = selectUserId(store.getState());
   const [record] = await cache.loadAll();
-  if (record && record.userId !== launchUserId) await cache.removeAll();
+  if (record && record.userId !== launchUserId) await clearCache();
   store.dispatch(feedReset(record?.userId === launchUserId ? record : { userId: launchUserId }));
 
-  let cachedPosts = selectPostsToCache(store.getState());
-  return store.subscribe(() => {
-    const userId = selectUserId(store.getState());
-    if (userId !== store.getState().feed.userId) store.dispatch(feedReset({ userId }));
-
-    const posts = selectPostsToCache(store.getState());
-    if (shallowEqual(posts, cachedPosts)) return;
-    cachedPosts = posts;
-    // An outdated cache could show a post that is no longer shared, so a failed save removes it.
-    if (posts.length === 0) cache.removeAll();
-    else cache.save('posts', { userId, posts }).catch(cache.removeAll);
+  const stopUserListener = subscribeToSelector(store, selectUserId, (userId, previousUserId) => {
+    store.dispatch(feedReset({ userId }));
+    if (previousUserId) services.system.clearImageCache();
   });
+  const stopCaching = subscribeToSelector(store, selectPostsToCache, (posts, previousPosts) => {
+    if (shallowEqual(posts, previousPosts)) return;
+    const userId = selectUserId(store.getState());
+    // An outdated cache could show a post that is no longer shared, so a failed save removes it.
+    if (posts.length === 0) clearCache();
+    else cache.save(CACHE_RECORD_ID, { userId, posts }).catch(clearCache);
+  });
+
+  return () => {
+    stopUserListener();
+    stopCaching();
+  };
 }

@@ -40,15 +40,13 @@ export const selectUploadConditions = createSelector(
 );
 
 /** Queues a copy of the JPEG at `path`, and resolves to the post's id. Options may be partial. */
-export function enqueueUpload({ path, width, height, shareOptions }) {
+export function enqueueUpload({ path, shareOptions }) {
   return async (dispatch, getState, { uploadQueue }) => {
     const id = createId();
     await uploadQueue.enqueueJob({
       id,
       ownerId: selectUserId(getState()),
       path,
-      width,
-      height,
       shareOptions: createShareOptions(shareOptions),
     });
     return id;

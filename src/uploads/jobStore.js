@@ -37,6 +37,8 @@ export function createJobStore({ keyValueStore, fileStore }) {
       for (const job of storedJobs.sort((first, second) => first.createdAt - second.createdAt)) {
         const wasInterrupted = job.state === JobState.UPLOADING;
         jobsById.set(job.id, wasInterrupted ? { ...job, state: JobState.QUEUED } : job);
+        // The app may have exited between storing the final state and removing the photo.
+        if (!isPendingJob(job)) await fileStore.remove(job.localUri);
       }
       notifyListeners();
     },

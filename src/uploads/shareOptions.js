@@ -1,3 +1,6 @@
+import { MAX_CAPTION_LENGTH } from '../../functions/shared/limits.js';
+import { countGraphemes } from '../../functions/shared/text.js';
+
 const PERSONAL_VISIBILITIES = ['friends', 'private'];
 
 /** Completes `options` with the defaults, which share the least. */
@@ -13,6 +16,15 @@ export function createShareOptions(options = {}) {
     emailRecipients: [],
     ...options,
   };
+}
+
+export function isAlbumMissing({ visibility, albumId }) {
+  return visibility === 'album' && !albumId;
+}
+
+/** `options` may be partial. */
+export function areOptionsValid({ caption = '', ...options }) {
+  return countGraphemes(caption) <= MAX_CAPTION_LENGTH && !isAlbumMissing(options);
 }
 
 /** A post in another user's album is visible to that album or to the public. */

@@ -14,14 +14,12 @@ const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
 const TRANSIENT_ERROR_CODES = [ErrorCode.NETWORK, ErrorCode.INTERNAL];
 
 /** `id` is also the id of the post that the job creates. */
-export function createJob({ id, ownerId, width, height, shareOptions }) {
+export function createJob({ id, ownerId, shareOptions }) {
   return {
     id,
     ownerId,
     // Relative to the document directory, which moves between iOS installs.
     localUri: `uploads/${id}.jpg`,
-    width,
-    height,
     draftShareOptions: shareOptions,
     hasChangedOptions: false,
     isCellularAllowed: false,

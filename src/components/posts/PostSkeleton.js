@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../styles/tokens.js';
+import { Skeleton } from '../Skeleton.js';
+
+export function PostSkeleton() {
+  return (
+    <View accessible role="progressbar" aria-label="Loading photo" style={styles.card}>
+      <View style={styles.byline}>
+        <Skeleton style={styles.avatar} />
+        <View style={styles.lines}>
+          <Skeleton style={styles.name} />
+          <Skeleton style={styles.time} />
+        </View>
+      </View>
+      <Skeleton style={styles.photo} />
+      <Skeleton style={styles.caption} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  byline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  avatar: { width: 40, height: 40, borderRadius: radii.pill },
+  lines: { gap: spacing.sm },
+  name: { width: 120, height: 13 },
+  time: { width: 80, height: 10 },
+  photo: { aspectRatio: 4 / 3, borderRadius: radii.photo },
+  caption: { width: '70%', height: 13, marginVertical: spacing.xs },
+});

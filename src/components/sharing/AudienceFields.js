@@ -1,0 +1,94 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { getFriendIds } from '../../../functions/shared/audience.js';
+import { POST_VISIBILITIES } from '../../../functions/shared/enums.js';
+import { useAlbum } from '../../hooks/useAlbum.js';
+import { selectAudienceKeys, selectUserId } from '../../store/sessionSlice.js';
+import { spacing } from '../../styles/tokens.js';
+import {
+  canStayInAlbum,
+  getVisibilityForAlbum,
+  isAlbumMissing,
+} from '../../uploads/shareOptions.js';
+import { AlbumRow } from '../albums/AlbumRow.js';
+import { AppText } from '../AppText.js';
+import { requestConfirmation } from '../ConfirmDialog.js';
+import { VISIBILITY_LABELS } from '../posts/postLabels.js';
+import { RowGroup } from '../RowGroup.js';
+import { SectionTitle } from '../SectionTitle.js';
+import { SegmentedControl } from '../SegmentedControl.js';
+import { describeAudience } from './describeAudience.js';
+
+const VISIBILITY_OPTIONS = POST_VISIBILITIES.map((value) => ({
+  value,
+  label: VISIBILITY_LABELS[value],
+}));
+// A user can read all of their own albums, so an unreadable one belongs to someone else.
+const UNREADABLE_ALBUM = { ownerId: null };
+const REMOVAL_CONFIRMATION = {
+  title: 'Take it out of the album?',
+  message:
+    'A photo in someone else’s album has to be visible to that album, so this one will leave it.',
+  confirmLabel: 'Take it out',
+};
+
+/** The form fields `visibility`, `albumId` and `newAlbum`. `children` are rows under the album's. */
+export function AudienceFields({ form: { control, setValue }, children }) {
+  const userId = useSelector(selectUserId);
+  const friendCount = getFriendIds(useSelector(selectAudienceKeys)).length;
+  const [visibility, albumId, newAlbum] = useWatch({
+    control,
+    name: ['visibility', 'albumId', 'newAlbum'],
+  });
+  const { album: storedAlbum } = useAlbum(newAlbum ? null : albumId);
+  const existingAlbum = albumId && (storedAlbum ?? UNREADABLE_ALBUM);
+  const album = newAlbum ? { ...newAlbum, ownerId: userId } : existingAlbum;
+  const needsAlbum = isAlbumMissing({ visibility, albumId });
+
+  function setFields(fields) {
+    Object.entries(fields).forEach(([name, value]) => setValue(name, value, { shouldDirty: true }));
+  }
+
+  async function changeVisibility(value) {
+    if (canStayInAlbum(value, album, userId)) {
+      setFields({ visibility: value });
+    } else if (await requestConfirmation(REMOVAL_CONFIRMATION)) {
+      setFields({ visibility: value, albumId: null, newAlbum: null });
+    }
+  }
+
+  function changeAlbum(value, chosenAlbum) {
+    setFields({ ...value, visibility: getVisibilityForAlbum(visibility, chosenAlbum, userId) });
+  }
+
+  return (
+    <>
+      <SectionTitle>Who can see it</SectionTitle>
+      <SegmentedControl
+        label="Who can see it"
+        options={VISIBILITY_OPTIONS}
+        value={visibility}
+        onChange={changeVisibility}
+      />
+      <AppText
+        aria-live="polite"
+        variant="caption"
+        color={needsAlbum ? 'error' : 'textSecondary'}
+        style={styles.sentence}
+      >
+        {needsAlbum
+          ? 'Choose an album below.'
+          : describeAudience({ visibility, album, userId, friendCount })}
+      </AppText>
+      <RowGroup>
+        <AlbumRow value={{ albumId, newAlbum }} onChange={changeAlbum} />
+        {children}
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sentence: { marginTop: -spacing.xs },
+});

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../styles/theme.js';
+import { spacing } from '../../styles/tokens.js';
+import { Button } from '../Button.js';
+
+/** A form's main button. It stays at the bottom of the screen, or above the keyboard. */
+export function SubmitBar(buttonProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const barStyle = {
+    paddingBottom: insets.bottom + spacing.sm,
+    backgroundColor: colors.background,
+  };
+
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.bar, barStyle]}>
+      <Button {...buttonProps} />
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

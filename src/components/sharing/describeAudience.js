@@ -1,0 +1,31 @@
+import { formatCount } from '../../utilities/formatCount.js';
+
+function describeAlbumAudience(album, userId) {
+  const friends = album?.ownerId === userId ? 'your friends' : 'its owner’s friends';
+  switch (album?.visibility) {
+    case 'public':
+      return 'Anyone can see this photo, because the album is public.';
+    case 'friends':
+      return `The album’s members and ${friends} can see this photo.`;
+    case 'members':
+      return 'Only the album’s members can see this photo.';
+    case 'private':
+      return 'Only you can see this photo while the album is private.';
+    default:
+      return 'Whoever can see the album can see this photo.';
+  }
+}
+
+/** Returns the sentence that tells the user who will see a post. */
+export function describeAudience({ visibility, album, userId, friendCount }) {
+  switch (visibility) {
+    case 'public':
+      return 'Anyone can see this photo, even without an account.';
+    case 'friends':
+      return `Your ${friendCount > 1 ? formatCount(friendCount, 'friend') : 'friends'} can see this photo.`;
+    case 'album':
+      return describeAlbumAudience(album, userId);
+    default:
+      return 'Only you can see this photo.';
+  }
+}

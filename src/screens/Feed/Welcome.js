@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import afterImage from '../../../assets/welcome/after.jpg';
+import beforeImage from '../../../assets/welcome/before.jpg';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { spacing } from '../../styles/tokens.js';
+import { BeforeAfterSlider } from './BeforeAfterSlider.js';
+
+// The height of the bars, text and buttons. The photo gets the rest of the screen.
+const RESERVED_HEIGHT = 480;
+const MIN_PHOTO_HEIGHT = 170;
+
+/** The Feed tab of a signed-out user. */
+export function Welcome() {
+  const navigation = useNavigation();
+  const { width, height } = useWindowDimensions();
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <BeforeAfterSlider
+        label="Paint brushes, before and after keeping only the blue"
+        before={beforeImage}
+        after={afterImage}
+        width={width - 2 * spacing.lg}
+        height={Math.max(height - RESERVED_HEIGHT, MIN_PHOTO_HEIGHT)}
+      />
+      <AppText role="heading" variant="display" style={styles.title}>
+        Color just the part you love
+      </AppText>
+      <AppText color="textSecondary" style={styles.message}>
+        Edit without an account. Sign in to see your friends’ photos and share your own.
+      </AppText>
+      <Button
+        label="Edit a photo"
+        icon={Sparkles}
+        onPress={() => navigation.navigate('LibraryPicker')}
+      />
+      <Button label="Sign in" variant="secondary" onPress={() => navigation.navigate('SignIn')} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xxl },
+  title: { marginTop: spacing.xs, fontSize: 27 },
+  message: { marginTop: -spacing.xs, marginBottom: spacing.sm },
+});

@@ -1,0 +1,92 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MAX_COMMENT_LENGTH } from '../../../functions/shared/limits.js';
+import { countGraphemes } from '../../../functions/shared/text.js';
+import { AppText } from '../../components/AppText.js';
+import { CharacterCounter } from '../../components/CharacterCounter.js';
+import { IconButton } from '../../components/IconButton.js';
+import { TextField } from '../../components/TextField.js';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt.js';
+import { spacing } from '../../styles/tokens.js';
+import { getErrorMessage } from '../../utilities/errorMessages.js';
+import { getLengthError } from '../../utilities/getLengthError.js';
+
+const COUNTER_THRESHOLD = MAX_COMMENT_LENGTH * 0.8;
+const DISCARD_PROMPT = { title: 'Discard your comment?', message: 'It hasn’t been sent yet.' };
+
+export function CommentComposer({ inputRef, onSend }) {
+  const [text, setText] = useState('');
+  const [sendError, setSendError] = useState(null);
+  const body = text.trim();
+  const lengthError = getLengthError(body, MAX_COMMENT_LENGTH);
+  const errorMessage = lengthError ?? (sendError && `Not sent. ${getErrorMessage(sendError)}`);
+  useDiscardPrompt(body !== '', DISCARD_PROMPT);
+
+  function changeText(value) {
+    setText(value);
+    setSendError(null);
+  }
+
+  async function sendText() {
+    changeText('');
+    try {
+      await onSend(body);
+    } catch (error) {
+      setText((newerText) => (newerText ? `${body}\n${newerText}` : body));
+      setSendError(error);
+    }
+  }
+
+  const isCounterVisible = countGraphemes(body) > COUNTER_THRESHOLD;
+  return (
+    <>
+      {Boolean(errorMessage) && (
+        <AppText role="alert" aria-live="polite" variant="caption" color="error">
+          {errorMessage}
+        </AppText>
+      )}
+      <View style={styles.row}>
+        <TextField
+          ref={inputRef}
+          label="Add a comment"
+          placeholder="Add a comment…"
+          multiline
+          rows={text ? undefined : 1}
+          value={text}
+          onChangeText={changeText}
+          footer={
+            isCounterVisible && <CharacterCounter text={body} maxLength={MAX_COMMENT_LENGTH} />
+          }
+          style={styles.field}
+          fieldStyle={styles.pill}
+          inputStyle={styles.input}
+        />
+        <IconButton
+          icon={ArrowUp}
+          label="Send comment"
+          color="onPrimary"
+          isFilled
+          fillColor="primary"
+          isDisabled={body === '' || Boolean(lengthError)}
+          style={styles.send}
+          onPress={sendText}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  field: { flex: 1 },
+  pill: { borderRadius: 22 },
+  input: {
+    minHeight: 41,
+    maxHeight: 120,
+    paddingHorizontal: 14,
+    paddingTop: 11,
+    paddingBottom: 10,
+  },
+  send: { padding: 0 },
+});

@@ -1,0 +1,34 @@
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { AppBar } from '../../components/AppBar.js';
+import { JobImage } from '../../components/posts/JobImage.js';
+import { Screen } from '../../components/Screen.js';
+import { CaptionField } from '../../components/sharing/CaptionField.js';
+import { OptionsForm } from '../../components/sharing/OptionsForm.js';
+import { retryUploadWithOptions, selectJob } from '../../store/uploadsSlice.js';
+import { ShareFields } from './ShareFields.js';
+
+/** The Share form for a failed job. Posting retries the job with the changed options. */
+export function EditUploadScreen({ route }) {
+  const { jobId } = route.params;
+  const dispatch = useDispatch();
+  const job = useSelector((state) => selectJob(state, jobId));
+  const form = useForm({ defaultValues: job?.draftShareOptions });
+  const retryJob = (shareOptions) => dispatch(retryUploadWithOptions(jobId, shareOptions));
+
+  return (
+    <Screen>
+      <AppBar title="Share" />
+      {job && (
+        <OptionsForm form={form} submitLabel="Post" onSubmit={retryJob}>
+          <CaptionField
+            control={form.control}
+            photo={<JobImage job={job} style={StyleSheet.absoluteFill} />}
+          />
+          <ShareFields form={form} />
+        </OptionsForm>
+      )}
+    </Screen>
+  );
+}

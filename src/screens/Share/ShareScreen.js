@@ -1,0 +1,91 @@
+import { Image } from 'expo-image';
+import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { AppBar } from '../../components/AppBar.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { OfflineBanner } from '../../components/OfflineBanner.js';
+import { Screen } from '../../components/Screen.js';
+import { CaptionField } from '../../components/sharing/CaptionField.js';
+import { OptionsForm } from '../../components/sharing/OptionsForm.js';
+import { SubmitBar } from '../../components/sharing/SubmitBar.js';
+import { useServices } from '../../hooks/useServices.js';
+import { selectDraft } from '../../store/draftsSlice.js';
+import { selectUserId } from '../../store/sessionSlice.js';
+import { enqueueUpload } from '../../store/uploadsSlice.js';
+import { createShareOptions } from '../../uploads/shareOptions.js';
+import { getPlaceName } from '../../utilities/gazetteer.js';
+import { ShareFields } from './ShareFields.js';
+import { useDraftExport } from './useDraftExport.js';
+
+const DISCARD_PROMPT = {
+  title: 'Discard this post?',
+  message: 'Your edits are kept. The caption and sharing choices will be lost.',
+};
+
+function createInitialOptions({ location }, albumId = null) {
+  return createShareOptions({
+    albumId,
+    location: location ? { ...location, placeName: getPlaceName(location) } : null,
+  });
+}
+
+export function ShareScreen({ navigation, route }) {
+  const { draftId, albumId } = route.params;
+  const dispatch = useDispatch();
+  const { fileStore, haptics } = useServices();
+  const userId = useSelector(selectUserId);
+  const draft = useSelector((state) => selectDraft(state, draftId));
+  const [defaultValues] = useState(() => createInitialOptions(draft, albumId));
+  const form = useForm({ defaultValues });
+  const getExport = useDraftExport(draftId);
+
+  async function postPhoto(shareOptions) {
+    await dispatch(enqueueUpload({ ...(await getExport()), shareOptions }));
+    haptics.playSuccess();
+  }
+
+  function showUpload() {
+    const isInOriginAlbum = Boolean(albumId) && form.getValues('albumId') === albumId;
+    if (isInOriginAlbum) navigation.popTo('AlbumDetail', { albumId });
+    else navigation.popTo('Tabs', { screen: 'Feed' });
+  }
+
+  // The Editor deletes an unedited draft when it closes, which can be before this screen unmounts.
+  const photoUri = draft && fileStore.getUri(draft.thumbnailPath ?? draft.sourcePath);
+  const openSignIn = () => navigation.navigate('SignIn', { shouldReturn: true });
+
+  return (
+    <Screen>
+      <AppBar title="Share" />
+      <OfflineBanner
+        message={userId ? 'You’re offline. It will post when you’re back.' : undefined}
+      />
+      <OptionsForm
+        form={form}
+        submitLabel="Post"
+        submitBar={userId ? null : <SubmitBar label="Sign in to post" onPress={openSignIn} />}
+        discardPrompt={DISCARD_PROMPT}
+        onSubmit={postPhoto}
+        onDone={showUpload}
+      >
+        <CaptionField
+          control={form.control}
+          photo={<Image source={photoUri} style={StyleSheet.absoluteFill} />}
+        />
+        {userId ? (
+          <ShareFields form={form} />
+        ) : (
+          <EmptyState
+            icon={Send}
+            title="Sign in to share"
+            message="Your photo and caption will be waiting right here."
+            isScrollable={false}
+          />
+        )}
+      </OptionsForm>
+    </Screen>
+  );
+}

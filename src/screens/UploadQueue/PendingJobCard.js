@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { ErrorCode } from '../../../functions/shared/errorCodes.js';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { requestConfirmation } from '../../components/ConfirmDialog.js';
+import { IconButton } from '../../components/IconButton.js';
+import { JOB_STATE_LABELS } from '../../components/posts/jobStateLabels.js';
+import { ProgressBar } from '../../components/ProgressBar.js';
+import { showErrorToast } from '../../components/Toasts.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import {
+  cancelUpload,
+  retryUpload,
+  retryUploadOnCellular,
+  selectUploadConditions,
+} from '../../store/uploadsSlice.js';
+import { spacing } from '../../styles/tokens.js';
+import { canUseNetwork, JobState, MAX_ATTEMPT_COUNT } from '../../uploads/uploadJob.js';
+import { getErrorMessage } from '../../utilities/errorMessages.js';
+import { JobCard } from './JobCard.js';
+
+// The errors of posts.create that another album would avoid.
+const ALBUM_ERROR_CODES = [
+  ErrorCode.CANNOT_CONTRIBUTE,
+  ErrorCode.NOT_FOUND,
+  ErrorCode.BLOCKED,
+  ErrorCode.ALBUM_LIMIT,
+];
+const JOB_ERROR_MESSAGES = {
+  [ErrorCode.NETWORK]: 'Couldn’t reach the server.',
+  [ErrorCode.INTERNAL]: 'The server had a problem.',
+  [ErrorCode.NOT_FOUND]: 'The album is private or was removed.',
+};
+
+const CANCEL_CONFIRMATION = {
+  title: 'Cancel this upload?',
+  message: 'The photo won’t be posted, and its caption will be lost.',
+  confirmLabel: 'Don’t post it',
+  cancelLabel: 'Keep it',
+  isDestructive: true,
+};
+const CELLULAR_CONFIRMATION = {
+  title: 'Use mobile data?',
+  message: 'You chose to upload on Wi-Fi only. This changes that for this photo alone.',
+  confirmLabel: 'Upload now',
+  cancelLabel: 'Wait for Wi-Fi',
+};
+
+export function PendingJobCard({ job }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const conditions = useSelector(selectUploadConditions);
+  const hasFailed = job.state === JobState.FAILED;
+  const needsWifi = conditions.isConnected && !canUseNetwork(job, conditions);
+
+  const [cancelJob] = useAsyncAction(async () => {
+    if (!(await requestConfirmation(CANCEL_CONFIRMATION))) return;
+    const isCancelled = await dispatch(cancelUpload(job.id));
+    if (!isCancelled) showErrorToast('This photo was already posted. Open it to delete it.');
+  });
+
+  const [retryJob] = useAsyncAction(async () => {
+    const isCellularAllowed = needsWifi && (await requestConfirmation(CELLULAR_CONFIRMATION));
+    await dispatch(isCellularAllowed ? retryUploadOnCellular(job.id) : retryUpload(job.id));
+    if (!conditions.isConnected) showErrorToast('You’re offline. It will post when you’re back.');
+  });
+
+  if (job.state === JobState.QUEUED || job.state === JobState.UPLOADING) {
+    const cancelButton = (
+      <IconButton icon={X} iconSize={20} label="Cancel" style={styles.cancel} onPress={cancelJob} />
+    );
+    return (
+      <JobCard job={job} trailing={cancelButton}>
+        <AppText variant="caption" color="textSecondary">
+          {JOB_STATE_LABELS[job.state]}
+          {job.state === JobState.UPLOADING && ` · ${Math.round(job.progress * 100)}%`}
+          {job.attempts > 0 && ` · try ${job.attempts + 1} of ${MAX_ATTEMPT_COUNT}`}
+        </AppText>
+        <ProgressBar label="Upload progress" progress={job.progress} style={styles.progress} />
+      </JobCard>
+    );
+  }
+
+  const isAlbumError = ALBUM_ERROR_CODES.includes(job.lastError);
+  const editOptions = () => navigation.navigate('EditUpload', { jobId: job.id });
+  const actions = [
+    isAlbumError && { label: 'Change album', onPress: editOptions },
+    !isAlbumError && { label: 'Retry now', onPress: retryJob },
+    hasFailed && !isAlbumError && { label: 'Edit', onPress: editOptions },
+    { label: 'Cancel', onPress: cancelJob },
+  ].filter(Boolean);
+
+  return (
+    <JobCard job={job}>
+      <AppText variant="caption" color="textSecondary">
+        <AppText variant="captionBold" color={hasFailed ? 'error' : 'warning'}>
+          {needsWifi && !hasFailed ? 'Waiting for Wi-Fi' : JOB_STATE_LABELS[job.state]}
+        </AppText>
+        {job.attempts > 0 && ` · ${job.attempts} of ${MAX_ATTEMPT_COUNT} tries`}
+      </AppText>
+      {Boolean(job.lastError) && (
+        <AppText variant="caption" color="textSecondary">
+          {JOB_ERROR_MESSAGES[job.lastError] ?? getErrorMessage({ errorCode: job.lastError })}
+        </AppText>
+      )}
+      <View style={styles.actions}>
+        {actions.map((action, index) => (
+          <Button
+            key={action.label}
+            size="small"
+            variant={index === 0 ? 'accent' : 'secondary'}
+            {...action}
+          />
+        ))}
+      </View>
+    </JobCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  cancel: { marginHorizontal: -spacing.sm },
+  progress: { marginTop: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+});
