@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText.js';
+import { SegmentedControl } from './SegmentedControl.js';
+
+/** A SegmentedControl with a visible label. `choices` maps each value to `{ label, description }`. */
+export function ChoiceField({ label, choices, value, onChange }) {
+  const options = Object.entries(choices).map(([key, choice]) => ({
+    value: key,
+    label: choice.label,
+  }));
+  return (
+    <View style={styles.field}>
+      <AppText variant="bodyBold">{label}</AppText>
+      <SegmentedControl label={label} options={options} value={value} onChange={onChange} />
+      <AppText aria-live="polite" variant="caption" color="textSecondary">
+        {choices[value].description}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+});

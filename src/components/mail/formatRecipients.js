@@ -1,0 +1,3 @@
+export function formatRecipients(recipients) {
+  return recipients.length === 1 ? recipients[0] : `${recipients.length} people`;
+}

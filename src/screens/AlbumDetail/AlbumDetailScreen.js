@@ -1,0 +1,60 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { useSelector } from 'react-redux';
+import { AlbumPlaceholder } from '../../components/albums/AlbumPlaceholder.js';
+import { AppBar } from '../../components/AppBar.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { OfflineBanner } from '../../components/OfflineBanner.js';
+import { PhotoGrid } from '../../components/posts/PhotoGrid.js';
+import { Screen } from '../../components/Screen.js';
+import { useAlbum } from '../../hooks/useAlbum.js';
+import { useAlbumPosts } from '../../hooks/usePostLists.js';
+import { useRemoveFromAlbum } from '../../hooks/useRemoveFromAlbum.js';
+import { selectUserId } from '../../store/sessionSlice.js';
+import { AlbumBarButtons } from './AlbumBarButtons.js';
+import { AlbumHeader } from './AlbumHeader.js';
+import { useCanAddPhotos } from './useCanAddPhotos.js';
+
+function AlbumPhotos({ album }) {
+  const userId = useSelector(selectUserId);
+  const postList = useAlbumPosts(album);
+  const canAddPhotos = useCanAddPhotos(album);
+  const removeFromAlbum = useRemoveFromAlbum();
+  const isOwner = album.ownerId === userId;
+
+  function offerRemoval(post) {
+    if (isOwner || post.ownerId === userId) removeFromAlbum(album, post);
+  }
+
+  return (
+    <PhotoGrid
+      postList={postList}
+      uploadAlbumId={album.id}
+      shouldShowOwners={postList.posts.some((post) => post.ownerId !== album.ownerId)}
+      header={<AlbumHeader album={album} isOwner={isOwner} canAddPhotos={canAddPhotos} />}
+      emptyState={
+        <EmptyState
+          icon={ImagePlus}
+          title="No photos yet"
+          message={
+            canAddPhotos
+              ? 'Tap Add photo to put the first one in.'
+              : 'Photos show up here as soon as they’re added.'
+          }
+          isScrollable={false}
+        />
+      }
+      onLongPressPost={offerRemoval}
+    />
+  );
+}
+
+export function AlbumDetailScreen({ route }) {
+  const { album, ...albumStatus } = useAlbum(route.params.albumId);
+  return (
+    <Screen>
+      <AppBar title="Album" trailing={album && <AlbumBarButtons album={album} />} />
+      <OfflineBanner message="You’re offline. Photos you add will upload later." />
+      {album ? <AlbumPhotos key={album.id} album={album} /> : <AlbumPlaceholder {...albumStatus} />}
+    </Screen>
+  );
+}

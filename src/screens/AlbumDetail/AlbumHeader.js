@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { StyleSheet, View } from 'react-native';
+import { AlbumSummary } from '../../components/albums/AlbumSummary.js';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { Chip } from '../../components/Chip.js';
+import { spacing } from '../../styles/tokens.js';
+import { AlbumPeople } from './AlbumPeople.js';
+import { ImportStatus } from './ImportStatus.js';
+import { useAddPhotos } from './useAddPhotos.js';
+
+const CONTRIBUTOR_SUMMARIES = {
+  owner: 'Only the owner can add',
+  members: 'Contributors can add',
+  anyone: 'Everyone here can add',
+};
+const MAX_DISPLAY_TITLE_LENGTH = 40;
+
+export function AlbumHeader({ album, isOwner, canAddPhotos }) {
+  const navigation = useNavigation();
+  const { openAddMenu, ...importStatus } = useAddPhotos(album.id);
+  const { id: albumId, title, description, lat, lng, placeName } = album;
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.texts}>
+        <AppText
+          role="heading"
+          variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+        >
+          {title}
+        </AppText>
+        {Boolean(description) && <AppText color="textSecondary">{description}</AppText>}
+        <AlbumSummary
+          album={album}
+          detail={album.visibility !== 'private' && CONTRIBUTOR_SUMMARIES[album.contributorMode]}
+        />
+      </View>
+      <View style={styles.row}>
+        <AlbumPeople album={album} />
+        {Boolean(placeName) && (
+          <Chip
+            icon={MapPin}
+            label={placeName}
+            style={styles.location}
+            onPress={() =>
+              navigation.popTo('Tabs', {
+                screen: 'Map',
+                params: { center: { lat, lng, placeName } },
+              })
+            }
+          />
+        )}
+      </View>
+      {canAddPhotos && (
+        <View style={styles.row}>
+          <Button
+            label="Add photo"
+            icon={ImagePlus}
+            isDisabled={importStatus.progress !== null}
+            style={styles.button}
+            onPress={openAddMenu}
+          />
+          {isOwner && (
+            <Button
+              label="Invite"
+              icon={UserRoundPlus}
+              variant="secondary"
+              style={styles.button}
+              onPress={() => navigation.navigate('AlbumInvite', { albumId })}
+            />
+          )}
+        </View>
+      )}
+      <ImportStatus {...importStatus} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingTop: 14, paddingBottom: 6 },
+  texts: { gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  location: { maxWidth: '42%' },
+  button: { flex: 1, minHeight: 46, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,7 @@
+import { countGraphemes } from '../../functions/shared/text.js';
+
+/** Returns a react-hook-form validator that counts graphemes, as the server does. */
+export function createMaxLengthRule(maxLength) {
+  return (text) =>
+    countGraphemes(text.trim()) <= maxLength || `Use ${maxLength} characters or fewer.`;
+}
