@@ -1,0 +1,56 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { getUserKey, PUBLIC_KEY } from '../../shared/audience.js';
+import { getDocument } from '../framework/documents.js';
+
+// `writer` is a batch or a transaction. Grants change by array transforms, which need no read, so
+// concurrent changes to one user's grants do not abort each other.
+
+const getGrantsReference = ({ firestore }, userId) => firestore.doc(`accessGrants/${userId}`);
+const getBaseKeys = (userId) => (userId ? [PUBLIC_KEY, getUserKey(userId)] : [PUBLIC_KEY]);
+
+/** `userId` is null for a signed-out reader. `transaction` is optional. */
+export async function getAccessGrants(context, userId, transaction) {
+  const grants = userId
+    ? await getDocument(getGrantsReference(context, userId), transaction)
+    : null;
+  return {
+    audienceKeys: grants?.audienceKeys ?? getBaseKeys(userId),
+    hiddenUserIds: grants?.hiddenUserIds ?? [],
+    hiddenItemIds: grants?.hiddenItemIds ?? [],
+  };
+}
+
+function mergeGrants(context, writer, userId, fields) {
+  writer.set(getGrantsReference(context, userId), fields, { merge: true });
+}
+
+export function initializeAccessGrants(context, writer, userId) {
+  mergeGrants(context, writer, userId, {
+    audienceKeys: FieldValue.arrayUnion(...getBaseKeys(userId)),
+    // Removing an absent value creates an empty array and leaves an existing one unchanged.
+    hiddenUserIds: FieldValue.arrayRemove(userId),
+    hiddenItemIds: FieldValue.arrayRemove(userId),
+  });
+}
+
+export function grantAudienceKey(context, writer, userId, key) {
+  mergeGrants(context, writer, userId, {
+    audienceKeys: FieldValue.arrayUnion(...getBaseKeys(userId), key),
+  });
+}
+
+export function revokeAudienceKey(context, writer, userId, key) {
+  mergeGrants(context, writer, userId, { audienceKeys: FieldValue.arrayRemove(key) });
+}
+
+export function hideUser(context, writer, userId, hiddenUserId) {
+  mergeGrants(context, writer, userId, { hiddenUserIds: FieldValue.arrayUnion(hiddenUserId) });
+}
+
+export function unhideUser(context, writer, userId, hiddenUserId) {
+  mergeGrants(context, writer, userId, { hiddenUserIds: FieldValue.arrayRemove(hiddenUserId) });
+}
+
+export async function deleteAccessGrants(context, userId) {
+  await getGrantsReference(context, userId).delete();
+}

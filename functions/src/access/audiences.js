@@ -1,0 +1,31 @@
+import { getAlbumKey, getFriendsKey, getUserKey, PUBLIC_KEY } from '../../shared/audience.js';
+import { ALBUM_VISIBILITIES } from '../../shared/enums.js';
+
+export function getAlbumAudience({ id, ownerId, visibility }) {
+  const keysByVisibility = {
+    public: [PUBLIC_KEY],
+    friends: [getFriendsKey(ownerId), getAlbumKey(id)],
+    members: [getAlbumKey(id)],
+    private: [],
+  };
+  return [getUserKey(ownerId), ...keysByVisibility[visibility]];
+}
+
+/** Widening an album never exposes a contribution beyond `post.maxAlbumVisibility`. */
+function getInheritedAudience(post, album) {
+  const narrowerVisibility = ALBUM_VISIBILITIES.findLast(
+    (visibility) => visibility === album.visibility || visibility === post.maxAlbumVisibility,
+  );
+  return getAlbumAudience({ ...album, visibility: narrowerVisibility });
+}
+
+/** `album` is the post's album, or null. */
+export function getPostAudience(post, album) {
+  const keysByVisibility = {
+    public: [PUBLIC_KEY],
+    friends: [getFriendsKey(post.ownerId)],
+    album: album ? getInheritedAudience(post, album) : [],
+    private: [],
+  };
+  return [...new Set([getUserKey(post.ownerId), ...keysByVisibility[post.visibility]])];
+}

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { MAX_FRIEND_COUNT } from '../../shared/limits.js';
+import { getOwnedItem } from '../access/readAccess.js';
+import { idSchema } from '../framework/schemas.js';
+import { getAlbumReference } from './albumDocuments.js';
+import { inviteMembers, leaveAlbum, removeMember, setMemberRole } from './albumMembers.js';
+import { removePostFromAlbum } from './albumPosts.js';
+import { createAlbum, updateAlbum } from './albums.js';
+import { albumChangesSchema, newAlbumSchema } from './albumSchemas.js';
+import { deleteAlbum } from './deleteAlbum.js';
+
+const roleSchema = z.enum(['contributor', 'viewer']);
+
+export const actions = {
+  'albums.create': { schema: newAlbumSchema.extend({ albumId: idSchema }), run: createAlbum },
+
+  'albums.update': { schema: albumChangesSchema.extend({ albumId: idSchema }), run: updateAlbum },
+
+  'albums.delete': {
+    schema: z.object({ albumId: idSchema }),
+    async run(context, callerId, { albumId }) {
+      await getOwnedItem(context, callerId, getAlbumReference(context, albumId));
+      await deleteAlbum(context, albumId);
+    },
+  },
+
+  'albums.leave': { schema: z.object({ albumId: idSchema }), run: leaveAlbum },
+
+  'albums.invite': {
+    schema: z.object({
+      albumId: idSchema,
+      userIds: z.array(idSchema).min(1).max(MAX_FRIEND_COUNT),
+      role: roleSchema,
+    }),
+    run: inviteMembers,
+  },
+
+  'albums.setRole': {
+    schema: z.object({ albumId: idSchema, userId: idSchema, role: roleSchema }),
+    run: setMemberRole,
+  },
+
+  'albums.removeMember': {
+    schema: z.object({ albumId: idSchema, userId: idSchema }),
+    run: removeMember,
+  },
+
+  'albums.removePost': {
+    schema: z.object({ albumId: idSchema, postId: idSchema }),
+    run: removePostFromAlbum,
+  },
+};

@@ -1,0 +1,103 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { getFriendsKey } from '../../shared/audience.js';
+import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
+import { MAX_ALBUM_MEMBER_COUNT } from '../../shared/limits.js';
+import { getAccessGrants } from '../access/accessGrants.js';
+import { createNotFoundError } from '../access/readAccess.js';
+import { deleteInvitationNotification, notifyAlbumInvitation } from '../activity/notifications.js';
+import { forEachConcurrently } from '../framework/chunks.js';
+import { getDocument, getExistingDocuments } from '../framework/documents.js';
+import { createNotFriendsError } from '../friendships/friendships.js';
+import {
+  getAlbumReference,
+  getEditableAlbum,
+  getMemberReference,
+  writeMembership,
+  writeMembershipDeletion,
+} from './albumDocuments.js';
+
+function assertCanInvite(album, ownerAudienceKeys, inviteeIds) {
+  if (album.visibility === 'private') {
+    throw new CodedError(ErrorCode.ALBUM_IS_PRIVATE, `album ${album.id} has visibility private`);
+  }
+  const nonFriendId = inviteeIds.find(
+    (userId) => !ownerAudienceKeys.includes(getFriendsKey(userId)),
+  );
+  if (nonFriendId) throw createNotFriendsError(album.ownerId, nonFriendId);
+  const memberCount = album.memberCount + inviteeIds.length;
+  if (memberCount > MAX_ALBUM_MEMBER_COUNT) {
+    throw new CodedError(
+      ErrorCode.ALBUM_MEMBER_LIMIT,
+      `album would have ${memberCount} members; the maximum is ${MAX_ALBUM_MEMBER_COUNT}`,
+    );
+  }
+}
+
+/** Users who are already members keep their role. */
+export async function inviteMembers(context, callerId, { albumId, userIds, role }) {
+  const invitation = await context.firestore.runTransaction(async (transaction) => {
+    const album = await getEditableAlbum(context, callerId, albumId, transaction);
+    const { audienceKeys } = await getAccessGrants(context, callerId, transaction);
+    const references = userIds.map((userId) => getMemberReference(context, albumId, userId));
+    const memberIds = (await getExistingDocuments(transaction, references)).map(({ id }) => id);
+    const inviteeIds = [...new Set(userIds)].filter((userId) => !memberIds.includes(userId));
+    assertCanInvite(album, audienceKeys, inviteeIds);
+
+    inviteeIds.forEach((userId) =>
+      writeMembership(context, transaction, { albumId, userId, role }),
+    );
+    transaction.update(getAlbumReference(context, albumId), {
+      memberCount: FieldValue.increment(inviteeIds.length),
+    });
+    return { album, inviteeIds };
+  });
+
+  const { album, inviteeIds } = invitation;
+  await context.runTask('feed.syncMemberships', { albumId, userIds: inviteeIds });
+  await forEachConcurrently(inviteeIds, (userId) =>
+    notifyAlbumInvitation(context, { album, actorId: callerId, userId }),
+  );
+}
+
+/** Throws unless `userId` is a member other than the owner. `transaction` is optional. */
+async function assertInvitedMember(context, { albumId, userId }, transaction) {
+  const reference = getMemberReference(context, albumId, userId);
+  const member = await getDocument(reference, transaction);
+  if (!member) throw createNotFoundError(reference.path);
+  if (member.role === 'owner') {
+    throw new CodedError(ErrorCode.INVALID_ARGUMENT, `user ${userId} owns album ${albumId}`);
+  }
+}
+
+export async function setMemberRole(context, callerId, { albumId, userId, role }) {
+  await getEditableAlbum(context, callerId, albumId);
+  await context.firestore.runTransaction(async (transaction) => {
+    await assertInvitedMember(context, { albumId, userId }, transaction);
+    transaction.update(getMemberReference(context, albumId, userId), { role });
+  });
+}
+
+/** The member's photos stay in the album. */
+export async function deleteMembership(context, { albumId, userId }) {
+  await context.firestore.runTransaction(async (transaction) => {
+    const member = await getDocument(getMemberReference(context, albumId, userId), transaction);
+    if (!member) return;
+    writeMembershipDeletion(context, transaction, member);
+    transaction.update(getAlbumReference(context, albumId), {
+      memberCount: FieldValue.increment(-1),
+    });
+  });
+  await context.runTask('feed.syncMemberships', { albumId, userIds: [userId] });
+  await deleteInvitationNotification(context, { albumId, userId });
+}
+
+export async function removeMember(context, callerId, { albumId, userId }) {
+  await getEditableAlbum(context, callerId, albumId);
+  await assertInvitedMember(context, { albumId, userId });
+  await deleteMembership(context, { albumId, userId });
+}
+
+export async function leaveAlbum(context, userId, { albumId }) {
+  await assertInvitedMember(context, { albumId, userId });
+  await deleteMembership(context, { albumId, userId });
+}

@@ -1,0 +1,99 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
+import { MAX_ALBUM_COUNT } from '../../shared/limits.js';
+import { getAlbumAudience } from '../access/audiences.js';
+import { notifyAlbumCreated } from '../activity/notifications.js';
+import { GrpcStatus, hasStatus } from '../framework/documents.js';
+import { NO_LOCATION } from '../framework/schemas.js';
+import { getAlbumReference, getEditableAlbum, writeMembership } from './albumDocuments.js';
+import { syncAlbumPosts } from './albumPosts.js';
+import { EMPTY_SUMMARY } from './albumSummary.js';
+
+const VISIBILITY_TASK_DELAY_SECONDS = 10;
+
+async function assertBelowAlbumLimit({ firestore }, ownerId) {
+  const snapshot = await firestore
+    .collection('albums')
+    .where('ownerId', '==', ownerId)
+    .count()
+    .get();
+  if (snapshot.data().count >= MAX_ALBUM_COUNT) {
+    throw new CodedError(
+      ErrorCode.ALBUM_LIMIT,
+      `user ${ownerId} has the maximum of ${MAX_ALBUM_COUNT} albums`,
+    );
+  }
+}
+
+async function announceAlbum(context, album) {
+  if (['public', 'friends'].includes(album.visibility)) await notifyAlbumCreated(context, album);
+}
+
+async function insertAlbum(context, ownerId, input) {
+  const { albumId, title, description, visibility, contributorMode, location } = input;
+  const createdAt = Timestamp.now();
+  const batch = context.firestore.batch();
+  batch.create(getAlbumReference(context, albumId), {
+    ownerId,
+    title,
+    description,
+    visibility,
+    contributorMode: contributorMode ?? (visibility === 'public' ? 'anyone' : 'members'),
+    audience: getAlbumAudience({ id: albumId, ownerId, visibility }),
+    ...(location ?? NO_LOCATION),
+    memberCount: 1,
+    ...EMPTY_SUMMARY,
+    createdAt,
+    updatedAt: createdAt,
+  });
+  writeMembership(context, batch, { albumId, userId: ownerId, role: 'owner' });
+  try {
+    await batch.commit();
+  } catch (error) {
+    // Concurrent uploads can name the same new album.
+    if (!hasStatus(error, GrpcStatus.ALREADY_EXISTS)) throw error;
+  }
+}
+
+/** Leaves an existing album of `ownerId` unchanged, so that a retry is safe. */
+export async function createAlbum(context, ownerId, input) {
+  const snapshot = await getAlbumReference(context, input.albumId).get();
+  if (!snapshot.exists) {
+    await assertBelowAlbumLimit(context, ownerId);
+    await insertAlbum(context, ownerId, input);
+  }
+  await announceAlbum(context, await getEditableAlbum(context, ownerId, input.albumId));
+}
+
+function getVisibilityFields(album, visibility = album.visibility) {
+  if (visibility === album.visibility) return {};
+  return {
+    visibility,
+    audience: getAlbumAudience({ ...album, visibility }),
+    ...EMPTY_SUMMARY,
+  };
+}
+
+export async function updateAlbum(context, callerId, { albumId, visibility, location, ...fields }) {
+  const updatedAlbum = await context.firestore.runTransaction(async (transaction) => {
+    const album = await getEditableAlbum(context, callerId, albumId, transaction);
+    const changes = {
+      ...fields,
+      ...(location === null ? NO_LOCATION : location),
+      ...getVisibilityFields(album, visibility),
+      updatedAt: Timestamp.now(),
+    };
+    transaction.update(getAlbumReference(context, albumId), changes);
+    return { ...album, ...changes };
+  });
+  if (!visibility) return;
+
+  // Enqueued first, so that the posts get their new audience even if this process is killed.
+  await context.taskQueue.enqueue(
+    'albums.completeVisibilityChange',
+    { albumId },
+    { delaySeconds: VISIBILITY_TASK_DELAY_SECONDS },
+  );
+  await syncAlbumPosts(context, albumId);
+  await announceAlbum(context, updatedAlbum);
+}

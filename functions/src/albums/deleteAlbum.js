@@ -1,0 +1,39 @@
+import { getAlbumAudience } from '../access/audiences.js';
+import { deleteNotifications } from '../activity/notifications.js';
+import { getDocument, getDocuments, getExistingDocuments } from '../framework/documents.js';
+import {
+  getAlbumReference,
+  getMemberReference,
+  writeMembershipDeletion,
+} from './albumDocuments.js';
+import { detachAlbumPosts } from './albumPosts.js';
+
+/** Closes the album to readers, photos and members first, so that nothing is added meanwhile. */
+export async function deleteAlbum(context, albumId) {
+  const reference = getAlbumReference(context, albumId);
+  await context.firestore.runTransaction(async (transaction) => {
+    const album = await getDocument(reference, transaction);
+    if (!album) return;
+    const audience = getAlbumAudience({ ...album, visibility: 'private' });
+    transaction.update(reference, { isDeleting: true, visibility: 'private', audience });
+  });
+  await context.runTask('albums.purge', { albumId });
+}
+
+/** Deletes the album document last, so that an interrupted deletion can be repeated. */
+export async function purgeAlbum(context, { albumId }) {
+  const reference = getAlbumReference(context, albumId);
+  const album = await getDocument(reference);
+  if (!album?.isDeleting) return;
+  await detachAlbumPosts(context, albumId);
+  await deleteNotifications(context, { albumId });
+
+  const members = await getDocuments(reference.collection('members').select());
+  const memberReferences = members.map(({ id }) => getMemberReference(context, albumId, id));
+  await context.firestore.runTransaction(async (transaction) => {
+    for (const member of await getExistingDocuments(transaction, memberReferences)) {
+      writeMembershipDeletion(context, transaction, member);
+    }
+    transaction.delete(reference);
+  });
+}

@@ -1,0 +1,5 @@
+import { discardUpload } from './postUploads.js';
+
+export const tasks = {
+  'media.discardUpload': discardUpload,
+};

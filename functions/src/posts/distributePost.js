@@ -1,0 +1,31 @@
+import { notifyPhotoAdded } from '../activity/notifications.js';
+import { getAlbumReference } from '../albums/albumDocuments.js';
+import { refreshAlbumSummary } from '../albums/albumSummary.js';
+import { requestCrossPosts } from '../crossPosts/crossPosts.js';
+import { syncPostFeeds } from '../feed/syncPostFeeds.js';
+import { getDocument } from '../framework/documents.js';
+import { requestPostMail } from '../mail/postMail.js';
+import { purgePost } from './deletePost.js';
+
+async function addPostToAlbum(context, post) {
+  await refreshAlbumSummary(context, post.albumId);
+  const album = await getDocument(getAlbumReference(context, post.albumId));
+  if (album) await notifyPhotoAdded(context, { album, post });
+}
+
+/** Brings albums, feeds, outside networks and e-mail in line with a new or changed post. */
+export async function distributePost(
+  context,
+  { postId, previousAlbumId, networks, emailRecipients },
+) {
+  if (previousAlbumId) await refreshAlbumSummary(context, previousAlbumId);
+  const post = await getDocument(context.firestore.doc(`posts/${postId}`));
+  if (post) {
+    await syncPostFeeds(context, post);
+    if (post.albumId && post.albumId !== previousAlbumId) await addPostToAlbum(context, post);
+    if (networks.length > 0) await requestCrossPosts(context, post, networks);
+    if (emailRecipients.length > 0) await requestPostMail(context, post, emailRecipients);
+  }
+  // Does nothing unless the post was deleted meanwhile, when it removes what was just written.
+  await purgePost(context, { postId });
+}

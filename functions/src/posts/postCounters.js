@@ -1,0 +1,36 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { createNotFoundError } from '../access/readAccess.js';
+import { GrpcStatus, hasStatus } from '../framework/documents.js';
+
+// A like or comment and its counter change in one batch, whose precondition makes a repeat a no-op.
+// A transaction that read the counter would abort under concurrent likes.
+
+/** Returns false if the document already exists. `fields.photoId` is the post. */
+export async function createCountedDocument({ firestore }, { reference, fields, counterName }) {
+  const postReference = firestore.doc(`posts/${fields.photoId}`);
+  try {
+    await firestore
+      .batch()
+      .create(reference, fields)
+      .update(postReference, counterName, FieldValue.increment(1))
+      .commit();
+    return true;
+  } catch (error) {
+    if (hasStatus(error, GrpcStatus.ALREADY_EXISTS)) return false;
+    if (hasStatus(error, GrpcStatus.NOT_FOUND)) throw createNotFoundError(postReference.path);
+    throw error;
+  }
+}
+
+/** Does nothing if the document is absent, or if the post is, whose purge then removes it. */
+export async function deleteCountedDocument({ firestore }, { reference, postId, counterName }) {
+  try {
+    await firestore
+      .batch()
+      .delete(reference, { exists: true })
+      .update(firestore.doc(`posts/${postId}`), counterName, FieldValue.increment(-1))
+      .commit();
+  } catch (error) {
+    if (!hasStatus(error, GrpcStatus.NOT_FOUND)) throw error;
+  }
+}

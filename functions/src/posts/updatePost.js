@@ -1,0 +1,51 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { getOwnedItem } from '../access/readAccess.js';
+import { createAlbum } from '../albums/albums.js';
+import { getDocument } from '../framework/documents.js';
+import { getLocationFields, getLocationReference, writePostLocation } from './postLocations.js';
+import { resolveSharingFields } from './postSharing.js';
+
+/** Applies `getChanges(transaction, post)` to the caller's post, and returns the previous post. */
+function updateOwnPost(context, callerId, postId, getChanges) {
+  const reference = context.firestore.doc(`posts/${postId}`);
+  return context.firestore.runTransaction(async (transaction) => {
+    const post = await getOwnedItem(context, callerId, reference, transaction);
+    const changes = await getChanges(transaction, post);
+    transaction.update(reference, { ...changes, updatedAt: Timestamp.now() });
+    return post;
+  });
+}
+
+export async function updateCaption(context, callerId, { postId, caption }) {
+  await updateOwnPost(context, callerId, postId, () => ({ caption }));
+}
+
+export async function updateLocation(context, callerId, { postId, location, hideLocation }) {
+  await updateOwnPost(context, callerId, postId, (transaction, post) => {
+    writePostLocation(context, transaction, post, location);
+    return getLocationFields(location, hideLocation ?? post.hideLocation);
+  });
+}
+
+/** An absent `albumId` or `hideLocation` keeps its current value. */
+export async function updateSharing(context, callerId, input) {
+  const { postId, visibility, newAlbum, networks } = input;
+  if (newAlbum) {
+    await getOwnedItem(context, callerId, context.firestore.doc(`posts/${postId}`));
+    await createAlbum(context, callerId, { albumId: input.albumId, ...newAlbum });
+  }
+  const previousPost = await updateOwnPost(context, callerId, postId, async (transaction, post) => {
+    const { albumId = post.albumId, hideLocation = post.hideLocation } = input;
+    const location = await getDocument(getLocationReference(context, postId), transaction);
+    return {
+      ...(await resolveSharingFields(context, transaction, post, { albumId, visibility })),
+      ...getLocationFields(location, hideLocation),
+    };
+  });
+  await context.runTask('posts.distribute', {
+    postId,
+    previousAlbumId: previousPost.albumId,
+    networks,
+    emailRecipients: [],
+  });
+}
