@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.js';
+import { radii, spacing } from '../../../styles/tokens.js';
+
+// Opaque enough to give white text a contrast of 4.5 over a white photo.
+export const STAGE_FILL_COLOR = 'rgba(44, 38, 47, 0.82)';
+
+/** A caption centered at the top of a picture. */
+export function StageLabel({ children }) {
+  return (
+    <View style={styles.label}>
+      <AppText variant="captionBold" style={styles.text}>
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    top: spacing.sm,
+    alignSelf: 'center',
+    maxWidth: '94%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: STAGE_FILL_COLOR,
+    pointerEvents: 'none',
+  },
+  text: { textAlign: 'center' },
+});

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chip } from '../../../components/Chip.js';
+import { withParams } from '../../../store/editSession.js';
+import { ColorStrip } from '../controls/ColorStrip.js';
+import { PanelRow } from '../controls/PanelRow.js';
+import { ParamSlider } from '../controls/ParamSlider.js';
+import { Swatch } from '../controls/Swatch.js';
+import { useEditor } from '../editorContext.js';
+import { EFFECTS } from './effects.js';
+
+/** The strength slider and the palette share one row, so the photo keeps its size. */
+export function EffectSettings({ operation }) {
+  const { commitOperation } = useEditor();
+  const [openColorParam, setOpenColorParam] = useState(null);
+  const { colorParams = [] } = EFFECTS.find(({ tool }) => tool === operation.tool);
+
+  if (openColorParam) {
+    const { param, label } = openColorParam;
+    return (
+      <PanelRow style={styles.paletteRow}>
+        <ColorStrip
+          label={label}
+          value={operation.params[param]}
+          style={styles.palette}
+          onChange={(color) => commitOperation(withParams(operation, { [param]: color }))}
+        />
+        <Chip label="Done" onPress={() => setOpenColorParam(null)} />
+      </PanelRow>
+    );
+  }
+
+  const swatches = colorParams.map((colorParam) => (
+    <Swatch
+      key={colorParam.param}
+      label={colorParam.label}
+      color={operation.params[colorParam.param]}
+      hasPaletteIcon
+      onPress={() => setOpenColorParam(colorParam)}
+    />
+  ));
+  return <ParamSlider operation={operation} trailing={swatches} />;
+}
+
+const styles = StyleSheet.create({
+  paletteRow: { paddingLeft: 0 },
+  palette: { flexGrow: 1, flexBasis: 0 },
+});

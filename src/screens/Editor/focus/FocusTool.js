@@ -1,0 +1,115 @@
+import Focus from 'lucide-react-native/icons/focus';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { withParams } from '../../../store/editSession.js';
+import { spacing } from '../../../styles/tokens.js';
+import { CircleOutlines } from '../canvas/CircleOutlines.js';
+import { clampToSource, getVisibleCenter } from '../canvas/points.js';
+import { Stage } from '../canvas/Stage.js';
+import { StageButton } from '../canvas/StageButton.js';
+import { StageLabel } from '../canvas/StageLabel.js';
+import { ApplyToRow } from '../controls/ApplyToRow.js';
+import { PanelRow } from '../controls/PanelRow.js';
+import { ParamSlider } from '../controls/ParamSlider.js';
+import { ToolPanel } from '../controls/ToolPanel.js';
+import { useEditor, useViewport } from '../editorContext.js';
+import { DetailView } from './DetailView.js';
+
+const MARKER_RADIUS = 16;
+const DETAIL_HEIGHT_FRACTION = 0.15;
+// The slider counts tenths of a source pixel.
+const BLUR_SIZE_SLIDER = {
+  label: 'Blur size',
+  param: 'blurSigma',
+  minimum: 5,
+  maximum: 40,
+  toSliderValue: (blurSigma) => blurSigma * 10,
+  toParamValue: (sliderValue) => sliderValue / 10,
+  formatValue: (sliderValue) => (sliderValue / 10).toFixed(1),
+};
+
+export function FocusTool() {
+  const { activeOperation, createOperation, commitOperation, removeOperation } = useEditor();
+  const viewport = useViewport();
+  const windowSize = useWindowDimensions();
+  const [chosenPoint, setChosenPoint] = useState(null);
+  const markers = useSharedValue([]);
+  const beforeView = useRef(null);
+  const afterView = useRef(null);
+
+  const point = chosenPoint ?? getVisibleCenter(viewport);
+  const defaultOperation = activeOperation ?? createOperation('focus');
+  const neutralOperation = withParams(defaultOperation, { strength: 0 });
+  const operation = activeOperation ?? neutralOperation;
+  const detailSize = {
+    width: (windowSize.width - 2 * spacing.lg - spacing.sm) / 2,
+    height: Math.round(windowSize.height * DETAIL_HEIGHT_FRACTION),
+  };
+
+  function moveMarker(sourcePoint) {
+    markers.set([{ ...viewport.toScreenPoint(sourcePoint), radius: MARKER_RADIUS }]);
+  }
+  useEffect(() => moveMarker(point));
+
+  function previewPoint(sourcePoint) {
+    moveMarker(sourcePoint);
+    beforeView.current.drawDetail(neutralOperation, sourcePoint);
+    afterView.current.drawDetail(operation, sourcePoint);
+  }
+
+  const choosePoint = (touch) => setChosenPoint(clampToSource(touch.source));
+  const previewDetail = (liveOperation) => afterView.current.drawDetail(liveOperation, point);
+  const action = activeOperation ? (
+    <StageButton
+      icon={Trash2}
+      label="Remove this step"
+      onPress={() => removeOperation(operation.id)}
+    />
+  ) : (
+    <StageButton
+      icon={Focus}
+      label="Restore focus"
+      text="Restore focus"
+      isAccented
+      onPress={() => commitOperation(defaultOperation)}
+    />
+  );
+
+  return (
+    <>
+      <Stage
+        actions={action}
+        onTap={choosePoint}
+        onDragMove={(touch) => previewPoint(clampToSource(touch.source))}
+        onDragEnd={choosePoint}
+        onDragCancel={() => previewPoint(point)}
+      >
+        <CircleOutlines circles={markers} />
+        {!chosenPoint && <StageLabel>Tap a detail to see it up close</StageLabel>}
+      </Stage>
+      <ToolPanel>
+        <ApplyToRow />
+        <PanelRow>
+          <DetailView
+            ref={beforeView}
+            label="Before"
+            operation={neutralOperation}
+            point={point}
+            size={detailSize}
+          />
+          <DetailView
+            ref={afterView}
+            label="After"
+            operation={operation}
+            point={point}
+            size={detailSize}
+          />
+        </PanelRow>
+        <ParamSlider operation={defaultOperation} onPreview={previewDetail} {...BLUR_SIZE_SLIDER} />
+        <ParamSlider operation={operation} onPreview={previewDetail} />
+      </ToolPanel>
+    </>
+  );
+}

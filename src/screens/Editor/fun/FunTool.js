@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { getDefaultParams } from '../../../imaging/tools/registry.js';
+import { CircleOutlines } from '../canvas/CircleOutlines.js';
+import { getVisibleCenter } from '../canvas/points.js';
+import { Stage } from '../canvas/Stage.js';
+import { StageLabel } from '../canvas/StageLabel.js';
+import { ApplyToRow } from '../controls/ApplyToRow.js';
+import { PanelHint } from '../controls/PanelHint.js';
+import { ParamSlider } from '../controls/ParamSlider.js';
+import { SliderRow } from '../controls/SliderRow.js';
+import { ToolPanel } from '../controls/ToolPanel.js';
+import { ToolStrip } from '../controls/ToolStrip.js';
+import { TrialActions } from '../controls/TrialActions.js';
+import { useEditor, useViewport } from '../editorContext.js';
+import { MIN_RADIUS } from './distortionParams.js';
+import { DISTORTIONS } from './distortions.js';
+import { MirrorDirections } from './MirrorDirections.js';
+import { useDistortionGestures } from './useDistortionGestures.js';
+
+const DEFAULT_PUSH_SIZE = 50;
+const SEGMENT_SLIDER = { label: 'Segments', param: 'segmentCount', minimum: 3, maximum: 12 };
+const RADIUS_SLIDER = {
+  label: 'Size',
+  param: 'radius',
+  minimum: MIN_RADIUS * 100,
+  toSliderValue: (radius) => radius * 100,
+  toParamValue: (sliderValue) => sliderValue / 100,
+};
+
+function getInitialParams(tool, viewport) {
+  // Big eyes waits for the user to mark the eyes, as default positions would rarely be on them.
+  if (tool === 'bigEyes') return { centers: [] };
+  return getDefaultParams(tool).center ? { center: getVisibleCenter(viewport) } : {};
+}
+
+export function FunTool() {
+  const { activeOperation: operation, tryTool } = useEditor();
+  const viewport = useViewport();
+  const [pushSize, setPushSize] = useState(DEFAULT_PUSH_SIZE);
+  const gestures = useDistortionGestures(pushSize);
+  const distortion = DISTORTIONS.find(({ tool }) => tool === operation?.tool);
+
+  function commitPushSize(size) {
+    gestures.resetCircles();
+    setPushSize(size);
+  }
+
+  function renderShapeControl() {
+    switch (operation?.tool) {
+      case undefined:
+        return <PanelHint>Tap a distortion, then place it on the photo.</PanelHint>;
+      case 'faceWarp':
+        return (
+          <SliderRow
+            label="Size"
+            value={pushSize}
+            minimum={10}
+            onChange={gestures.showPushSize}
+            onCommit={commitPushSize}
+          />
+        );
+      case 'mirror':
+        return <MirrorDirections operation={operation} />;
+      case 'kaleidoscope':
+        return <ParamSlider key="segments" operation={operation} {...SEGMENT_SLIDER} />;
+      default:
+        return (
+          <ParamSlider operation={operation} onPreview={gestures.showHandles} {...RADIUS_SLIDER} />
+        );
+    }
+  }
+
+  return (
+    <>
+      <Stage actions={<TrialActions />} {...gestures.handlers}>
+        <CircleOutlines circles={gestures.circles} />
+        {distortion && <StageLabel>{distortion.hint}</StageLabel>}
+      </Stage>
+      <ToolPanel>
+        <ApplyToRow />
+        <ToolStrip
+          options={DISTORTIONS}
+          selectedTool={operation?.tool}
+          onSelect={(tool) => tryTool(tool, getInitialParams(tool, viewport))}
+        />
+        {renderShapeControl()}
+        <ParamSlider operation={operation} />
+      </ToolPanel>
+    </>
+  );
+}

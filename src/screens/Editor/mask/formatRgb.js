@@ -1,0 +1,3 @@
+export function formatRgb(rgb) {
+  return `rgb(${rgb.join(', ')})`;
+}
