@@ -5,6 +5,7 @@ export const ErrorCode = Object.freeze({
   INVALID_ARGUMENT: 'invalidArgument',
   UNAUTHENTICATED: 'unauthenticated',
   ACCOUNT_UNAVAILABLE: 'accountUnavailable',
+  ACCOUNT_DISABLED: 'accountDisabled',
   RECENT_SIGN_IN_REQUIRED: 'recentSignInRequired',
   // Also returned for an item that the caller may not read.
   NOT_FOUND: 'notFound',
@@ -53,6 +54,11 @@ export const ErrorCode = Object.freeze({
 
   LOCAL_FILE_MISSING: 'localFileMissing',
   STORAGE_WRITE_FAILED: 'storageWriteFailed',
+  LIBRARY_PERMISSION_DENIED: 'libraryPermissionDenied',
+  CAMERA_PERMISSION_DENIED: 'cameraPermissionDenied',
+  CAMERA_UNAVAILABLE: 'cameraUnavailable',
+  LOCATION_PERMISSION_DENIED: 'locationPermissionDenied',
+  LOCATION_UNAVAILABLE: 'locationUnavailable',
   GALLERY_PERMISSION_DENIED: 'galleryPermissionDenied',
   PHOTO_TOO_SMALL: 'photoTooSmall',
   PHOTO_TOO_LARGE: 'photoTooLarge',

@@ -23,3 +23,5 @@ export const MAX_RECIPIENTS_PER_DAY = 50;
 
 export const SIGN_IN_LINK_LIFETIME_MINUTES = 15;
 export const MAX_SIGN_IN_LINKS_PER_HOUR = 5;
+
+export const MAX_TILE_ZOOM = 18;

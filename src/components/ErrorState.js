@@ -1,0 +1,18 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { ErrorCode } from '../../functions/shared/errorCodes.js';
+import { getErrorMessage } from '../utilities/errorMessages.js';
+import { EmptyState } from './EmptyState.js';
+
+export function ErrorState({ error, onRetry, ...stateProps }) {
+  const isNetworkError = error?.errorCode === ErrorCode.NETWORK;
+  return (
+    <EmptyState
+      icon={isNetworkError ? WifiOff : CircleAlert}
+      title={isNetworkError ? 'No connection' : 'That didn’t load'}
+      message={getErrorMessage(error)}
+      actions={[{ label: 'Retry', onPress: onRetry }]}
+      {...stateProps}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import Slider from '@react-native-community/slider';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../hooks/useServices.js';
+import { useTheme } from '../styles/theme.js';
+import { spacing, TOUCH_TARGET_SIZE } from '../styles/tokens.js';
+import { AppText } from './AppText.js';
+
+const DETENT_RADIUS = 2;
+const SCREEN_READER_STEP_COUNT = 20;
+const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/**
+ * Calls `onChange` on each tick of a drag and `onCommit` at its end. The dragged value is local
+ * state, so a tick does not render the parent.
+ */
+export function LabeledSlider({
+  label,
+  value,
+  minimum = 0,
+  maximum = 100,
+  step = 1,
+  detent,
+  isDisabled = false,
+  formatValue = String,
+  onChange,
+  onCommit,
+}) {
+  const { colors } = useTheme();
+  const { haptics } = useServices();
+  const [draggedValue, setDraggedValue] = useState(null);
+  const lastTickValue = useRef(null);
+
+  function snapToDetent(rawValue) {
+    return Math.abs(rawValue - detent) <= DETENT_RADIUS ? detent : rawValue;
+  }
+
+  function previewValue(rawValue) {
+    const nextValue = snapToDetent(rawValue);
+    if (nextValue === lastTickValue.current) return;
+    lastTickValue.current = nextValue;
+    if (nextValue === detent) haptics.playSelection();
+    setDraggedValue(nextValue);
+    onChange?.(nextValue);
+  }
+
+  function commitValue(rawValue) {
+    lastTickValue.current = null;
+    setDraggedValue(null);
+    onCommit?.(snapToDetent(rawValue));
+  }
+
+  function stepValue({ nativeEvent }) {
+    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+    const increment = step * Math.ceil((maximum - minimum) / SCREEN_READER_STEP_COUNT / step);
+    const nextValue = Math.min(maximum, Math.max(minimum, value + direction * increment));
+    onChange?.(nextValue);
+    onCommit?.(nextValue);
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-disabled={isDisabled}
+      aria-valuetext={formatValue(value)}
+      accessibilityActions={SCREEN_READER_ACTIONS}
+      onAccessibilityAction={isDisabled ? undefined : stepValue}
+      style={[styles.row, isDisabled && styles.disabled]}
+    >
+      <AppText variant="caption" color="textSecondary" style={styles.label}>
+        {label}
+      </AppText>
+      <Slider
+        testID={`${label} slider`}
+        importantForAccessibility="no-hide-descendants"
+        style={styles.slider}
+        value={value}
+        minimumValue={minimum}
+        maximumValue={maximum}
+        step={step}
+        disabled={isDisabled}
+        tapToSeek
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={colors.onPrimary}
+        thumbSize={24}
+        onValueChange={previewValue}
+        onSlidingComplete={commitValue}
+      />
+      <AppText variant="bodyBold" style={styles.value}>
+        {formatValue(draggedValue ?? value)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  disabled: { opacity: 0.4 },
+  label: { minWidth: 62 },
+  slider: { flex: 1, height: TOUCH_TARGET_SIZE },
+  value: { minWidth: 30, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../styles/theme.js';
+import { radii } from '../styles/tokens.js';
+
+/** `progress` is between 0 and 1; `trackColor` is a palette key. */
+export function ProgressBar({ progress, label, trackColor = 'border', style }) {
+  const { colors } = useTheme();
+  const percent = Math.round(progress * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, { backgroundColor: colors[trackColor] }, style]}
+    >
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 5, overflow: 'hidden', borderRadius: radii.pill },
+  bar: { height: '100%', borderRadius: radii.pill },
+});

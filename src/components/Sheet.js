@@ -1,0 +1,104 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useTheme } from '../styles/theme.js';
+import { radii, spacing } from '../styles/tokens.js';
+import { IconButton } from './IconButton.js';
+import { ModalWindow } from './ModalWindow.js';
+import { SectionTitle } from './SectionTitle.js';
+
+const TRANSITION = { duration: 240, easing: Easing.out(Easing.cubic) };
+const DISMISS_DRAG_DISTANCE = 80;
+
+/** A bottom sheet as tall as its content. Long content supplies its own scroll view. */
+export function Sheet({ isVisible, title, onClose, children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const openFraction = useSharedValue(0);
+  const dragOffset = useSharedValue(0);
+  const [isMounted, setIsMounted] = useState(isVisible);
+  if (isVisible && !isMounted) setIsMounted(true);
+  const isClosing = isMounted && !isVisible;
+
+  useEffect(() => {
+    openFraction.set(withTiming(isVisible ? 1 : 0, TRANSITION));
+  }, [isVisible, openFraction]);
+
+  useEffect(() => {
+    if (!isClosing) return undefined;
+    const timer = setTimeout(() => setIsMounted(false), TRANSITION.duration);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
+
+  const dragGesture = Gesture.Pan()
+    .activeOffsetY(spacing.sm)
+    .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      if (event.translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(onClose);
+      dragOffset.set(withTiming(0));
+    });
+
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: dragOffset.get() + (1 - openFraction.get()) * windowHeight }],
+  }));
+  const panelStyle = {
+    marginTop: insets.top + spacing.xl,
+    paddingBottom: insets.bottom + spacing.lg,
+    backgroundColor: colors.surface,
+  };
+
+  return (
+    <ModalWindow isVisible={isVisible} isClosing={isClosing} animationType="none" onClose={onClose}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, backdropStyle]}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Animated.View style={[styles.panel, panelStyle, slideStyle]}>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              <View style={[styles.handle, { backgroundColor: colors.track }]} />
+              <SectionTitle
+                style={styles.header}
+                trailing={<IconButton icon={X} label="Close" onPress={onClose} />}
+              >
+                {title}
+              </SectionTitle>
+            </View>
+          </GestureDetector>
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </ModalWindow>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  panel: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.lg,
+    borderTopLeftRadius: radii.photo + 4,
+    borderTopRightRadius: radii.photo + 4,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+  },
+  header: { marginRight: -10, marginBottom: spacing.xs },
+});

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../styles/theme.js';
+import { radii } from '../styles/tokens.js';
+
+export function StateIllustration({ icon: Icon }) {
+  const { colors } = useTheme();
+  const frontColors = { backgroundColor: colors.primarySubtle, borderColor: colors.background };
+  return (
+    <View aria-hidden style={styles.canvas}>
+      <View style={[styles.backCard, { backgroundColor: colors.accent }]} />
+      <View style={[styles.frontCard, frontColors]}>
+        <Icon size={48} color={colors.primary} />
+      </View>
+      <View style={[styles.dot, styles.largeDot, { backgroundColor: colors.primary }]} />
+      <View style={[styles.dot, styles.smallDot, { backgroundColor: colors.primary }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { width: 188, height: 156 },
+  backCard: {
+    position: 'absolute',
+    left: 22,
+    top: 22,
+    width: 104,
+    height: 124,
+    borderRadius: radii.photo,
+    transform: [{ rotate: '-11deg' }],
+  },
+  frontCard: {
+    position: 'absolute',
+    left: 54,
+    top: 10,
+    width: 112,
+    height: 130,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.photo + 4,
+    borderWidth: 4,
+    transform: [{ rotate: '7deg' }],
+  },
+  dot: { position: 'absolute', borderRadius: radii.pill },
+  largeDot: { right: 0, top: 0, width: 16, height: 16 },
+  smallDot: { left: 0, bottom: 12, width: 10, height: 10, opacity: 0.4 },
+});

@@ -1,0 +1,54 @@
+import { useActionSheet } from '@expo/react-native-action-sheet';
+import X from 'lucide-react-native/icons/x';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../styles/theme.js';
+import { radii, spacing, typography } from '../styles/tokens.js';
+
+/**
+ * Returns `showActionMenu({ title?, message?, actions, onCancel? })`. An action is
+ * `{ label, icon?, isDestructive?, onPress }`; falsy entries are skipped and Cancel is appended.
+ */
+export function useActionMenu() {
+  const { showActionSheetWithOptions } = useActionSheet();
+  const { colors, isDark } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  function renderIcon({ icon: Icon, isDestructive }) {
+    return <Icon size={22} color={isDestructive ? colors.error : colors.text} />;
+  }
+
+  return function showActionMenu({ title, message, actions, onCancel }) {
+    const items = [...actions.filter(Boolean), { label: 'Cancel', icon: X, onPress: onCancel }];
+    const options = {
+      title,
+      message,
+      options: items.map((item) => item.label),
+      cancelButtonIndex: items.length - 1,
+      destructiveButtonIndex: items.flatMap((item, index) => (item.isDestructive ? [index] : [])),
+      userInterfaceStyle: isDark ? 'dark' : 'light',
+      // The remaining options style Android's sheet; iOS shows the system's own.
+      icons: items.every((item) => item.icon) ? items.map(renderIcon) : undefined,
+      useModal: true,
+      destructiveColor: colors.error,
+      textStyle: { ...typography.label, color: colors.text },
+      titleTextStyle: { ...typography.heading, color: colors.text },
+      messageTextStyle: { ...typography.caption, color: colors.textSecondary },
+      containerStyle: {
+        ...styles.container,
+        paddingBottom: insets.bottom,
+        backgroundColor: colors.surface,
+      },
+    };
+    Keyboard.dismiss();
+    showActionSheetWithOptions(options, (index) => items[index]?.onPress?.());
+  };
+}
+
+const styles = StyleSheet.create({
+  container: {
+    paddingTop: spacing.sm,
+    borderTopLeftRadius: radii.photo + 4,
+    borderTopRightRadius: radii.photo + 4,
+  },
+});
