@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+
+// Skia's web view asks for a Display P3 drawing buffer, which oversaturates sRGB pixels.
+Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', {
+  get: () => 'srgb',
+  set: () => {},
+});
+
+async function startPreview() {
+  // Skia reads this global when it is first imported, so the app is required afterwards.
+  globalThis.CanvasKit = await globalThis.CanvasKitInit({ locateFile: (name) => `/${name}` });
+  const { default: App } = require('../../App.js');
+  const { createBrowserServices } = require('./createBrowserServices.js');
+
+  const services = await createBrowserServices();
+  registerRootComponent(() => <App services={services} />);
+}
+
+startPreview();

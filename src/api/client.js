@@ -1,0 +1,48 @@
+import { initializeApp } from 'firebase/app';
+import { initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions, httpsCallableFromURL } from 'firebase/functions';
+import { CodedError, ErrorCode } from '../../functions/shared/errorCodes.js';
+import { getIdToken } from './auth.js';
+
+export function createFirebaseClient({ firebaseOptions, persistence, appName }) {
+  const app = initializeApp(firebaseOptions, appName);
+  return {
+    app,
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  };
+}
+
+function getCallErrorCode(error) {
+  if (error.code === 'functions/unauthenticated' && !error.details)
+    return ErrorCode.UNAUTHENTICATED;
+  // The api function puts a code on every error, so one without a code never reached it.
+  return error.details?.errorCode ?? ErrorCode.NETWORK;
+}
+
+/** Returns `callAction(action, input)`, which runs a server action and throws a CodedError. */
+export function createActionCaller(functions, functionsUrl) {
+  const callApi = httpsCallableFromURL(functions, `${functionsUrl}/api`);
+
+  return async function callAction(action, input = {}) {
+    try {
+      // The SDK sends undefined as null; JSON drops it, which keeps optional fields absent.
+      const response = await callApi({ action, input: JSON.parse(JSON.stringify(input)) });
+      return response.data;
+    } catch (error) {
+      throw new CodedError(getCallErrorCode(error), `${action} failed: ${error.message}`, {
+        cause: error,
+      });
+    }
+  };
+}
+
+/** Any 4xx fails an upload, so each attempt takes a fresh ID token. */
+export function getMediaStoreOptions({ auth }, { functionsUrl }) {
+  return {
+    mediaUrl: `${functionsUrl}/media`,
+    getIdToken: () => getIdToken(auth, { isFresh: true }),
+  };
+}

@@ -1,0 +1,21 @@
+import { getAppLink } from '../../functions/shared/links.js';
+import { LINK_PARAM_PARSERS } from './linkParams.js';
+
+/** Builds React Navigation's linking options. Only a route with a `path` opens from a link. */
+export function createLinking({ config, system }, routes) {
+  const linkedRoutes = Object.entries(routes).filter(([, route]) => route.path);
+  return {
+    prefixes: [config.webUrl, getAppLink('')],
+    getInitialURL: system.getInitialUrl,
+    subscribe: system.subscribeToUrls,
+    config: {
+      initialRouteName: 'Tabs',
+      screens: Object.fromEntries(
+        linkedRoutes.map(([name, route]) => [
+          name,
+          { path: route.path, parse: LINK_PARAM_PARSERS },
+        ]),
+      ),
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import NetInfo from '@react-native-community/netinfo';
+
+// By default, on iOS, the library polls a Google address for a value that Dapple does not read.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const networkMonitor = {
+  /** Reports `{ isConnected, isWifi }` at once and on each change. Returns unsubscribe. */
+  subscribe: (listener) =>
+    NetInfo.addEventListener(({ isConnected, type }) =>
+      listener({
+        // Null means unknown, and a request is the way to find out.
+        isConnected: isConnected !== false,
+        isWifi: type === 'wifi' || type === 'ethernet',
+      }),
+    ),
+};

@@ -1,0 +1,44 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { createUploadQueue } from '../uploads/uploadQueue.js';
+import { albumsReducer, startAlbums } from './albumsSlice.js';
+import { draftsReducer, startDrafts } from './draftsSlice.js';
+import { feedReducer, startFeed } from './feedSlice.js';
+import { preferencesReducer, startPreferences } from './preferencesSlice.js';
+import { sessionReducer, startSession } from './sessionSlice.js';
+import { startUploads, uploadsReducer } from './uploadsSlice.js';
+import { startUserSummaries, userSummariesReducer } from './userSummariesSlice.js';
+
+export function createStore({ services, api }) {
+  const uploadQueue = createUploadQueue({ ...services, postsApi: api.posts });
+  return configureStore({
+    reducer: {
+      albums: albumsReducer,
+      drafts: draftsReducer,
+      feed: feedReducer,
+      preferences: preferencesReducer,
+      session: sessionReducer,
+      uploads: uploadsReducer,
+      userSummaries: userSummariesReducer,
+    },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: { services, api, uploadQueue } },
+        // Both checks walk the whole state on every action, which makes the editor stutter.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}
+
+/** Loads the stored state and opens the app-wide listeners. Resolves to a stop function. */
+export async function startStore(dependencies) {
+  const startSlices = (...startFunctions) =>
+    Promise.all(startFunctions.map((startSlice) => startSlice(dependencies)));
+
+  // The second group reads the signed-in user and the Wi-Fi preference.
+  const stopFunctions = [
+    ...(await startSlices(startSession, startPreferences)),
+    ...(await startSlices(startUserSummaries, startDrafts, startUploads, startFeed, startAlbums)),
+  ];
+  return () => stopFunctions.forEach((stopSlice) => stopSlice?.());
+}
