@@ -1,0 +1,100 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useMemo, useState } from 'react';
+import { ActivityIndicator, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { usePlaces } from '../../hooks/usePlaces.js';
+import { useTheme } from '../../styles/theme.js';
+import { radii, shadows, spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens.js';
+import { searchPlaces } from '../../utilities/gazetteer.js';
+import { IconButton } from '../IconButton.js';
+import { Row } from '../Row.js';
+import { RowGroup } from '../RowGroup.js';
+import { SearchField } from '../SearchField.js';
+
+/** A search field that floats over a map. `children` show below it while nothing is typed. */
+export function PlaceSearch({ ref, isLocating, onLocate, onSelect, children }) {
+  const { colors } = useTheme();
+  const [text, setText] = useState('');
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
+  const hasText = text.trim() !== '';
+  const places = usePlaces(hasBeenFocused || hasText);
+  const suggestions = useMemo(() => places && searchPlaces(places, text), [places, text]);
+
+  function selectPlace(place) {
+    Keyboard.dismiss();
+    setText('');
+    onSelect(place);
+  }
+
+  const locateButton = isLocating ? (
+    <ActivityIndicator
+      aria-label="Finding your location"
+      color={colors.primary}
+      style={styles.spinner}
+    />
+  ) : (
+    <IconButton
+      icon={LocateFixed}
+      color="primaryText"
+      label="Go to my location"
+      onPress={onLocate}
+    />
+  );
+
+  return (
+    <View style={styles.overlay}>
+      <SearchField
+        ref={ref}
+        label="Search a place"
+        value={text}
+        onChangeText={setText}
+        onFocus={() => setHasBeenFocused(true)}
+        onSubmitEditing={() => suggestions?.[0] && selectPlace(suggestions[0])}
+        trailing={locateButton}
+        fieldStyle={[styles.field, { backgroundColor: colors.surface }]}
+      />
+      {!hasText && children}
+      {hasText && suggestions && (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          style={styles.suggestions}
+        >
+          <RowGroup>
+            {suggestions.map((place) => (
+              <Row
+                key={place.id}
+                icon={MapPin}
+                label={place.name}
+                detail={place.area}
+                hasChevron={false}
+                onPress={() => selectPlace(place)}
+              />
+            ))}
+            {suggestions.length === 0 && (
+              <Row
+                label="No place found"
+                detail="Try the nearest town or city, then move the map."
+              />
+            )}
+          </RowGroup>
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xxl,
+    pointerEvents: 'box-none',
+  },
+  field: { borderRadius: radii.pill, ...shadows.floating },
+  spinner: { width: TOUCH_TARGET_SIZE },
+  suggestions: { flexGrow: 0, borderRadius: radii.card, ...shadows.floating },
+});

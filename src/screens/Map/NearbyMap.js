@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { distanceBetween } from 'geofire-common';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { MAP_RADII_KM } from '../../../functions/shared/enums.js';
+import { Button } from '../../components/Button.js';
+import { PlaceSearch } from '../../components/location/PlaceSearch.js';
+import { TileMap } from '../../components/location/TileMap.js';
+import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { shadows } from '../../styles/tokens.js';
+import { getZoomForDistance } from '../../utilities/mapZoom.js';
+import { NearbyPanel } from './NearbyPanel.js';
+import { useNearbyPosts } from './useNearbyPosts.js';
+import { usePins } from './usePins.js';
+
+const RADIUS_OPTIONS = MAP_RADII_KM.map((value) => ({ value, label: `${value} km` }));
+const DEFAULT_RADIUS_KM = 5;
+const CIRCLE_WIDTH_FRACTION = 0.92;
+// "Search this area" shows after a pan of this fraction of the radius.
+const MIN_PAN_FRACTION = 0.2;
+// Keeps a zoom that the map rounds down inside the requested integer level.
+const ZOOM_MARGIN = 0.2;
+const NO_POSTS = [];
+
+export function NearbyMap({ origin, userPosition, searchProps, onOriginChange }) {
+  const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
+  const search = useNearbyPosts(origin, radiusKm);
+
+  const searchCamera = useMemo(
+    () => ({
+      center: origin,
+      zoom: getZoomForDistance(radiusKm * 2, origin.lat, width * CIRCLE_WIDTH_FRACTION),
+    }),
+    [origin, radiusKm, width],
+  );
+  // Each new search resets the camera, the viewport and the opened group.
+  const initialView = {
+    searchCamera,
+    camera: searchCamera,
+    viewport: searchCamera,
+    groupPostIds: null,
+  };
+  const [lastView, setLastView] = useState(initialView);
+  const view = lastView.searchCamera === searchCamera ? lastView : initialView;
+  const updateView = (changes) => setLastView({ ...view, ...changes });
+
+  const { center, zoom } = view.viewport;
+  const pins = usePins(search.data?.posts ?? NO_POSTS, Math.floor(zoom));
+  const panDistanceKm = distanceBetween([center.lat, center.lng], [origin.lat, origin.lng]);
+
+  function openPost(post) {
+    navigation.navigate('PhotoDetail', { postId: post.id });
+  }
+
+  function openPin(pin) {
+    if (pin.posts.length === 1) openPost(pin.posts[0]);
+    else if (pin.splitZoom)
+      updateView({ camera: { center: pin, zoom: pin.splitZoom + ZOOM_MARGIN } });
+    else updateView({ groupPostIds: pin.posts.map((post) => post.id) });
+  }
+
+  return (
+    <>
+      <TileMap
+        camera={view.camera}
+        circle={{ center: origin, radiusKm }}
+        userPosition={userPosition}
+        markers={pins}
+        onMarkerPress={openPin}
+        onViewportChange={(viewport) => updateView({ viewport })}
+      >
+        <PlaceSearch {...searchProps}>
+          <SegmentedControl
+            label="Distance"
+            options={RADIUS_OPTIONS}
+            value={radiusKm}
+            onChange={setRadiusKm}
+            style={styles.radius}
+          />
+          {panDistanceKm > radiusKm * MIN_PAN_FRACTION && (
+            <Button
+              label="Search this area"
+              icon={RotateCw}
+              size="small"
+              onPress={() => onOriginChange(center)}
+              style={styles.searchAgain}
+            />
+          )}
+        </PlaceSearch>
+      </TileMap>
+      <NearbyPanel
+        search={search}
+        radiusKm={radiusKm}
+        placeName={origin.placeName}
+        groupPostIds={view.groupPostIds}
+        onCloseGroup={() => updateView({ groupPostIds: null })}
+        onRadiusChange={setRadiusKm}
+        onPostPress={openPost}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  radius: { alignSelf: 'center', width: 228, ...shadows.floating },
+  searchAgain: { alignSelf: 'center', ...shadows.floating },
+});

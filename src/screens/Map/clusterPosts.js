@@ -1,0 +1,32 @@
+import Supercluster from 'supercluster';
+import { MAX_TILE_ZOOM } from '../../../functions/shared/limits.js';
+
+const CLUSTER_OPTIONS = { extent: 256, radius: 64, maxZoom: MAX_TILE_ZOOM };
+const GLOBAL_BOUNDS = [-180, -90, 180, 90];
+
+/**
+ * Groups the posts whose pins would overlap at `zoom`. Returns `{ lat, lng, posts, splitZoom }` for
+ * each pin; `splitZoom` is the zoom that separates its posts, or null if none does.
+ */
+export function clusterPosts(posts, zoom) {
+  const index = new Supercluster(CLUSTER_OPTIONS).load(
+    posts.map((post) => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [post.lng, post.lat] },
+      properties: { post },
+    })),
+  );
+
+  return index.getClusters(GLOBAL_BOUNDS, zoom).map(({ geometry, properties }) => {
+    const [lng, lat] = geometry.coordinates;
+    if (!properties.cluster) return { lat, lng, posts: [properties.post], splitZoom: null };
+
+    const splitZoom = index.getClusterExpansionZoom(properties.cluster_id);
+    return {
+      lat,
+      lng,
+      posts: index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.post),
+      splitZoom: splitZoom <= MAX_TILE_ZOOM ? splitZoom : null,
+    };
+  });
+}

@@ -1,0 +1,21 @@
+// Zoom levels are Web Mercator's: at zoom z the equator is 256 × 2^z points long.
+const TILE_POINTS = 256;
+const EQUATOR_KM = 40_075;
+
+export function getLongitudeSpan(zoom, widthPoints) {
+  return (360 * widthPoints) / (TILE_POINTS * 2 ** zoom);
+}
+
+export function getZoomForLongitudeSpan(longitudeSpan, widthPoints) {
+  return Math.log2((360 * widthPoints) / (TILE_POINTS * longitudeSpan));
+}
+
+/** Returns the zoom at which `distanceKm` at latitude `lat` is `lengthPoints` long. */
+export function getZoomForDistance(distanceKm, lat, lengthPoints) {
+  const parallelKm = EQUATOR_KM * Math.cos((lat * Math.PI) / 180);
+  return getZoomForLongitudeSpan((360 * distanceKm) / parallelKm, lengthPoints);
+}
+
+export function wrapLongitude(lng) {
+  return lng - 360 * Math.round(lng / 360);
+}
