@@ -14,7 +14,6 @@ import { createRouter as createLinkRouter } from './links/routes.js';
 import { actions as mailActions } from './mail/actions.js';
 import { tasks as mailTasks } from './mail/tasks.js';
 import { actions as mapActions } from './map/actions.js';
-import { actions as mapActions } from './map/actions.js';
 import { tasks as mediaTasks } from './media/tasks.js';
 import { actions as postActions } from './posts/actions.js';
 import { tasks as postTasks } from './posts/tasks.js';
@@ -29,7 +28,6 @@ export const actions = {
   ...crossPostActions,
   ...friendshipActions,
   ...mailActions,
-  ...mapActions,
   ...mapActions,
   ...postActions,
   ...reportActions,
