@@ -67,7 +67,7 @@ export async function createReport(context, reporterId, { targetType, targetId, 
     reason,
     ...target,
   });
-  if (targetType === 'user') await blockUser(context, reporterId, { userId: targetId });
+  if (targetType === 'user') await blockUser(context, reporterId, targetId);
   else await hideItem(context, reporterId, targetId);
   await context.taskQueue.enqueue('reports.mailOperator', { reportId });
 }
