@@ -3,12 +3,13 @@ import { onIdTokenChanged } from 'firebase/auth';
 const STORAGE_KEY = 'session';
 const STORAGE_VERSION = 1;
 
+/** Resolves to undefined when there is no usable copy, and to null after a sign-out. */
 async function loadSession(authStorage) {
   try {
     const { version, session } = JSON.parse(await authStorage.getItem(STORAGE_KEY));
-    return version === STORAGE_VERSION ? session : null;
+    return version === STORAGE_VERSION ? session : undefined;
   } catch {
-    return null;
+    return undefined;
   }
 }
 
@@ -34,7 +35,9 @@ export function subscribeToSession({ auth, authStorage }, listener) {
     if (isSubscribed) listener(session);
   }
 
-  const firstReport = loadSession(authStorage).then(reportSession);
+  const firstReport = loadSession(authStorage).then((session) => {
+    if (session !== undefined) reportSession(session);
+  });
   const unsubscribe = onIdTokenChanged(auth, async (user) => {
     await firstReport;
     // An expired token cannot be refreshed offline.
