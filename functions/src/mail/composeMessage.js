@@ -1,0 +1,95 @@
+import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
+import { getAlbumPath, getPhotoPath, getWebLink } from '../../shared/links.js';
+import { getReadableAlbum, getReadablePost } from '../access/readAccess.js';
+import { PREVIEW_IMAGE_NAME, renderPreviewImage } from '../links/previewImage.js';
+import { findAlbumPreview, findPhotoPreview, getDisplayName } from '../links/publicPreviews.js';
+import { readPostImage } from '../media/postImages.js';
+import { renderMail } from './renderMail.js';
+
+const PREVIEW_CONTENT_ID = 'preview@dapple';
+// Base64 adds a third, and common mail servers refuse a message over 20 MB.
+const MAX_ATTACHMENT_BYTES = 14_000_000;
+
+async function readAttachment(context, post) {
+  const original = await readPostImage(context, post);
+  if (original.length <= MAX_ATTACHMENT_BYTES) return original;
+  const { default: sharp } = await import('sharp');
+  return sharp(original).jpeg({ quality: 80 }).toBuffer();
+}
+
+async function getPhotoContent(context, { ownerId, itemId }) {
+  const post = await getReadablePost(context, ownerId, itemId);
+  if (post.ownerId !== ownerId) {
+    throw new CodedError(ErrorCode.NOT_OWNER, `only the owner of post ${itemId} can attach it`);
+  }
+  const [preview, attachment] = await Promise.all([
+    renderPreviewImage(context, post),
+    readAttachment(context, post),
+  ]);
+  const url = getWebLink(context.config.webUrl, getPhotoPath(itemId));
+  return {
+    predicate: 'sent you a photo',
+    imageUrl: `cid:${PREVIEW_CONTENT_ID}`,
+    paragraphs: [post.caption, 'The full-size photo is attached.'],
+    action: post.visibility === 'private' ? null : { label: 'Open in Dapple', url },
+    attachments: [
+      { filename: 'dapple-photo.jpg', content: attachment },
+      { filename: PREVIEW_IMAGE_NAME, content: preview, cid: PREVIEW_CONTENT_ID },
+    ],
+  };
+}
+
+function getLinkContent(context, { itemName, path, preview }) {
+  return {
+    imageUrl: preview?.imageUrls[0],
+    paragraphs: preview
+      ? [preview.title, preview.message]
+      : [
+          `Only the people this ${itemName} was shared with can see it. Sign in to Dapple to open it.`,
+        ],
+    action: { label: `View ${itemName}`, url: getWebLink(context.config.webUrl, path) },
+  };
+}
+
+async function getPhotoLinkContent(context, { ownerId, itemId }) {
+  await getReadablePost(context, ownerId, itemId);
+  const preview = await findPhotoPreview(context, itemId);
+  return {
+    predicate: 'shared a photo with you',
+    ...getLinkContent(context, { itemName: 'photo', path: getPhotoPath(itemId), preview }),
+  };
+}
+
+async function getAlbumLinkContent(context, { ownerId, itemId }) {
+  await getReadableAlbum(context, ownerId, itemId);
+  const preview = await findAlbumPreview(context, itemId);
+  return {
+    predicate: 'shared an album with you',
+    ...getLinkContent(context, { itemName: 'album', path: getAlbumPath(itemId), preview }),
+  };
+}
+
+const CONTENT_GETTERS = {
+  photo: getPhotoContent,
+  photoLink: getPhotoLinkContent,
+  albumLink: getAlbumLinkContent,
+};
+
+/** Returns the message of `mail` without a recipient. Throws unless its owner may send the item. */
+export async function composeMessage(context, mail) {
+  const { predicate, paragraphs, attachments, ...content } = await CONTENT_GETTERS[mail.kind](
+    context,
+    mail,
+  );
+  const senderName = await getDisplayName(context, mail.ownerId);
+  const heading = `${senderName} ${predicate}`;
+  const parts = renderMail({
+    ...content,
+    subject: heading,
+    heading,
+    note: mail.note,
+    paragraphs: paragraphs.filter(Boolean),
+    footer: `${senderName} entered your address in Dapple to send this. You have not been added to a mailing list.`,
+  });
+  return { ...parts, attachments };
+}

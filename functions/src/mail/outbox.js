@@ -1,0 +1,94 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { ErrorCode } from '../../shared/errorCodes.js';
+import { MAX_RECIPIENTS_PER_DAY } from '../../shared/limits.js';
+import { getDocument } from '../framework/documents.js';
+import { consumeRateLimit, DAY_MS } from '../framework/rateLimiter.js';
+import { composeMessage } from './composeMessage.js';
+
+const RECIPIENT_RATE_LIMIT = {
+  name: 'mailRecipients',
+  maxCount: MAX_RECIPIENTS_PER_DAY,
+  windowMs: DAY_MS,
+  errorCode: ErrorCode.MAIL_RATE_LIMIT,
+};
+const RETENTION_MS = 30 * DAY_MS;
+// Longer than a function can run, so an expired lease means that its holder has stopped.
+const LEASE_MS = 10 * 60 * 1000;
+
+function getMailReference(context, { ownerId, mailId }) {
+  return context.firestore.doc(`mails/${ownerId}_${mailId}`);
+}
+
+/** Stores a pending mail, unless its owner already has one with this `mailId`. */
+export async function createMail(context, { recipients, ...fields }) {
+  const reference = getMailReference(context, fields);
+  await context.firestore.runTransaction(async (transaction) => {
+    if (await getDocument(reference, transaction)) return;
+    transaction.create(reference, {
+      ...fields,
+      recipientCount: recipients.length,
+      unsentRecipients: recipients,
+      status: 'pending',
+      errorCode: null,
+      isRateLimitConsumed: false,
+      leaseEndMs: 0,
+      expiresAt: Timestamp.fromMillis(Date.now() + RETENTION_MS),
+    });
+  });
+}
+
+/** Ends the attempt: as sent when `errorCode` is null, and as failed otherwise. */
+export async function recordMailResult(context, mailKey, errorCode) {
+  const status = errorCode ? 'failed' : 'sent';
+  await getMailReference(context, mailKey).update({ status, errorCode, leaseEndMs: 0 });
+}
+
+function acquireLease(context, reference) {
+  return context.firestore.runTransaction(async (transaction) => {
+    const mail = await getDocument(reference, transaction);
+    const isAcquired = mail !== null && mail.status !== 'sent' && mail.leaseEndMs < Date.now();
+    if (isAcquired) {
+      transaction.update(reference, { status: 'pending', leaseEndMs: Date.now() + LEASE_MS });
+    }
+    return { mail, isAcquired };
+  });
+}
+
+/** Sends one message per recipient, so that none sees another's address. Returns the failed ones. */
+async function sendToUnsentRecipients(context, reference, mail) {
+  const message = await composeMessage(context, mail);
+  if (!mail.isRateLimitConsumed) {
+    await consumeRateLimit(context, RECIPIENT_RATE_LIMIT, mail.ownerId, mail.recipientCount);
+    await reference.update({ isRateLimitConsumed: true });
+  }
+  const results = await Promise.allSettled(
+    mail.unsentRecipients.map((address) => context.mailer.sendMail({ ...message, to: address })),
+  );
+  const failedRecipients = mail.unsentRecipients.filter(
+    (address, index) => results[index].status === 'rejected',
+  );
+  await reference.update({ unsentRecipients: failedRecipients });
+  return failedRecipients;
+}
+
+/**
+ * Sends the mail to the recipients who do not have it yet, so a repeat sends no second copy.
+ * Returns `{ failedRecipients, isInProgress }`; `isInProgress` means that another call is sending.
+ */
+export async function deliverMail(context, mailKey) {
+  const reference = getMailReference(context, mailKey);
+  const { mail, isAcquired } = await acquireLease(context, reference);
+  if (!isAcquired) return { failedRecipients: [], isInProgress: mail?.status === 'pending' };
+  try {
+    const failedRecipients = await sendToUnsentRecipients(context, reference, mail);
+    await recordMailResult(
+      context,
+      mailKey,
+      failedRecipients.length > 0 ? ErrorCode.MAIL_FAILED : null,
+    );
+    return { failedRecipients, isInProgress: false };
+  } catch (error) {
+    await recordMailResult(context, mailKey, error.errorCode ?? ErrorCode.MAIL_FAILED);
+    throw error;
+  }
+}
