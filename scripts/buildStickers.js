@@ -79,4 +79,8 @@ async function createSymbol(id) {
 }
 
 const symbols = await Promise.all(Object.keys(STICKER_LABELS).map(createSymbol));
-await writeFile(OUTPUT_URL, `<svg xmlns="${SVG_NAMESPACE}">\n${symbols.join('\n')}\n</svg>\n`);
+// Metro rejects an SVG asset that has no size.
+await writeFile(
+  OUTPUT_URL,
+  `<svg xmlns="${SVG_NAMESPACE}" width="128" height="128">\n${symbols.join('\n')}\n</svg>\n`,
+);
