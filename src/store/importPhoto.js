@@ -3,10 +3,10 @@ import { assertPhotoByteCount, inspectPhoto } from '../imaging/import/inspectPho
 import { MAX_PHOTO_EDGE } from '../imaging/limits.js';
 
 /** Validates the picked file and returns bytes that Skia can decode within the maximum edge. */
-async function readDecodableBytes({ fileStore, imagingRuntime, photoLibrary }, uri) {
+async function readDecodableBytes({ fileStore, photoLibrary }, uri) {
   assertPhotoByteCount(await fileStore.getByteCount(uri));
   const bytes = await fileStore.readBytes(uri);
-  const { needsTranscoding, canHaveAlpha } = inspectPhoto(imagingRuntime.Skia, bytes);
+  const { needsTranscoding, canHaveAlpha } = inspectPhoto(bytes);
   if (!needsTranscoding) return bytes;
 
   const copyUri = await photoLibrary.transcodePhoto(uri, { maxEdge: MAX_PHOTO_EDGE, canHaveAlpha });

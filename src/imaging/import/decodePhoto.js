@@ -1,5 +1,4 @@
 import { CodedError, ErrorCode } from '../../../functions/shared/errorCodes.js';
-import { decodeImage } from '../images.js';
 import { MAX_PHOTO_EDGE } from '../limits.js';
 import { recordPicture } from '../render/recordPicture.js';
 import { requireResult } from '../runtime.js';
@@ -13,12 +12,23 @@ const TILE_EDGE = 2048;
 // Higher than an export's quality, because the export compresses the photo again.
 const JPEG_QUALITY = 96;
 
-function decodePixels(Skia, bytes) {
+function requireDecoded(image) {
+  if (!image) throw new CodedError(ErrorCode.PHOTO_UNREADABLE, 'photo has no decodable pixels');
+  return image;
+}
+
+// Native Skia decodes lazily, which would repeat for every tile; the copy decodes once.
+function decodePixels({ Skia, own }, bytes) {
+  const data = own(Skia.Data.fromBytes(new Uint8Array(bytes)));
+  const image = own(requireDecoded(Skia.Image.MakeImageFromEncoded(data)));
+  let decodedCopy;
   try {
-    return decodeImage(Skia, bytes);
-  } catch (cause) {
-    throw new CodedError(ErrorCode.PHOTO_UNREADABLE, 'photo has no decodable pixels', { cause });
+    decodedCopy = image.makeNonTextureImage();
+  } catch {
+    // CanvasKit cannot copy a grayscale image, but has already decoded it.
+    return image;
   }
+  return own(requireDecoded(decodedCopy));
 }
 
 // Native surfaces have no color space, so drawing an image directly ignores its ICC profile.
@@ -50,7 +60,7 @@ function drawTileInSrgb(canvas, context, { image, size, x, y }) {
 
 function createNormalizedImage(Skia, bytes) {
   return withScope((own) => {
-    const image = own(decodePixels(Skia, bytes));
+    const image = decodePixels({ Skia, own }, bytes);
     const imageSize = getImageSize(image);
     const size = scaleToEdge(imageSize, Math.min(MAX_PHOTO_EDGE, getLongEdge(imageSize)));
     const surface = own(
@@ -72,7 +82,7 @@ function createNormalizedImage(Skia, bytes) {
  * The caller disposes the image.
  */
 export function decodePhoto(Skia, bytes) {
-  inspectPhoto(Skia, bytes);
+  inspectPhoto(bytes);
   return createNormalizedImage(Skia, bytes);
 }
 

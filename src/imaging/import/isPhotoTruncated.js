@@ -1,12 +1,3 @@
-const HEADER_BYTE_COUNT = 12;
-const SIGNATURES = {
-  jpeg: /^\xff\xd8\xff/,
-  png: /^\x89PNG/,
-  gif: /^GIF8/,
-  webp: /^RIFF.{4}WEBP/s,
-  heic: /^.{4}ftyp(hei[cx]|mif1)/s,
-};
-
 const JPEG_START_OF_SCAN = 0xda;
 const JPEG_END_OF_IMAGE = [0xff, 0xd9];
 const PNG_END_CHUNK = [0x49, 0x45, 0x4e, 0x44];
@@ -42,13 +33,7 @@ const TRUNCATION_CHECKS = {
   webp: (bytes) => bytes.length < getRiffByteCount(bytes),
 };
 
-/** Identifies the format by content, since extensions are unreliable. Returns null if unknown. */
-export function detectPhotoFormat(bytes) {
-  const header = String.fromCharCode(...bytes.subarray(0, HEADER_BYTE_COUNT));
-  return Object.keys(SIGNATURES).find((format) => SIGNATURES[format].test(header)) ?? null;
-}
-
 /** Decoders report no error for a truncated file; they leave its missing rows blank. */
 export function isPhotoTruncated(bytes, format) {
-  return bytes.length < HEADER_BYTE_COUNT || (TRUNCATION_CHECKS[format]?.(bytes) ?? false);
+  return TRUNCATION_CHECKS[format]?.(bytes) ?? false;
 }
