@@ -11,6 +11,7 @@ import {
 
 export const ORIGIN = { x: 0, y: 0 };
 const ELLIPSE_SAMPLE_COUNT = 360;
+const MIN_POINT_COUNT = 8;
 const TAIL_ROOT_DEPTH = 70;
 const TAIL_HALF_WIDTH = 56;
 
@@ -40,7 +41,7 @@ function getEllipsePoints({ width, height }, spacing) {
     });
     perimeter += (Math.hypot(width * sin, height * cos) / 2) * step;
   }
-  const pointCount = 2 * Math.round(perimeter / spacing / 2);
+  const pointCount = Math.max(MIN_POINT_COUNT, 2 * Math.round(perimeter / spacing / 2));
   return Array.from({ length: pointCount }, (_, index) =>
     samples.findLast(({ arcLength }) => arcLength <= (index * perimeter) / pointCount),
   );

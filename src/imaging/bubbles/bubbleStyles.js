@@ -4,7 +4,7 @@ import {
   getCenteredRect,
   insetRect,
 } from '../shapes/pathData.js';
-import { getContrastingColor } from '../shapes/shapeColors.js';
+import { BLACK, getContrastingColor } from '../shapes/shapeColors.js';
 import {
   createBurstPath,
   createCloudPath,
@@ -15,6 +15,12 @@ import {
 
 const OUTLINE_WIDTH = 9;
 const MAX_CORNER_RADIUS = 110;
+// Keeps a white bubble distinct from a white background.
+const SHADOW_STROKES = [24, 14, 6].map((strokeWidth) => ({
+  stroke: BLACK,
+  strokeWidth,
+  opacity: 0.05,
+}));
 
 function createRoundedPath(body, inset = 0) {
   const radius = Math.min(MAX_CORNER_RADIUS, body.height / 2, body.width / 2);
@@ -77,11 +83,12 @@ export function getBubbleShapes({ style, tail, color }, body) {
   if (!createBodyPath) return [];
 
   const d = getBubblePath(style, body, tail);
-  const shapes = [{ d, fill: getContrastingColor(color) }];
-  if (isOutlined) {
-    // The fill covers the inner half of the stroke, and with it the seam between body and tail.
-    shapes.unshift({ d, stroke: color, strokeWidth: 2 * OUTLINE_WIDTH, strokeLinejoin: 'round' });
-  }
+  const strokes = isOutlined ? [{ stroke: color, strokeWidth: 2 * OUTLINE_WIDTH }] : SHADOW_STROKES;
+  // The fill covers the inner half of each stroke, and with it the seam between body and tail.
+  const shapes = [
+    ...strokes.map((stroke) => ({ d, strokeLinejoin: 'round', ...stroke })),
+    { d, fill: getContrastingColor(color) },
+  ];
   if (isDashed) {
     shapes.push({
       d: createRoundedPath(body, 20),

@@ -1,10 +1,10 @@
 import { OBJECT_UNIT_COUNT } from '../geometry/objectPlacement.js';
+import { clamp } from '../sizes.js';
 import { TextAlign, TextDirection } from '../skiaEnums.js';
 
 const FONT_SIZE = OBJECT_UNIT_COUNT;
 const FONT_WEIGHT = 700;
 const LINE_HEIGHT_RATIO = 1.2;
-const UNBOUNDED_WIDTH = 1000 * FONT_SIZE;
 const MIN_WRAP_WIDTH = 8 * FONT_SIZE;
 const MAX_WRAP_WIDTH = 12 * FONT_SIZE;
 const PREFERRED_ASPECT_RATIO = 3.5;
@@ -14,14 +14,18 @@ const RIGHT_TO_LEFT_TEXT = /^\P{L}*[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
 
 /** Wraps at the narrowest width that adds no line, so that the lines have similar lengths. */
 function wrapEvenly(paragraph) {
-  paragraph.layout(UNBOUNDED_WIDTH);
-  const area = paragraph.getLongestLine() * FONT_SIZE * LINE_HEIGHT_RATIO;
-  const preferredWidth = Math.sqrt(area * PREFERRED_ASPECT_RATIO);
-  let upperWidth = Math.min(
-    MAX_WRAP_WIDTH,
-    Math.max(MIN_WRAP_WIDTH, preferredWidth, paragraph.getMinIntrinsicWidth() + 1),
+  paragraph.layout(MAX_WRAP_WIDTH);
+  const textWidth = paragraph.getLineMetrics().reduce((sum, line) => sum + line.width, 0);
+  const preferredWidth = Math.sqrt(
+    textWidth * FONT_SIZE * LINE_HEIGHT_RATIO * PREFERRED_ASPECT_RATIO,
   );
-  let lowerWidth = paragraph.getMinIntrinsicWidth();
+  const longestWordWidth = Math.ceil(paragraph.getMinIntrinsicWidth()) + 1;
+  let lowerWidth = longestWordWidth;
+  let upperWidth = clamp(
+    Math.max(preferredWidth, longestWordWidth),
+    MIN_WRAP_WIDTH,
+    MAX_WRAP_WIDTH,
+  );
   paragraph.layout(upperWidth);
   const height = paragraph.getHeight();
   while (upperWidth - lowerWidth > WIDTH_PRECISION) {

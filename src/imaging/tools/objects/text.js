@@ -7,11 +7,12 @@ import { isReflection } from '../../geometry/affineMatrix.js';
 import { getPlacementMatrix } from '../../geometry/objectPlacement.js';
 import { createStrokePaint, drawShapes } from '../../shapes/drawShapes.js';
 import { BLACK, getContrastingColor } from '../../shapes/shapeColors.js';
-import { choice, color, number } from '../paramSchemas.js';
+import { choice, color, range } from '../paramSchemas.js';
 import { createPlacementParams } from './placementParams.js';
 
 export const MAX_BUBBLE_TEXT_LENGTH = 140;
 export const MAX_TAIL_LENGTH = 3000;
+const DEFAULT_TAIL = { angle: 2.1, length: 210 };
 const GLYPH_OUTLINE_WIDTH = 16;
 
 function drawGlyphOutlines(canvas, params, context) {
@@ -41,8 +42,8 @@ export const text = {
     style: choice('speech', Object.keys(BUBBLE_STYLES)),
     color: color(BLACK),
     tail: v.optional(
-      v.object({ angle: number(2.1, -Math.PI, Math.PI), length: number(170, 0, MAX_TAIL_LENGTH) }),
-      { angle: 2.1, length: 170 },
+      v.object({ angle: range(-Math.PI, Math.PI), length: range(0, MAX_TAIL_LENGTH) }),
+      DEFAULT_TAIL,
     ),
   },
 
