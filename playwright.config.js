@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+import { execSync } from 'node:child_process';
+import { getPorts } from './dev/addresses.js';
+
+const previewPort = getPorts(Number(process.env.DAPPLE_PORT_BASE)).preview;
+const chromiumPath =
+  process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+
+export default defineConfig({
+  outputDir: `test-results/${previewPort}`,
+  reporter: 'list',
+  workers: 1,
+  timeout: 240_000,
+  expect: { timeout: 45_000 },
+  use: {
+    baseURL: `http://127.0.0.1:${previewPort}`,
+    actionTimeout: 45_000,
+    deviceScaleFactor: 1,
+    hasTouch: true,
+    isMobile: true,
+    permissions: ['clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: chromiumPath, args: ['--enable-unsafe-swiftshader'] },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'screenshots', testDir: 'tests/screenshots', use: { deviceScaleFactor: 2 } },
+  ],
+  webServer: { command: 'node dev/servePreview.js', port: previewPort, reuseExistingServer: true },
+});

@@ -1,0 +1,23 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ActionSheetIOS, Platform } from 'react-native';
+
+// iOS draws its action sheet natively, so the test answers the call instead of pressing a view.
+const showIosSheet = jest
+  .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+  .mockImplementation(() => {});
+
+/** Chooses `label` in the open action menu. */
+export async function chooseMenuAction(label) {
+  if (Platform.OS === 'android') {
+    const buttons = await screen.findAllByRole('button', { name: label });
+    fireEvent.press(buttons.at(-1));
+    await waitFor(() => expect(buttons.at(-1)).not.toBeOnTheScreen());
+    return;
+  }
+  await waitFor(() => expect(showIosSheet.mock.lastCall[0].options).toContain(label));
+  const [{ options }, onSelect] = showIosSheet.mock.lastCall;
+  showIosSheet.mockClear();
+  act(() => {
+    onSelect(options.indexOf(label));
+  });
+}

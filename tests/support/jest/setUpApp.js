@@ -1,0 +1,29 @@
+import '@shopify/react-native-skia/jestSetup.js';
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup.js';
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// Jest has no layout, so lists are given a phone's size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 200 }),
+}));
+
+for (const [name, value] of Object.entries(globalThis.nodeGlobals)) {
+  Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
+}
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// Listeners and uploads update the app at any time, as on a phone, so updates outside act() are expected.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
