@@ -1,0 +1,107 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { backend } from '../support/emulatorBackend.js';
+import {
+  createFriendship,
+  createTestPost,
+  createTestUser,
+  createTestUsers,
+  signInWithPassword,
+} from '../support/factories.js';
+import { findMailedLinkPath } from '../support/mailedLinks.js';
+import { renderApp } from '../support/renderApp.js';
+
+async function pressControl(name, role = 'button') {
+  const controls = await screen.findAllByRole(role, { name });
+  await act(async () => fireEvent.press(controls[0]));
+}
+
+async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function openMailedLink(services, email) {
+  await screen.findByText('Check your inbox');
+  const linkPath = await findMailedLinkPath(email);
+  await act(async () => services.system.emitUrl(`dapple://${linkPath}`));
+}
+
+async function finishProfile(displayName) {
+  await fillField('Your name', displayName);
+  await pressControl(/accept the terms/, 'checkbox');
+  await pressControl('Start sharing');
+}
+
+it('check 7: with Send only, posts reach the friend’s feed and the friend’s posts do not return', async () => {
+  const [sender, friend] = await createTestUsers(backend, 2);
+  await createFriendship(sender, friend);
+  await createTestPost(friend, { caption: 'Earlier post by the friend' });
+  await renderApp({ user: sender });
+  await screen.findByText('Earlier post by the friend');
+
+  await pressControl('Friends', 'tab');
+  await pressControl('Send only', 'radio');
+  await pressControl('Feed', 'tab');
+  await waitFor(() => expect(screen.queryByText('Earlier post by the friend')).toBeNull());
+  await createTestPost(friend, { caption: 'New post by the friend' });
+  await createTestPost(sender, { caption: 'New post by the sender' });
+
+  await screen.findByText('New post by the sender');
+  expect(screen.queryByText('New post by the friend')).toBeNull();
+  await renderApp({ user: friend });
+  expect(await screen.findByText('New post by the sender')).toBeOnTheScreen();
+});
+
+it('check 11: without auto-accept, a request stays pending until it is accepted', async () => {
+  const [requester, addressee] = await createTestUsers(backend, 2);
+  const result = await requester.call('friendships.sendRequest', { userId: addressee.id });
+  await renderApp({ user: addressee });
+  await pressControl('Friends', 'tab');
+  await screen.findByText('Requests');
+
+  expect(result).toEqual({ status: 'pending' });
+  expect(screen.queryByText('1 friend')).toBeNull();
+  await pressControl('Accept');
+  expect(await screen.findByText('1 friend')).toBeOnTheScreen();
+});
+
+it('ends a sign-in link for a new address with a complete profile', async () => {
+  const email = `${randomUUID()}@example.com`;
+  const services = await renderApp();
+
+  await pressControl('Sign in');
+  await fillField('E-mail', `${email.toUpperCase()} `);
+  await pressControl('E-mail me a sign-in link');
+  await openMailedLink(services, email);
+  await finishProfile('Noor Haddad');
+
+  await pressControl('Your profile');
+  expect(await screen.findByText('Noor Haddad')).toBeOnTheScreen();
+});
+
+it('resumes an interrupted registration at launch', async () => {
+  const credentials = { email: `${randomUUID()}@example.com`, password: 'a long password' };
+  await backend.auth.createUser(credentials);
+  await renderApp({ user: credentials });
+
+  await finishProfile('Noor Haddad');
+
+  await pressControl('Your profile');
+  expect(await screen.findByText('Noor Haddad')).toBeOnTheScreen();
+});
+
+it('resets a forgotten password', async () => {
+  const { email } = await createTestUser(backend);
+  const services = await renderApp();
+
+  await pressControl('Sign in');
+  await fillField('E-mail', email);
+  await pressControl('Forgot it?');
+  await pressControl('Send reset link');
+  await openMailedLink(services, email);
+  await fillField('New password', 'another long password');
+  await pressControl('Save password');
+
+  await screen.findByLabelText('Your profile');
+  expect(await signInWithPassword({ email, password: 'another long password' })).not.toBeNull();
+});
