@@ -5,7 +5,12 @@
 export const NETWORKS = {
   mastodon: { label: 'Mastodon', linkMethod: 'oauth', example: 'mastodon.social' },
   pixelfed: { label: 'Pixelfed', linkMethod: 'oauth', example: 'pixelfed.social' },
-  bluesky: { label: 'Bluesky', linkMethod: 'appPassword', example: 'name.bsky.social' },
+  bluesky: {
+    label: 'Bluesky',
+    linkMethod: 'appPassword',
+    example: 'name.bsky.social',
+    appPasswordUrl: 'https://bsky.app/settings/app-passwords',
+  },
 };
 
 export const NETWORK_IDS = Object.keys(NETWORKS);
