@@ -74,7 +74,9 @@ async function createSymbol(id) {
     },
     icons[id].body.replaceAll('currentColor', MONOCHROME_COLOR),
   );
-  const content = flattenChildren(new DOMParser().parseFromString(svg).documentElement);
+  const content = flattenChildren(
+    new DOMParser().parseFromString(svg, 'image/svg+xml').documentElement,
+  );
   return formatElement('symbol', { id, viewBox: await measureViewBox(svg, width) }, content);
 }
 
