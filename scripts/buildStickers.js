@@ -1,5 +1,5 @@
-// Writes assets/stickers/stickers.svg: one <symbol> per sticker, reduced to the SVG subset that
-// src/imaging/stickers/stickerSheet.js parses, with a viewBox that fits the artwork.
+// Writes assets/stickers/stickers.tsv. Each row has a sticker's id, a viewBox that fits its artwork,
+// and its SVG elements, reduced to the subset that src/imaging/stickers/stickerSheet.js parses.
 import { writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
@@ -13,7 +13,7 @@ const ICON_SETS = [
   require('@iconify-json/noto/icons.json'),
   require('@iconify-json/mdi/icons.json'),
 ];
-const OUTPUT_URL = new URL('../assets/stickers/stickers.svg', import.meta.url);
+const OUTPUT_URL = new URL('../assets/stickers/stickers.tsv', import.meta.url);
 const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
 const MONOCHROME_COLOR = '#33231c';
 const MEASUREMENT_EDGE_PIXELS = 512;
@@ -62,7 +62,7 @@ async function measureViewBox(svg, iconEdge) {
     .join(' ');
 }
 
-async function createSymbol(id) {
+async function createRow(id) {
   const { icons, width } = ICON_SETS.find((iconSet) => id in iconSet.icons);
   const svg = formatElement(
     'svg',
@@ -77,12 +77,8 @@ async function createSymbol(id) {
   const content = flattenChildren(
     new DOMParser().parseFromString(svg, 'image/svg+xml').documentElement,
   );
-  return formatElement('symbol', { id, viewBox: await measureViewBox(svg, width) }, content);
+  return `${id}\t${await measureViewBox(svg, width)}\t${content}\n`;
 }
 
-const symbols = await Promise.all(Object.keys(STICKER_LABELS).map(createSymbol));
-// Metro rejects an SVG asset that has no size.
-await writeFile(
-  OUTPUT_URL,
-  `<svg xmlns="${SVG_NAMESPACE}" width="128" height="128">\n${symbols.join('\n')}\n</svg>\n`,
-);
+const rows = await Promise.all(Object.keys(STICKER_LABELS).map(createRow));
+await writeFile(OUTPUT_URL, rows.join(''));
