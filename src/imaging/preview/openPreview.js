@@ -10,6 +10,7 @@ import { drawPreview } from './drawPreview.js';
 import { createEffectThumbnails } from './effectThumbnails.js';
 import { createLoupes } from './loupes.js';
 import { createMaskTools } from './maskTools.js';
+import { createOverlayPictures } from './overlayPictures.js';
 import { createPreviewImages } from './previewImages.js';
 
 function getVisibleSteps(edit, { isOriginal, isUncropped }) {
@@ -18,12 +19,12 @@ function getVisibleSteps(edit, { isOriginal, isUncropped }) {
 }
 
 function recordFrame(session, edit, view) {
-  const { renderer, images, sourceSize } = session;
+  const { renderer, images, overlays, sourceSize } = session;
   const { width, pixelRatio = 1, liveOperationId, selection } = view;
   const geometry = view.isUncropped
     ? getUncroppedGeometry(sourceSize)
     : getGeometry(edit, sourceSize);
-  const steps = getVisibleSteps(edit, view);
+  const steps = getVisibleSteps(edit, view).map(overlays.toCachedStep);
   session.workingEdge = getWorkingEdge(
     sourceSize,
     toOutputLength(geometry, 1) * width * pixelRatio,
@@ -63,7 +64,8 @@ export async function openPreview(runtime, { photoBytes, readBrushBitmap }) {
   const images = createPreviewImages({ Skia, renderer, sourceImage });
   // `workingEdge` follows the latest frame, so that picking reads the pixels that are on screen.
   const workingEdge = getWorkingEdge(sourceSize, 0);
-  const session = { renderer, images, sourceSize, workingEdge };
+  const overlays = createOverlayPictures();
+  const session = { renderer, images, overlays, sourceSize, workingEdge };
   const thumbnails = createEffectThumbnails(runtime, session);
 
   function getMissingUris(edit, extraMasks = []) {
@@ -86,7 +88,9 @@ export async function openPreview(runtime, { photoBytes, readBrushBitmap }) {
     ...createLoupes(session),
     ...createMaskTools(session),
     dispose() {
-      [thumbnails, images, renderer, sourceImage].forEach((resource) => resource.dispose());
+      [thumbnails, overlays, images, renderer, sourceImage].forEach((resource) =>
+        resource.dispose(),
+      );
     },
   };
 }

@@ -52,7 +52,7 @@ uniform shader prepared;
 uniform float amount;
 
 half4 main(float2 position) {
-  float3 glow = saturate(1.6 * amount * prepared.eval(position).rgb);
+  float3 glow = saturate(2.2 * amount * prepared.eval(position).rgb);
   return half4(1.0 - (1.0 - photo.eval(position).rgb) * (1.0 - glow), 1);
 }`;
 

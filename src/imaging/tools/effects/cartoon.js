@@ -38,12 +38,14 @@ ${LUMA_SKSL}
 const float BAND_COUNT = 8.0;
 
 half4 main(float2 position) {
-  float3 color = pow(colors.eval(position).rgb, half3(0.85));
+  float3 color = colors.eval(position).rgb;
+  // Lifted shadows let the outlines show in dark areas.
+  color *= 1.0 + 1.1 * pow(1.001 - getLuma(color), 3.0);
   float luma = getLuma(color);
   float band = luma * BAND_COUNT;
   float bandLuma = (floor(band) + smoothstep(0.4, 0.6, fract(band))) / BAND_COUNT;
   float3 cel = saturate(mix(luma, bandLuma, 0.8) + 1.3 * (color - luma));
-  float outline = smoothstep(0.004, 0.011, -getLineResponse(position).y);
+  float outline = smoothstep(0.0035, 0.01, -getLineResponse(position).y);
   return half4(cel * (1.0 - 0.86 * outline), 1);
 }`;
 

@@ -1,7 +1,7 @@
 import { blurLayer } from '../../render/filters.js';
 import { strength } from '../paramSchemas.js';
 
-const DOT_PITCH = 8;
+const DOT_PITCH = 6.5;
 
 // Four inks, each on a screen at its traditional angle.
 const SKSL = `
@@ -12,7 +12,7 @@ const float4 ANGLES = radians(float4(15, 75, 0, 45));
 half4 main(float2 position) {
   float3 color = photo.eval(position).rgb;
   float black = smoothstep(0.35, 1.05, 1.0 - max(color.r, max(color.g, color.b)));
-  float4 amounts = float4(saturate((1.0 - color - black) / (1.0 - black)) * 0.9, black);
+  float4 amounts = float4(saturate((1.0 - color - black) / (1.0 - black)), black);
 
   float2 phase = position * radians(360.0) / pitch;
   float4 across = cos(phase.x * cos(ANGLES) + phase.y * sin(ANGLES));

@@ -7,7 +7,7 @@ const MIN_CELL_COUNT = 20;
 
 export const pixelate = {
   kind: 'pixel',
-  params: { strength: strength(45) },
+  params: { strength: strength(35) },
   isPreparedPerStrength: true,
   prepare: (context, photo, params) =>
     downsampleLayer(context, photo, (MIN_CELL_COUNT * 100) / params.strength),

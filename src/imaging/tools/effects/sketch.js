@@ -27,13 +27,13 @@ half4 main(float2 position) {
   paperPosition += 5.0 * getNoise(paperPosition / 45.0);
 
   // Both are relative to the surround, so a night scene is drawn as fully as a bright one.
-  float line = 1.0 - exp(min(0.0, 75.0 * (response.y + 0.0012) / (0.35 + surroundLuma)));
-  float darkness = saturate(1.0 - (response.x + 0.06) / (0.4 + 0.55 * surroundLuma));
+  float line = 1.0 - exp(min(0.0, 105.0 * (response.y + 0.0012) / (0.35 + surroundLuma)));
+  float darkness = saturate(1.0 - (response.x + 0.06) / min(0.38 + surroundLuma, 0.85));
 
   float blank = (1.0 - 0.26 * darkness)
-    * (1.0 - 0.4 * getHatching(paperPosition, float2(0.64, -0.77), 1.25 * darkness))
+    * (1.0 - 0.46 * getHatching(paperPosition, float2(0.64, -0.77), 1.25 * darkness))
     * (1.0 - 0.42 * getHatching(paperPosition, float2(0.94, 0.34), 1.9 * darkness - 0.9))
-    * (1.0 - 0.92 * line);
+    * (1.0 - 0.97 * line);
   float graphite = saturate((1.0 - blank) * (0.84 + 0.32 * tooth) + 0.025 * tooth);
   return half4(mix(float3(0.985, 0.975, 0.95), float3(0.11, 0.11, 0.13), graphite), 1);
 }`;

@@ -9,7 +9,7 @@ const skullWarp = defineRadialWarpTool({
 float2 mapPosition(float2 position) {
   float2 fromJaw = position - center - float2(0, 0.45 * radius);
   float2 fromBrow = position - center + float2(0, 0.3 * radius);
-  float2 jawShift = float2(0.75 * fromJaw.x, -0.2 * radius) * getFalloff(fromJaw, 0.75 * radius);
+  float2 jawShift = float2(0.45 * fromJaw.x, -0.2 * radius) * getFalloff(fromJaw, 0.75 * radius);
   float2 browShift = -0.32 * fromBrow * getFalloff(fromBrow, 0.8 * radius);
   return position + amount * (jawShift + browShift);
 }`,

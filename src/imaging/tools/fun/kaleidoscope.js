@@ -13,9 +13,10 @@ uniform float segmentAngle;
 
 float2 mapPosition(float2 position) {
   float2 offset = position - center;
-  // Angles start at the top, so the repeated wedge is the one above the center.
   float angle = atan(offset.x, 1e-4 - offset.y);
-  float folded = segmentAngle * (abs(fract(angle / segmentAngle + 0.5) - 0.5) - 0.25);
-  return mix(position, center + length(offset) * float2(sin(folded), -cos(folded)), amount);
+  float folded = segmentAngle * abs(fract(angle / segmentAngle + 0.5) - 0.5);
+  // The repeated wedge opens upwards from below the center, so it contains the subject there.
+  float2 apex = center + float2(0, 0.45 * min(photoSize.x, photoSize.y));
+  return mix(position, apex + 1.5 * length(offset) * float2(sin(folded), -cos(folded)), amount);
 }`,
 });

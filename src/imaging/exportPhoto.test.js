@@ -1,0 +1,65 @@
+import sharp from 'sharp';
+import { exportPhoto } from './exportPhoto.js';
+import { getMaxError } from './testSupport/pixelMath.js';
+import { countLeakedObjects } from './testSupport/skiaSpies.js';
+import { createEdit, encodePng, renderPixels, runtime } from './testSupport/testImages.js';
+
+const photoBytes = encodePng(96, 64, (x, y) => [2 * x, 4 * y, 90]);
+const edit = createEdit({ tool: 'swirl' }, { tool: 'blur' }, { tool: 'bloom' }, { tool: 'sepia' });
+
+it('writes a JPEG of the source size without EXIF data', async () => {
+  const { bytes } = await exportPhoto(runtime, { photoBytes, edit });
+
+  const { format, width, height, exif } = await sharp(Buffer.from(bytes)).metadata();
+  expect({ format, width, height, exif }).toEqual({ format: 'jpeg', width: 96, height: 64 });
+});
+
+it('limits the long edge to 4096 pixels', async () => {
+  const output = await renderPixels(
+    encodePng(8192, 8, () => [0, 0, 0]),
+    createEdit(),
+  );
+
+  expect([output.width, output.height]).toEqual([4096, 4]);
+});
+
+it('averages every source pixel when maxEdge reduces the photo', async () => {
+  const stripes = encodePng(256, 64, (x) => [x % 8 === 0 ? 240 : 0, 0, 0]);
+
+  const output = await renderPixels(stripes, createEdit(), { maxEdge: 32 });
+
+  expect(output.getPixel(16, 4)).toEqual([240 / 8, 0, 0]);
+});
+
+it('leaves no seam between the tiles of a large photo', async () => {
+  const create = { width: 1500, height: 1500, channels: 3, background: '#102030' };
+
+  const output = await renderPixels(await sharp({ create }).png().toBuffer(), createEdit());
+
+  expect(getMaxError({ ...output, width: 1 }, { getPixel: () => [16, 32, 48] })).toBe(0);
+});
+
+it('reports increasing progress from 0 to 1, with a value for each pass', async () => {
+  const fractions = [];
+
+  await exportPhoto(runtime, { photoBytes, edit, onProgress: (value) => fractions.push(value) });
+
+  expect(fractions).toEqual([...new Set(fractions)].sort());
+  expect([fractions[0], fractions.at(-1), fractions.length]).toEqual([0, 1, 6]);
+});
+
+it('disposes every Skia object that it creates', async () => {
+  expect(await countLeakedObjects(() => exportPhoto(runtime, { photoBytes, edit }))).toBe(0);
+});
+
+it('stops and disposes its images when the signal aborts between passes', async () => {
+  const controller = new AbortController();
+  const onProgress = (fraction) => fraction > 0.3 && controller.abort();
+  const options = { photoBytes, edit, onProgress, signal: controller.signal };
+
+  const leakedCount = await countLeakedObjects(() =>
+    expect(exportPhoto(runtime, options)).rejects.toThrow('aborted'),
+  );
+
+  expect(leakedCount).toBe(0);
+});
