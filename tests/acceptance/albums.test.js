@@ -1,0 +1,118 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { chooseMenuAction } from '../support/actionMenu.js';
+import { backend } from '../support/emulatorBackend.js';
+import {
+  addAlbumMember,
+  createJpeg,
+  createTestAlbum,
+  createTestComment,
+  createTestPost,
+  createTestUser,
+} from '../support/factories.js';
+import { renderApp } from '../support/renderApp.js';
+
+const ACCESS_DENIED_TITLE = 'You don’t have access';
+
+let owner;
+let otherUser;
+
+function openAlbumLink(albumId, options) {
+  return renderApp({ initialUrl: `dapple://albums/${albumId}`, ...options });
+}
+
+async function pressControl(label) {
+  fireEvent.press(await screen.findByLabelText(label));
+}
+
+async function confirmDialog(label) {
+  fireEvent.press(within(await screen.findByTestId('confirm dialog')).getByLabelText(label));
+}
+
+beforeEach(async () => {
+  [owner, otherUser] = await Promise.all([
+    createTestUser(backend, { displayName: 'Maya Lind' }),
+    createTestUser(backend, { displayName: 'Ken Sato' }),
+  ]);
+});
+
+it('check 9: a non-friend adds a photo to a public album, and it appears there', async () => {
+  const albumId = await createTestAlbum(owner, { visibility: 'public', contributorMode: 'anyone' });
+  const services = await openAlbumLink(albumId, { user: otherUser });
+  services.photoLibrary.setNextPhotos([{ bytes: await createJpeg() }]);
+
+  await pressControl('Add photo');
+  await chooseMenuAction('Add up to 50 as they are');
+
+  expect(await screen.findByText(/^Public · 1 photo/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Photo')).toBeOnTheScreen();
+});
+
+it('check 10: a non-member who opens the link to a private album is denied access', async () => {
+  const albumId = await createTestAlbum(owner, { visibility: 'private', title: 'Surprise party' });
+
+  await openAlbumLink(albumId, { user: otherUser });
+
+  expect(await screen.findByText(ACCESS_DENIED_TITLE)).toBeOnTheScreen();
+  expect(screen.queryByText('Surprise party')).toBeNull();
+});
+
+it('check 12: a deleted photo with comments leaves the album that another member has open', async () => {
+  const albumId = await createTestAlbum(owner);
+  await addAlbumMember(owner, albumId, otherUser);
+  const postId = await createTestPost(owner, { albumId, caption: 'Red umbrella' });
+  await createTestComment(otherUser, postId);
+  await openAlbumLink(albumId, { user: otherUser });
+  await screen.findByLabelText(/Red umbrella/);
+
+  await owner.call('posts.delete', { postId });
+
+  expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+});
+
+it('shows a missing album as a forbidden one, when the link reaches the running app', async () => {
+  const services = await renderApp();
+
+  act(() => services.system.emitUrl(`${services.config.webUrl}/albums/${randomUUID()}`));
+
+  expect(await screen.findByText(ACCESS_DENIED_TITLE)).toBeOnTheScreen();
+});
+
+it('keeps a removed contribution out of the album after a restart, and with its owner', async () => {
+  const albumId = await createTestAlbum(owner);
+  await addAlbumMember(owner, albumId, otherUser);
+  const postId = await createTestPost(otherUser, { albumId, caption: 'Red umbrella' });
+  await openAlbumLink(albumId, { user: owner });
+
+  fireEvent(await screen.findByLabelText(/Red umbrella/), 'longPress');
+  await confirmDialog('Remove');
+  await screen.findByText('Removed from the album');
+
+  await openAlbumLink(albumId, { user: owner });
+  expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+  await renderApp({ user: otherUser, initialUrl: `dapple://photos/${postId}` });
+  expect(await screen.findByText('Red umbrella')).toBeOnTheScreen();
+});
+
+it('withdraws Add photo when a contributor becomes a viewer', async () => {
+  const albumId = await createTestAlbum(owner);
+  await addAlbumMember(owner, albumId, otherUser, 'contributor');
+  await openAlbumLink(albumId, { user: otherUser });
+  await screen.findByLabelText('Add photo');
+
+  await owner.call('albums.setRole', { albumId, userId: otherUser.id, role: 'viewer' });
+
+  await waitFor(() => expect(screen.queryByLabelText('Add photo')).not.toBeOnTheScreen());
+});
+
+it('does not name in Activity an album that has become private', async () => {
+  const albumId = await createTestAlbum(owner, { title: 'Surprise party' });
+  await addAlbumMember(owner, albumId, otherUser);
+  await owner.call('albums.update', { albumId, visibility: 'private' });
+  await renderApp({ user: otherUser });
+
+  await pressControl('Activity, unread');
+
+  expect(await screen.findByLabelText('Maya Lind is now your friend')).toBeOnTheScreen();
+  expect(screen.queryByText(/Surprise party|invited you/)).toBeNull();
+});
