@@ -1,3 +1,16 @@
+@font-face {
+  font-family: 'DM Sans';
+  font-display: swap;
+  src: url('fonts/regular.ttf');
+}
+
+@font-face {
+  font-family: 'DM Sans';
+  font-weight: 700;
+  font-display: swap;
+  src: url('fonts/bold.ttf');
+}
+
 :root {
   color-scheme: light dark;
   --primary: #e41366;

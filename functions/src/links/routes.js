@@ -10,6 +10,7 @@ import {
 import { findReadablePost } from '../access/readAccess.js';
 import { idSchema } from '../framework/schemas.js';
 import { getAndroidAssociation, getAppleAssociation } from './appAssociations.js';
+import { createFontRouter } from './fontRouter.js';
 import { PREVIEW_IMAGE_NAME, renderPreviewImage } from './previewImage.js';
 import { findAlbumPreview, findPhotoPreview } from './publicPreviews.js';
 import { sendPage } from './renderPage.js';
@@ -84,5 +85,5 @@ export function createRouter(context) {
     response.json(getAndroidAssociation(context.config.appLinks));
   });
 
-  return router.use(sendMalformedLinkPage);
+  return router.use(createFontRouter(), sendMalformedLinkPage);
 }
