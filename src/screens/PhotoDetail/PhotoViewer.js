@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 import { IconButton } from '../../components/IconButton.js';
 import { ModalWindow } from '../../components/ModalWindow.js';
@@ -14,7 +15,12 @@ const MAX_SCALE = 6;
 export function PhotoViewer({ post, isVisible, onClose }) {
   const insets = useSafeAreaInsets();
   const photoSize = fitContainer(post.width / post.height, useWindowDimensions());
-  const closeOnSwipeDown = (direction) => direction === 'down' && onClose();
+
+  // Unlike its other callbacks, ResumableZoom calls `onSwipe` on the UI thread.
+  function closeOnSwipeDown(direction) {
+    'worklet';
+    if (direction === 'down') scheduleOnRN(onClose);
+  }
 
   return (
     <ModalWindow isVisible={isVisible} animationType="fade" onClose={onClose}>

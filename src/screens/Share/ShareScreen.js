@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import Send from 'lucide-react-native/icons/send';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen.js';
 import { CaptionField } from '../../components/sharing/CaptionField.js';
 import { OptionsForm } from '../../components/sharing/OptionsForm.js';
 import { SubmitBar } from '../../components/sharing/SubmitBar.js';
+import { usePlaces } from '../../hooks/usePlaces.js';
 import { useServices } from '../../hooks/useServices.js';
 import { selectDraft } from '../../store/draftsSlice.js';
 import { selectUserId } from '../../store/sessionSlice.js';
@@ -25,21 +26,27 @@ const DISCARD_PROMPT = {
   message: 'Your edits are kept. The caption and sharing choices will be lost.',
 };
 
-function createInitialOptions({ location }, albumId = null) {
-  return createShareOptions({
-    albumId,
-    location: location ? { ...location, placeName: getPlaceName(location) } : null,
-  });
+/** Names the photo's own coordinates once the gazetteer has loaded. */
+function useDefaultPlaceName({ getValues, resetField }) {
+  const places = usePlaces(Boolean(getValues('location')));
+  useEffect(() => {
+    const location = getValues('location');
+    if (!places || !location || location.placeName) return;
+    const defaultValue = { ...location, placeName: getPlaceName(places, location) };
+    resetField('location', { defaultValue });
+  }, [places, getValues, resetField]);
 }
 
 export function ShareScreen({ navigation, route }) {
-  const { draftId, albumId } = route.params;
+  const { draftId, albumId = null } = route.params;
   const dispatch = useDispatch();
   const { fileStore, haptics } = useServices();
   const userId = useSelector(selectUserId);
   const draft = useSelector((state) => selectDraft(state, draftId));
-  const [defaultValues] = useState(() => createInitialOptions(draft, albumId));
-  const form = useForm({ defaultValues });
+  const form = useForm({
+    defaultValues: createShareOptions({ albumId, location: draft?.location ?? null }),
+  });
+  useDefaultPlaceName(form);
   const getExport = useDraftExport(draftId);
 
   async function postPhoto(shareOptions) {

@@ -1,0 +1,84 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ActionSheetIOS } from 'react-native';
+import {
+  createFakePostsApi,
+  createNetworkError,
+  createPostDocument,
+} from '../../../tests/support/fakePostsApi.js';
+import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
+import { PhotoDetailScreen } from './PhotoDetailScreen.js';
+
+async function renderPhotoDetail({ ownerId = 'theo', comments = [] } = {}) {
+  const { api } = createFakePostsApi({ posts: [createPostDocument(0, { ownerId })], comments });
+  const dependencies = createTestDependencies({ userId: 'maya', api });
+  renderScreen({ PhotoDetail: PhotoDetailScreen }, { params: { postId: 'post0' }, dependencies });
+  await act(async () => {});
+  return dependencies;
+}
+
+const createComment = (id, authorId) => ({ id, authorId, body: `Comment ${id}`, createdAt: 0 });
+const getCommentField = () => screen.getByLabelText('Add a comment');
+const pressSend = () => act(async () => fireEvent.press(screen.getByLabelText('Send comment')));
+
+it('shows a comment before the server has stored it', async () => {
+  const { api } = await renderPhotoDetail();
+  api.comments.createComment.mockReturnValue(new Promise(() => {}));
+  fireEvent.changeText(getCommentField(), 'Lovely');
+  fireEvent.press(screen.getByLabelText('Send comment'));
+
+  expect(screen.getByLabelText('You: Lovely')).toBeOnTheScreen();
+  expect(getCommentField()).toHaveDisplayValue('');
+});
+
+it('keeps the text of a comment that fails to send', async () => {
+  const { api } = await renderPhotoDetail();
+  api.comments.createComment.mockRejectedValue(createNetworkError());
+  fireEvent.changeText(getCommentField(), 'Lovely');
+  await pressSend();
+
+  expect(screen.getByText(/^Not sent/)).toBeOnTheScreen();
+  expect(getCommentField()).toHaveDisplayValue('Lovely');
+});
+
+it('resends a failed comment under the same id', async () => {
+  const { api } = await renderPhotoDetail();
+  api.comments.createComment.mockRejectedValueOnce(createNetworkError());
+  fireEvent.changeText(getCommentField(), 'Lovely');
+  await pressSend();
+  await pressSend();
+
+  const [firstCall, secondCall] = api.comments.createComment.mock.calls;
+  expect(secondCall).toEqual(firstCall);
+  expect(screen.getAllByLabelText('You: Lovely')).toHaveLength(1);
+});
+
+it('allows a comment of 1,000 graphemes and no more', async () => {
+  await renderPhotoDetail();
+  fireEvent.changeText(getCommentField(), '👍🏽'.repeat(1000));
+  expect(screen.getByLabelText('Send comment')).toBeEnabled();
+
+  fireEvent.changeText(getCommentField(), '👍🏽'.repeat(1001));
+  expect(screen.getByLabelText('Send comment')).toBeDisabled();
+});
+
+it('loads earlier comments on request', async () => {
+  const comments = Array.from({ length: 31 }, (_, index) => createComment(`c${index}`, 'ken'));
+  await renderPhotoDetail({ comments });
+  expect(screen.queryByText('Comment c30')).toBeNull();
+  fireEvent.press(screen.getByLabelText('Show earlier comments'));
+
+  expect(await screen.findByText('Comment c30')).toBeOnTheScreen();
+});
+
+it.each([
+  ['its author', { ownerId: 'theo', authorId: 'maya' }, ['Delete comment']],
+  ['the photo’s owner', { ownerId: 'maya', authorId: 'ken' }, ['Delete comment', 'Report comment']],
+  ['another reader', { ownerId: 'theo', authorId: 'ken' }, ['Report comment']],
+])('limits the menu of a comment for %s', async (_, { ownerId, authorId }, expectedLabels) => {
+  const showMenu = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockReturnValue();
+  await renderPhotoDetail({ ownerId, comments: [createComment('a', authorId)] });
+  fireEvent.press(screen.getByText('Comment a'));
+
+  const [{ options }] = showMenu.mock.lastCall;
+  expect(options.filter((label) => label.endsWith('comment'))).toEqual(expectedLabels);
+});

@@ -1,0 +1,80 @@
+import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
+import { SEED_POSTS } from '../../dev/seed/posts.js';
+import { captureWithText } from '../support/captureWithText.js';
+import { backend, getServerUrl } from '../support/emulatorBackend.js';
+import { createTestUser } from '../support/factories.js';
+import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
+
+const { brushes, longest, privateCoffee, redBowl } = SEED_POSTS;
+const WITH_SMALL = { hasSmallVariant: true };
+const FIRESTORE_URLS = `${getServerUrl('firestore')}/**`;
+
+async function chooseOption(page, label) {
+  await getControl(page, 'Photo options').tap();
+  await page.getByText(label, { exact: true }).tap();
+}
+
+test('feed and photo, signed out', async ({ page }) => {
+  await page.goto(`/photos/${privateCoffee.id}`);
+  await captureWithText(page, 'You don’t have access', 'photo-denied');
+  await getControl(page, 'Back to feed').tap();
+  await captureWithText(page, 'Edit a photo', 'feed-signed-out', WITH_SMALL);
+  await page.goto(`/photos/${longest.id}`);
+  await page.getByText('No comments yet').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'photo-longest', WITH_SMALL);
+});
+
+test('feed without posts', async ({ page, context }) => {
+  await signIn(page, await createTestUser(backend, { displayName: 'Noor Haddad' }));
+  await captureWithText(page, 'Your feed starts here', 'feed-empty');
+  await context.setOffline(true);
+  await captureWithText(page, 'You’re offline', 'feed-empty-offline', WITH_SMALL);
+  await context.setOffline(false);
+
+  await page.route(FIRESTORE_URLS, () => {});
+  await page.reload();
+  await expect(page.getByLabel('Loading photo').first()).toBeVisible();
+  await captureScreen(page, 'feed-loading');
+  await captureWithText(page, 'No connection', 'feed-error');
+});
+
+test('feed and photo', async ({ page, context }) => {
+  await signIn(page, TEST_ACCOUNTS.maya);
+  await captureWithText(page, redBowl.caption, 'feed-default', WITH_SMALL);
+  await page.getByLabel('Photo options').first().tap();
+  await captureWithText(page, 'Report photo', 'feed-menu');
+  await page.getByText('Cancel').tap();
+
+  await getControl(page, `Photo: ${brushes.caption}`).tap();
+  await captureWithText(page, 'Sent to Mastodon', 'photo-owner', WITH_SMALL);
+  await getControl(page, `Photo: ${brushes.caption}`).tap();
+  await expect(page.getByTestId('zoomable photo')).toBeVisible();
+  await captureScreen(page, 'photo-zoom');
+  await getControl(page, 'Close').tap();
+  await page.getByText(/^Liked by/).tap();
+  await captureWithText(page, TEST_ACCOUNTS.walt.displayName, 'likes-default');
+  await getControl(page, 'Back').tap();
+
+  await getControl(page, 'Photo options').tap();
+  await captureWithText(page, 'Delete photo', 'photo-menu');
+  await page.getByText('Delete photo').tap();
+  await captureWithText(page, 'Delete this photo?', 'photo-delete');
+  await getControl(page, 'Cancel').tap();
+  for (const label of ['Edit caption', 'Edit location', 'Change sharing']) {
+    await chooseOption(page, label);
+    await expect(getControl(page, 'Save')).toBeVisible();
+    await captureScreen(page, `${label.toLowerCase().replace(' ', '-')}-default`);
+    await getControl(page, 'Back').tap();
+  }
+
+  await getControl(page, 'Comment, 3 comments').tap();
+  await captureScreen(page, 'photo-comments');
+  await context.setOffline(true);
+  await getControl(page, 'Add a comment', 'textbox').fill('Bring yours next time!');
+  await getControl(page, 'Send comment').tap();
+  await captureWithText(page, 'Not sent', 'photo-comment-error');
+  await getControl(page, 'Back').tap();
+  await getControl(page, 'Discard').tap();
+  await getControl(page, 'Feed', 'tab').tap();
+  await captureScreen(page, 'feed-offline');
+});

@@ -1,0 +1,64 @@
+import { openPhoto } from '../support/browserPhotoLibrary.js';
+import { captureWithText } from '../support/captureWithText.js';
+import { backend } from '../support/emulatorBackend.js';
+import { addAlbumMember, createTestAlbum, createTestUser } from '../support/factories.js';
+import { expect, getControl, test } from '../support/playwright.js';
+
+const WITH_SMALL = { hasSmallVariant: true };
+// Uploads have no query string, unlike the renditions that the screens download.
+const UPLOAD_URLS = /\/media\/posts\/[^?]+$/;
+
+async function openShare(page, photoName, caption) {
+  await openPhoto(page, photoName);
+  await getControl(page, 'Share').tap();
+  await getControl(page, 'Caption', 'textbox').fill(caption);
+}
+
+test('share sheet and upload queue', async ({ page, context }) => {
+  const user = await createTestUser(backend, { displayName: 'Noor Haddad' });
+  const albumOwner = await createTestUser(backend);
+  const albumId = await createTestAlbum(albumOwner, { title: 'Sunday walks' });
+  await addAlbumMember(albumOwner, albumId, user);
+
+  await page.goto('/');
+  await openShare(page, 'red-bowl', 'The last fig of the season');
+  await captureWithText(page, 'Sign in to share', 'share-signed-out');
+  await getControl(page, 'Sign in to post').tap();
+  await getControl(page, 'E-mail', 'textbox').fill(user.email);
+  await page.getByLabel('Password', { exact: true }).fill(user.password);
+  await getControl(page, 'Sign in').tap();
+  await captureWithText(page, 'Who can see it', 'share-default', WITH_SMALL);
+  await getControl(page, 'Post').tap();
+  await expect(getControl(page, 'Photo: The last fig of the season')).toBeVisible();
+
+  await openShare(page, 'forest-stream', 'We followed the water all the way down. '.repeat(13));
+  await getControl(page, 'Album', 'radio').tap();
+  await captureWithText(page, '520 / 500', 'share-invalid', WITH_SMALL);
+  await getControl(page, 'Caption', 'textbox').fill('Down by the stream');
+  await getControl(page, 'Album, None').tap();
+  await getControl(page, 'Sunday walks', 'radio').tap();
+  await getControl(page, 'Friends', 'radio').tap();
+  await captureWithText(page, 'Take it out of the album?', 'share-leave-album');
+  await getControl(page, 'Cancel').tap();
+  await albumOwner.call('albums.setRole', { albumId, userId: user.id, role: 'viewer' });
+  await getControl(page, 'Post').tap();
+  await captureWithText(page, 'Couldn’t post 1 photo', 'feed-upload-failed');
+
+  await page.route(UPLOAD_URLS, () => {});
+  await openShare(page, 'two-dogs', 'Made two friends');
+  await getControl(page, 'Post').tap();
+  await captureWithText(page, 'Posting 1 photo', 'feed-uploading');
+  await page.getByText('Posting 1 photo').tap();
+  await captureWithText(page, 'Change album', 'uploads-default');
+  await context.setOffline(true);
+  await captureWithText(page, 'Waiting for network', 'uploads-offline', WITH_SMALL);
+
+  await getControl(page, 'Cancel').tap();
+  await captureWithText(page, 'Cancel this upload?', 'uploads-cancel');
+  await getControl(page, 'Don’t post it').tap();
+  await getControl(page, 'Cancel').tap();
+  await getControl(page, 'Don’t post it').tap();
+  await context.setOffline(false);
+  await getControl(page, 'Clear').tap();
+  await captureWithText(page, 'Nothing to upload', 'uploads-empty');
+});
