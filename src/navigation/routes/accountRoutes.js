@@ -10,6 +10,7 @@ import { FriendListScreen } from '../../screens/Profile/FriendListScreen.js';
 import { ProfileScreen } from '../../screens/Profile/ProfileScreen.js';
 import { BlockedPeopleScreen } from '../../screens/Settings/BlockedPeopleScreen.js';
 import { DeleteAccountScreen } from '../../screens/Settings/DeleteAccountScreen.js';
+import { SettingsScreen } from '../../screens/Settings/SettingsScreen.js';
 import { CheckInboxScreen } from '../../screens/SignIn/CheckInboxScreen.js';
 import { FinishProfileScreen } from '../../screens/SignIn/FinishProfileScreen.js';
 import { NewPasswordScreen } from '../../screens/SignIn/NewPasswordScreen.js';
@@ -52,6 +53,7 @@ export const accountRoutes = {
   Profile: { component: ProfileScreen },
   EditProfile: { component: EditProfileScreen },
   FriendList: { component: FriendListScreen },
+  Settings: { component: SettingsScreen },
   BlockedPeople: { component: BlockedPeopleScreen },
   DeleteAccount: { component: DeleteAccountScreen },
   About: { component: AboutScreen },
