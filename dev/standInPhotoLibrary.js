@@ -82,7 +82,7 @@ export function createStandInPhotoLibrary({ fileStore, device }) {
       if (device.isGalleryFull()) {
         throw new CodedError(ErrorCode.STORAGE_WRITE_FAILED, 'no space left on device');
       }
-      device.addToGallery(await fileStore.readBytes(uri));
+      await device.addToGallery(await fileStore.readBytes(uri));
     },
   };
 }

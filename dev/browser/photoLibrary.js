@@ -60,17 +60,19 @@ async function choosePhotos({ source, maxCount }) {
 
 /**
  * The gallery is the browser's download directory. `window.previewPhotoLibrary` lets Playwright or
- * the developer console read saved photos, refuse a permission or simulate a full disk.
+ * the developer console read saved photos, refuse a permission or simulate a full or slow disk.
  */
 export function createBrowserPhotoLibrary({ fileStore }) {
   const state = {
     permissions: { library: true, camera: true, gallery: true },
     isGalleryFull: false,
+    saveDelay: null,
     savedPhotoUrls: [],
   };
   window.previewPhotoLibrary = state;
 
-  function addToGallery(bytes) {
+  async function addToGallery(bytes) {
+    await state.saveDelay?.promise;
     const href = URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
     state.savedPhotoUrls.push(href);
     Object.assign(document.createElement('a'), { href, download: 'Dapple.jpg' }).click();
