@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createImagingRuntime } from '../src/imaging/runtime.js';
 
 // Paths are relative to the repository root, where npm runs its scripts.
-const STICKER_SHEET_PATH = 'assets/stickers/stickers.svg';
+const STICKER_SHEET_PATH = 'assets/stickers/stickers.tsv';
 // CanvasKit has no system fonts, so these stand in for a phone's fallbacks.
 const FONT_PATHS = {
   'DM Sans': '@expo-google-fonts/dm-sans/700Bold/DMSans_700Bold.ttf',

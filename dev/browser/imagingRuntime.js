@@ -4,7 +4,7 @@ import emojiFont from '@fontsource/noto-color-emoji/files/noto-color-emoji-emoji
 import chineseFont from '@fontsource/noto-sans-sc/files/noto-sans-sc-chinese-simplified-700-normal.woff2';
 import { Skia } from '@shopify/react-native-skia';
 import { Asset } from 'expo-asset';
-import stickerSheetAsset from '../../assets/stickers/stickers.svg';
+import stickerSheetAsset from '../../assets/stickers/stickers.tsv';
 import { createImagingRuntime } from '../../src/imaging/runtime.js';
 import { createWebGlSurfaceFactory } from './webGlSurfaces.js';
 

@@ -1,6 +1,6 @@
 import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
 import { Skia } from '@shopify/react-native-skia';
-import stickerSheetAsset from '../../assets/stickers/stickers.svg';
+import stickerSheetAsset from '../../assets/stickers/stickers.tsv';
 import { createImagingRuntime } from '../imaging/runtime.js';
 import { getAssetFile } from './getAssetFile.js';
 
