@@ -74,7 +74,7 @@ export function LabeledSlider({
       </AppText>
       <Slider
         testID={`${label} slider`}
-        importantForAccessibility="no-hide-descendants"
+        importantForAccessibility="no"
         style={styles.slider}
         value={value}
         minimumValue={minimum}

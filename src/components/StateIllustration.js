@@ -1,12 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../styles/theme.js';
 import { radii } from '../styles/tokens.js';
 
+const SHORT_WINDOW_HEIGHT = 640;
+
 export function StateIllustration({ icon: Icon }) {
   const { colors } = useTheme();
+  const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const frontColors = { backgroundColor: colors.primarySubtle, borderColor: colors.background };
   return (
-    <View aria-hidden style={styles.canvas}>
+    <View aria-hidden style={[styles.canvas, isCompact && styles.compact]}>
       <View style={[styles.backCard, { backgroundColor: colors.accent }]} />
       <View style={[styles.frontCard, frontColors]}>
         <Icon size={48} color={colors.primary} />
@@ -19,6 +22,7 @@ export function StateIllustration({ icon: Icon }) {
 
 const styles = StyleSheet.create({
   canvas: { width: 188, height: 156 },
+  compact: { marginVertical: -32, transform: [{ scale: 0.6 }] },
   backCard: {
     position: 'absolute',
     left: 22,

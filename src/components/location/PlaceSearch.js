@@ -42,7 +42,12 @@ export function PlaceSearch({ ref, isLocating, onLocate, onSelect, children }) {
   );
 
   return (
-    <View style={styles.overlay}>
+    <View
+      style={[
+        styles.overlay,
+        hasText ? { backgroundColor: colors.background } : styles.passThrough,
+      ]}
+    >
       <SearchField
         ref={ref}
         label="Search a place"
@@ -55,11 +60,7 @@ export function PlaceSearch({ ref, isLocating, onLocate, onSelect, children }) {
       />
       {!hasText && children}
       {hasText && suggestions && (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          style={styles.suggestions}
-        >
+        <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
           <RowGroup>
             {suggestions.map((place) => (
               <Row
@@ -92,9 +93,8 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: spacing.xxl,
-    pointerEvents: 'box-none',
   },
+  passThrough: { pointerEvents: 'box-none' },
   field: { borderRadius: radii.pill, ...shadows.floating },
   spinner: { width: TOUCH_TARGET_SIZE },
-  suggestions: { flexGrow: 0, borderRadius: radii.card, ...shadows.floating },
 });

@@ -14,7 +14,7 @@ export function LocationPrompt({ error, onLocate, onTypePlace }) {
     return (
       <EmptyState
         icon={MapPinned}
-        title="See photos taken near you"
+        title="See photos near you"
         message="Dapple uses your location only to find them. No one else sees where you are."
         actions={[{ label: 'Use my location', onPress: onLocate }, typePlaceAction]}
       />

@@ -9,14 +9,13 @@ import { PlaceSearch } from '../../components/location/PlaceSearch.js';
 import { TileMap } from '../../components/location/TileMap.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { shadows } from '../../styles/tokens.js';
-import { getZoomForDistance } from '../../utilities/mapZoom.js';
+import { getSearchCamera } from './getSearchCamera.js';
 import { NearbyPanel } from './NearbyPanel.js';
 import { useNearbyPosts } from './useNearbyPosts.js';
 import { usePins } from './usePins.js';
 
 const RADIUS_OPTIONS = MAP_RADII_KM.map((value) => ({ value, label: `${value} km` }));
 const DEFAULT_RADIUS_KM = 5;
-const CIRCLE_WIDTH_FRACTION = 0.92;
 // "Search this area" shows after a pan of this fraction of the radius.
 const MIN_PAN_FRACTION = 0.2;
 // Keeps a zoom that the map rounds down inside the requested integer level.
@@ -25,16 +24,13 @@ const NO_POSTS = [];
 
 export function NearbyMap({ origin, userPosition, searchProps, onOriginChange }) {
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
   const search = useNearbyPosts(origin, radiusKm);
 
   const searchCamera = useMemo(
-    () => ({
-      center: origin,
-      zoom: getZoomForDistance(radiusKm * 2, origin.lat, width * CIRCLE_WIDTH_FRACTION),
-    }),
-    [origin, radiusKm, width],
+    () => getSearchCamera(origin, radiusKm, { width, height }),
+    [origin, radiusKm, width, height],
   );
   // Each new search resets the camera, the viewport and the opened group.
   const initialView = {

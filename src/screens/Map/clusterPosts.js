@@ -1,7 +1,7 @@
 import Supercluster from 'supercluster';
 import { MAX_TILE_ZOOM } from '../../../functions/shared/limits.js';
 
-const CLUSTER_OPTIONS = { extent: 256, radius: 64, maxZoom: MAX_TILE_ZOOM };
+const CLUSTER_OPTIONS = { extent: 256, radius: 52, maxZoom: MAX_TILE_ZOOM };
 const GLOBAL_BOUNDS = [-180, -90, 180, 90];
 
 /**

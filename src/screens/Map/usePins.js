@@ -27,12 +27,15 @@ export function usePins(posts, zoom) {
   const [postIdsByDrawnPinId] = useState(() => new Map());
   const [imageUris, setImageUris] = useState({});
 
+  useEffect(() => () => postIdsByDrawnPinId.clear(), [postIdsByDrawnPinId]);
+
   useEffect(() => {
     async function drawPinImage(pin) {
       const url = mediaStore.urlFor(pin.posts[0].storageKey, 'thumbnail');
       // A pin whose thumbnail did not download still marks the photo.
       const thumbnailBytes = await api.map.downloadThumbnail(url).catch(() => null);
       if (pin.posts.length > 1) await imagingRuntime.loadAssets();
+      if (!postIdsByDrawnPinId.has(pin.id)) return;
       const options = { thumbnailBytes, postCount: pin.posts.length, pixelRatio: PixelRatio.get() };
       const imageUri = renderPin(imagingRuntime, options);
       setImageUris((previousUris) => ({

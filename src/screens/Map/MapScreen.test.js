@@ -1,0 +1,87 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
+import { MapScreen } from './MapScreen.js';
+
+const POSITION = { lat: 50, lng: 10 };
+
+function createPost(id, lngOffset = 0) {
+  return { id, storageKey: `posts/owner/${id}`, lat: 50, lng: 10 + lngOffset, distanceKm: 1 };
+}
+
+function renderMap({ permission = 'granted', posts = [], isTruncated = false, params } = {}) {
+  const searchNearby = jest.fn(async () => ({ posts, isTruncated }));
+  const dependencies = createTestDependencies({
+    locationState: { permission, position: POSITION },
+    api: { map: { searchNearby, downloadThumbnail: async () => null } },
+  });
+  renderScreen({ Map: MapScreen }, { dependencies, params });
+  return searchNearby;
+}
+
+it('searches around the position only after the user asks for it', async () => {
+  const searchNearby = renderMap({ permission: 'undetermined' });
+  const locateButton = await screen.findByText('Use my location');
+  expect(searchNearby).not.toHaveBeenCalled();
+
+  fireEvent.press(locateButton);
+
+  await waitFor(() => expect(searchNearby).toHaveBeenCalledWith(POSITION, 5));
+});
+
+it('asks for a typed place when location services are off', async () => {
+  renderMap({ permission: 'servicesOff' });
+
+  expect(await screen.findByText(/Turn on location services, or type a place/)).toBeOnTheScreen();
+});
+
+it('searches around the center that another screen passes', async () => {
+  const center = { lat: -20, lng: 30 };
+  const searchNearby = renderMap({ params: { center } });
+
+  await screen.findByText('No photos within 5 km');
+
+  expect(searchNearby.mock.calls).toEqual([[center, 5]]);
+});
+
+it('searches again with a new radius', async () => {
+  const searchNearby = renderMap();
+
+  fireEvent.press(await screen.findByRole('radio', { name: '25 km' }));
+
+  await screen.findByText('No photos within 25 km');
+  expect(searchNearby).toHaveBeenLastCalledWith(POSITION, 25);
+});
+
+it('searches the panned area on request', async () => {
+  const searchNearby = renderMap();
+  const center = { lat: 50.1, lng: 10 };
+  fireEvent(await screen.findByTestId('map'), 'viewportChange', { center, zoom: 12 });
+
+  fireEvent.press(screen.getByText('Search this area'));
+
+  await screen.findByText('No photos within 5 km');
+  expect(searchNearby).toHaveBeenLastCalledWith(center, 5);
+});
+
+it('says when it shows only some of the photos', async () => {
+  renderMap({ posts: [createPost('a')], isTruncated: true });
+
+  expect(await screen.findByText(/only some of the photos/)).toBeOnTheScreen();
+});
+
+it('splits a cluster when the map zooms in', async () => {
+  renderMap({ posts: [createPost('a'), createPost('b', 0.002)] });
+  await screen.findByLabelText('Group of 2 photos');
+
+  fireEvent(screen.getByTestId('map'), 'viewportChange', { center: POSITION, zoom: 17 });
+
+  await waitFor(() => expect(screen.getAllByTestId('map pin')).toHaveLength(2));
+});
+
+it('lists the photos of a cluster that no zoom can split', async () => {
+  renderMap({ posts: [createPost('a'), createPost('b'), createPost('c', 0.06)] });
+
+  fireEvent.press(await screen.findByLabelText('Group of 2 photos'));
+
+  expect(screen.getByText('2 photos at this spot')).toBeOnTheScreen();
+});

@@ -1,0 +1,71 @@
+import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
+import {
+  captureScreen,
+  dragTouches,
+  expect,
+  getControl,
+  signIn,
+  test,
+} from '../support/playwright.js';
+
+async function openMap(page, permission) {
+  await getControl(page, 'Map', 'tab').waitFor();
+  await page.evaluate(
+    (value) => Object.assign(window.locationState, { permission: value }),
+    permission,
+  );
+  await getControl(page, 'Map', 'tab').tap();
+}
+
+test('map without a position', async ({ page }) => {
+  await page.goto('/');
+  await openMap(page, 'denied');
+  await expect(getControl(page, 'Use my location')).toBeVisible();
+  await captureScreen(page, 'map-permission', { hasSmallVariant: true });
+
+  await getControl(page, 'Use my location').tap();
+  await expect(getControl(page, 'Open settings')).toBeVisible();
+  await captureScreen(page, 'map-refused');
+
+  await page.getByLabel('Search a place').fill('portland');
+  await expect(page.getByText('Oregon, United States')).toBeVisible();
+  await captureScreen(page, 'map-suggestions');
+
+  await page.getByText('Oregon, United States').tap();
+  await expect(page.getByText('No photos within 5 km of Portland')).toBeVisible();
+  await captureScreen(page, 'map-empty');
+});
+
+test('map with photos', async ({ page, context }) => {
+  await signIn(page, TEST_ACCOUNTS.maya);
+  await openMap(page, 'granted');
+  await expect(page.getByTestId('map pin').nth(3)).toBeVisible();
+  await captureScreen(page, 'map-photos', { hasSmallVariant: true });
+
+  await dragTouches(page, [
+    [
+      { x: 350, y: 580 },
+      { x: 290, y: 540 },
+    ],
+  ]);
+  await expect(getControl(page, 'Search this area')).toBeVisible();
+  await captureScreen(page, 'map-panned');
+
+  await context.setOffline(true);
+  await getControl(page, 'Search this area').tap();
+  await expect(getControl(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'map-offline');
+});
+
+test('location picker', async ({ page }) => {
+  await signIn(page, TEST_ACCOUNTS.maya);
+  await getControl(page, 'Albums', 'tab').tap();
+  await getControl(page, 'New album').tap();
+  await getControl(page, 'Location, Add a place').tap();
+  await expect(page.getByText('Where was this?')).toBeVisible();
+  await captureScreen(page, 'location-empty');
+
+  await getControl(page, 'Go to my location').tap();
+  await expect(getControl(page, 'San Francisco', 'heading')).toBeVisible();
+  await captureScreen(page, 'location-chosen', { hasSmallVariant: true });
+});
