@@ -14,7 +14,7 @@ const LOG_EXCERPT_LINE_COUNT = 25;
 const CLI_ENVIRONMENT = {
   // Without a limit, each concurrent request starts a worker process of about 140 MB.
   FUNCTIONS_EMULATOR_PARALLEL: '4',
-  FUNCTIONS_DISCOVERY_TIMEOUT: String(START_TIMEOUT_SECONDS),
+  FUNCTIONS_DISCOVERY_TIMEOUT: '90',
   // Discovery otherwise listens on a random port from 8000 to 9000, which can be Metro's.
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   JAVA_TOOL_OPTIONS: '-Xmx1g',

@@ -50,10 +50,7 @@ async function createAlbum(users, { id: albumId, ownerId, roles, ...fields }) {
   }
 }
 
-async function createProfilesAndAlbums(users) {
-  for (const { id, displayName } of Object.values(TEST_ACCOUNTS)) {
-    await users[id].call('accounts.createProfile', { displayName });
-  }
+async function createFriendshipsAndAlbums(users) {
   for (const friendship of FRIENDSHIPS) await createFriendship(users, friendship);
   for (const album of Object.values(SEED_ALBUMS)) await createAlbum(users, album);
 }
@@ -90,9 +87,10 @@ export async function seedBackend(portBase) {
   const users = {};
   for (const account of Object.values(TEST_ACCOUNTS)) {
     users[account.id] = await client.createLogin(account);
+    await users[account.id].call('accounts.createProfile', { displayName: account.displayName });
   }
 
-  const [avatarKeys] = await Promise.all([uploadImages(users), createProfilesAndAlbums(users)]);
+  const [avatarKeys] = await Promise.all([uploadImages(users), createFriendshipsAndAlbums(users)]);
   for (const [userId, avatarKey] of Object.entries(avatarKeys)) {
     await users[userId].call('accounts.updateProfile', { avatarKey });
   }
