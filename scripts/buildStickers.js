@@ -19,8 +19,13 @@ const MONOCHROME_COLOR = '#33231c';
 const MEASUREMENT_EDGE_PIXELS = 512;
 const INHERITED_ATTRIBUTE = /^(fill|stroke)/;
 
+// react-native-svg reads a gradient offset without a leading zero as 0.
+function formatValue(value) {
+  return String(value).replace(/^\./, '0.');
+}
+
 function formatElement(name, attributes, content) {
-  const pairs = Object.entries(attributes).map(([key, value]) => ` ${key}="${value}"`);
+  const pairs = Object.entries(attributes).map(([key, value]) => ` ${key}="${formatValue(value)}"`);
   return `<${name}${pairs.join('')}${content ? `>${content}</${name}>` : '/>'}`;
 }
 

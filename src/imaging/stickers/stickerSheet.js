@@ -1,4 +1,4 @@
-// Reads assets/stickers/stickers.svg, which scripts/buildStickers.js reduces to paths and
+// Reads assets/stickers/stickers.tsv, whose SVG scripts/buildStickers.js reduces to paths and
 // gradients. Skia's own SVG module is not used, because it does not run outside a phone.
 import {
   createRotation,
@@ -89,9 +89,8 @@ function parseShapes(content) {
 }
 
 function parseArtwork(stickerSheet, stickerId) {
-  const start = stickerSheet.indexOf(`<symbol id="${stickerId}"`);
-  const symbol = stickerSheet.slice(start, stickerSheet.indexOf('</symbol>', start));
-  const [, viewBox, content] = symbol.match(/viewBox="([^"]*)">(.*)/);
+  const row = stickerSheet.split('\n').find((line) => line.startsWith(`${stickerId}\t`));
+  const [, viewBox, content] = row.split('\t');
   const [x, y, width, height] = parseNumbers(viewBox);
   return {
     viewBox: { x, y, width, height },

@@ -130,16 +130,16 @@ describe('text', () => {
 });
 
 describe('sticker', () => {
-  it('draws every sticker as librsvg draws its symbol', async () => {
+  it('draws every sticker as librsvg draws its SVG', async () => {
     const photoBytes = encodePng(96, 96, () => GRAY);
+    await runtime.loadAssets();
+    const { stickerSheet } = runtime.getAssets();
+    const rows = stickerSheet.split('\n').map((line) => line.split('\t'));
     const mismatchedIds = [];
     for (const stickerId of Object.keys(STICKER_LABELS)) {
       const { data } = await renderTools(photoBytes, { sticker: { stickerId, size: 1 } });
-      const symbol = runtime
-        .getAssets()
-        .stickerSheet.split('\n')
-        .find((line) => line.startsWith(`<symbol id="${stickerId}"`));
-      const svg = `<svg width="96" height="96"><rect width="96" height="96" fill="gray"/>${symbol}<use href="#${stickerId}"/></svg>`;
+      const [, viewBox, content] = rows.find(([id]) => id === stickerId);
+      const svg = `<svg width="96" height="96"><rect width="96" height="96" fill="gray"/><svg viewBox="${viewBox}">${content}</svg></svg>`;
       const expectedData = await sharp(Buffer.from(svg)).raw().toBuffer();
       if (getMeanError(data, expectedData) > 1) mismatchedIds.push(stickerId);
     }
