@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { MAIL_KINDS, MAX_MAIL_NOTE_LENGTH } from '../../shared/mail.js';
+import { createNotFoundError } from '../access/readAccess.js';
+import { getDocument } from '../framework/documents.js';
 import { createTextSchema, idSchema } from '../framework/schemas.js';
-import { createMail, deliverMail } from './outbox.js';
+import { getSendableItem } from './composeMessage.js';
+import { createMail, deliverMail, getMailReference } from './outbox.js';
 import { recipientsSchema } from './recipientsSchema.js';
 
 export const actions = {
@@ -14,13 +17,20 @@ export const actions = {
       note: createTextSchema(MAX_MAIL_NOTE_LENGTH).default(''),
     }),
     async run(context, ownerId, input) {
-      await createMail(context, { ownerId, ...input });
-      return deliverMail(context, { ownerId, mailId: input.mailId });
+      const mail = { ownerId, ...input };
+      await getSendableItem(context, mail);
+      await createMail(context, mail);
+      return deliverMail(context, mail);
     },
   },
 
   'mail.retry': {
     schema: z.object({ mailId: idSchema }),
-    run: (context, ownerId, { mailId }) => deliverMail(context, { ownerId, mailId }),
+    async run(context, ownerId, { mailId }) {
+      const reference = getMailReference(context, { ownerId, mailId });
+      const mail = await getDocument(reference);
+      if (!mail) throw createNotFoundError(reference.path);
+      return deliverMail(context, mail);
+    },
   },
 };

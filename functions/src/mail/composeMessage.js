@@ -1,6 +1,5 @@
-import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { getAlbumPath, getPhotoPath, getWebLink } from '../../shared/links.js';
-import { getReadableAlbum, getReadablePost } from '../access/readAccess.js';
+import { getOwnedItem, getReadableAlbum, getReadablePost } from '../access/readAccess.js';
 import { PREVIEW_IMAGE_NAME, renderPreviewImage } from '../links/previewImage.js';
 import { findAlbumPreview, findPhotoPreview, getDisplayName } from '../links/publicPreviews.js';
 import { readPostImage } from '../media/postImages.js';
@@ -17,16 +16,12 @@ async function readAttachment(context, post) {
   return sharp(original).jpeg({ quality: 80 }).toBuffer();
 }
 
-async function getPhotoContent(context, { ownerId, itemId }) {
-  const post = await getReadablePost(context, ownerId, itemId);
-  if (post.ownerId !== ownerId) {
-    throw new CodedError(ErrorCode.NOT_OWNER, `only the owner of post ${itemId} can attach it`);
-  }
+async function getPhotoContent(context, post) {
   const [preview, attachment] = await Promise.all([
     renderPreviewImage(context, post),
     readAttachment(context, post),
   ]);
-  const url = getWebLink(context.config.webUrl, getPhotoPath(itemId));
+  const url = getWebLink(context.config.webUrl, getPhotoPath(post.id));
   return {
     predicate: 'sent you a photo',
     imageUrl: `cid:${PREVIEW_CONTENT_ID}`,
@@ -51,21 +46,19 @@ function getLinkContent(context, { itemName, path, preview }) {
   };
 }
 
-async function getPhotoLinkContent(context, { ownerId, itemId }) {
-  await getReadablePost(context, ownerId, itemId);
-  const preview = await findPhotoPreview(context, itemId);
+async function getPhotoLinkContent(context, post) {
+  const preview = await findPhotoPreview(context, post.id);
   return {
     predicate: 'shared a photo with you',
-    ...getLinkContent(context, { itemName: 'photo', path: getPhotoPath(itemId), preview }),
+    ...getLinkContent(context, { itemName: 'photo', path: getPhotoPath(post.id), preview }),
   };
 }
 
-async function getAlbumLinkContent(context, { ownerId, itemId }) {
-  await getReadableAlbum(context, ownerId, itemId);
-  const preview = await findAlbumPreview(context, itemId);
+async function getAlbumLinkContent(context, album) {
+  const preview = await findAlbumPreview(context, album.id);
   return {
     predicate: 'shared an album with you',
-    ...getLinkContent(context, { itemName: 'album', path: getAlbumPath(itemId), preview }),
+    ...getLinkContent(context, { itemName: 'album', path: getAlbumPath(album.id), preview }),
   };
 }
 
@@ -75,12 +68,18 @@ const CONTENT_GETTERS = {
   albumLink: getAlbumLinkContent,
 };
 
+/** Returns the post or album of a mail. Any reader can send a link; only an owner can attach. */
+export async function getSendableItem(context, { ownerId, kind, itemId }) {
+  if (kind === 'albumLink') return getReadableAlbum(context, ownerId, itemId);
+  if (kind === 'photoLink') return getReadablePost(context, ownerId, itemId);
+  return getOwnedItem(context, ownerId, context.firestore.doc(`posts/${itemId}`));
+}
+
 /** Returns the message of `mail` without a recipient. Throws unless its owner may send the item. */
 export async function composeMessage(context, mail) {
-  const { predicate, paragraphs, attachments, ...content } = await CONTENT_GETTERS[mail.kind](
-    context,
-    mail,
-  );
+  const item = await getSendableItem(context, mail);
+  const getContent = CONTENT_GETTERS[mail.kind];
+  const { predicate, paragraphs, attachments, ...content } = await getContent(context, item);
   const senderName = await getDisplayName(context, mail.ownerId);
   const heading = `${senderName} ${predicate}`;
   const parts = renderMail({

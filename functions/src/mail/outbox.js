@@ -1,4 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { ErrorCode } from '../../shared/errorCodes.js';
 import { MAX_RECIPIENTS_PER_DAY } from '../../shared/limits.js';
 import { getDocument } from '../framework/documents.js';
@@ -15,7 +16,7 @@ const RETENTION_MS = 30 * DAY_MS;
 // Longer than a function can run, so an expired lease means that its holder has stopped.
 const LEASE_MS = 10 * 60 * 1000;
 
-function getMailReference(context, { ownerId, mailId }) {
+export function getMailReference(context, { ownerId, mailId }) {
   return context.firestore.doc(`mails/${ownerId}_${mailId}`);
 }
 
@@ -54,6 +55,16 @@ function acquireLease(context, reference) {
   });
 }
 
+async function trySendMessage(context, message) {
+  try {
+    await context.mailer.sendMail(message);
+    return true;
+  } catch (error) {
+    logger.warn(error);
+    return false;
+  }
+}
+
 /** Sends one message per recipient, so that none sees another's address. Returns the failed ones. */
 async function sendToUnsentRecipients(context, reference, mail) {
   const message = await composeMessage(context, mail);
@@ -61,12 +72,10 @@ async function sendToUnsentRecipients(context, reference, mail) {
     await consumeRateLimit(context, RECIPIENT_RATE_LIMIT, mail.ownerId, mail.recipientCount);
     await reference.update({ isRateLimitConsumed: true });
   }
-  const results = await Promise.allSettled(
-    mail.unsentRecipients.map((address) => context.mailer.sendMail({ ...message, to: address })),
+  const sentFlags = await Promise.all(
+    mail.unsentRecipients.map((address) => trySendMessage(context, { ...message, to: address })),
   );
-  const failedRecipients = mail.unsentRecipients.filter(
-    (address, index) => results[index].status === 'rejected',
-  );
+  const failedRecipients = mail.unsentRecipients.filter((address, index) => !sentFlags[index]);
   await reference.update({ unsentRecipients: failedRecipients });
   return failedRecipients;
 }
