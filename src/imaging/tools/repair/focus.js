@@ -1,19 +1,30 @@
 import { number, strength } from '../paramSchemas.js';
 import { computeWienerKernel, scaleKernel } from './wienerKernel.js';
 
+// The ratio of noise to signal in one channel. The mean of the three channels has a third of the
+// noise, and the color that remains has far less signal, so each gets a kernel of its own.
+const REGULARIZATION = 0.01;
+const GRAY_REGULARIZATION = REGULARIZATION / 3;
+const COLOR_REGULARIZATION = REGULARIZATION * 10;
+
 function getTapGroupSksl({ x, y }, index) {
   const getOffsets = (offset) => (offset === 0 ? [0] : [-offset, offset]);
   const taps = getOffsets(y).flatMap((offsetY) =>
     getOffsets(x).map((offsetX) => `getTap(position, float2(${offsetX}, ${offsetY}))`),
   );
-  return `sum += weights[${index}] * (${taps.join(' + ')});`;
+  return `sum += applyWeights(weights[${index}], ${taps.join(' + ')});`;
 }
 
 // The convolution is written out, so that it skips the corners and shares symmetric weights.
 const getConvolutionSksl = (tapGroups) => `
 uniform shader photo;
 uniform float pixelSize;
-uniform float weights[${tapGroups.length}];
+uniform float2 weights[${tapGroups.length}]; // gray, color
+
+float3 applyWeights(float2 weight, float3 color) {
+  float gray = dot(color, float3(1.0 / 3.0));
+  return weight.x * gray + weight.y * (color - gray);
+}
 
 float3 getTap(float2 position, float2 offset) {
   return photo.eval(position + pixelSize * offset).rgb;
@@ -31,13 +42,16 @@ export const focus = {
   params: { strength: strength(100), blurSigma: number(1.5, 0.5, 4) },
   prepare(context, photo, { blurSigma }) {
     const scale = context.workingEdge / context.longEdge;
-    const tapGroups = scaleKernel(computeWienerKernel(blurSigma), scale)
-      .flatMap((row, y) => row.map((weight, x) => ({ x, y, weight })))
-      .filter(({ weight }) => weight !== 0);
+    const [grayKernel, colorKernel] = [GRAY_REGULARIZATION, COLOR_REGULARIZATION].map(
+      (regularization) => scaleKernel(computeWienerKernel(blurSigma, regularization), scale),
+    );
+    const tapGroups = grayKernel
+      .flatMap((row, y) => row.map((weight, x) => ({ x, y, weights: [weight, colorKernel[y][x]] })))
+      .filter(({ weights }) => weights[0] !== 0);
     return context.createLayer(getConvolutionSksl(tapGroups), {
       photo,
       pixelSize: 1 / scale,
-      weights: tapGroups.map(({ weight }) => weight),
+      weights: tapGroups.flatMap(({ weights }) => weights),
     });
   },
 };

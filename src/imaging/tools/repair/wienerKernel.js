@@ -4,8 +4,7 @@ export const KERNEL_RADIUS = 7;
 
 // Taps with x² + y² up to this value: a disc of 161.
 const MAX_SQUARED_DISTANCE = 50;
-const REGULARIZATION = 0.01;
-const FREQUENCY_COUNT = 24;
+const FREQUENCY_COUNT = 20;
 
 // The kernel has the symmetry of a square, so one weight serves (±x, ±y) and (±y, ±x).
 const TAP_GROUPS = [];
@@ -21,39 +20,47 @@ function getGroupResponse({ x, y, tapCount }, u, v) {
   return tapCount * (mean - 1);
 }
 
-// Minimizes the expected error: the sum over frequencies of S·(KH − 1)² + λ·K², for the kernel's
-// response K, the blur's response H and an image spectrum S of 1/f².
-function solveGroupWeights(blurSigma) {
-  const normalMatrix = TAP_GROUPS.map(() => TAP_GROUPS.map(() => 0));
-  const rightSide = TAP_GROUPS.map(() => [0]);
+// By the same symmetry one octant of frequencies is enough; its diagonal counts half.
+function listFrequencies() {
+  const frequencies = [];
   for (let uIndex = 0; uIndex < FREQUENCY_COUNT; uIndex++) {
-    for (let vIndex = 0; vIndex < FREQUENCY_COUNT; vIndex++) {
-      const u = (Math.PI * (uIndex + 0.5)) / FREQUENCY_COUNT;
-      const v = (Math.PI * (vIndex + 0.5)) / FREQUENCY_COUNT;
-      const spectrum = 1 / (u * u + v * v);
-      const blurResponse = Math.exp(-0.5 * blurSigma ** 2 * (u * u + v * v));
-      const observedPower = spectrum * blurResponse ** 2 + REGULARIZATION;
-      const responses = TAP_GROUPS.map((group) => getGroupResponse(group, u, v));
-      for (let row = 0; row < responses.length; row++) {
-        rightSide[row][0] += responses[row] * (spectrum * blurResponse - observedPower);
-        for (let column = 0; column < responses.length; column++) {
-          normalMatrix[row][column] += observedPower * responses[row] * responses[column];
-        }
-      }
+    for (let vIndex = 0; vIndex <= uIndex; vIndex++) {
+      const [u, v] = [uIndex, vIndex].map((index) => (Math.PI * (index + 0.5)) / FREQUENCY_COUNT);
+      frequencies.push({ u, v, share: uIndex === vIndex ? 0.5 : 1 });
     }
   }
-  return solve(normalMatrix, rightSide).getColumn(0);
+  return frequencies;
+}
+
+// Fits the kernel's response to the Wiener filter, for an image spectrum of 1/f². Weighting each
+// frequency by its power in the blurred photo minimizes the expected error.
+function solveGroupWeights(blurSigma, regularization) {
+  const equations = listFrequencies().map(({ u, v, share }) => {
+    const spectrum = 1 / (u * u + v * v);
+    const blurResponse = Math.exp(-0.5 * blurSigma ** 2 * (u * u + v * v));
+    const observedPower = spectrum * blurResponse ** 2 + regularization;
+    const wienerResponse = (spectrum * blurResponse) / observedPower;
+    const weight = Math.sqrt(share * observedPower);
+    return {
+      coefficients: TAP_GROUPS.map((group) => weight * getGroupResponse(group, u, v)),
+      target: [weight * (wienerResponse - 1)],
+    };
+  });
+  return solve(
+    equations.map(({ coefficients }) => coefficients),
+    equations.map(({ target }) => target),
+  ).getColumn(0);
 }
 
 /**
  * Returns the Wiener deconvolution kernel for a Gaussian blur of `blurSigma` pixels, as one
  * quadrant: the weight of the tap at (x, y) is `quadrant[|y|][|x|]`.
  */
-export function computeWienerKernel(blurSigma) {
+export function computeWienerKernel(blurSigma, regularization) {
   const size = KERNEL_RADIUS + 1;
   const quadrant = Array.from({ length: size }, () => new Array(size).fill(0));
   quadrant[0][0] = 1;
-  solveGroupWeights(blurSigma).forEach((weight, index) => {
+  solveGroupWeights(blurSigma, regularization).forEach((weight, index) => {
     const { x, y, tapCount } = TAP_GROUPS[index];
     quadrant[y][x] = weight;
     quadrant[x][y] = weight;
