@@ -7,6 +7,7 @@ import { createNotFoundError } from '../access/readAccess.js';
 import { deleteInvitationNotification, notifyAlbumInvitation } from '../activity/notifications.js';
 import { forEachConcurrently } from '../framework/chunks.js';
 import { getDocument, getExistingDocuments } from '../framework/documents.js';
+import { scheduleRepair } from '../framework/scheduleRepair.js';
 import { createNotFriendsError } from '../friendships/friendships.js';
 import {
   getAlbumReference,
@@ -79,6 +80,8 @@ export async function setMemberRole(context, callerId, { albumId, userId, role }
 
 /** The member's photos stay in the album. */
 export async function deleteMembership(context, { albumId, userId }) {
+  await deleteInvitationNotification(context, { albumId, userId });
+  await scheduleRepair(context, 'feed.syncMemberships', { albumId, userIds: [userId] });
   await context.firestore.runTransaction(async (transaction) => {
     const member = await getDocument(getMemberReference(context, albumId, userId), transaction);
     if (!member) return;
@@ -88,7 +91,6 @@ export async function deleteMembership(context, { albumId, userId }) {
     });
   });
   await context.runTask('feed.syncMemberships', { albumId, userIds: [userId] });
-  await deleteInvitationNotification(context, { albumId, userId });
 }
 
 export async function removeMember(context, callerId, { albumId, userId }) {

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { Timestamp } from 'firebase-admin/firestore';
 import { getPostAudience } from '../access/audiences.js';
 import { forEachPage, getDocument, getExistingDocuments } from '../framework/documents.js';
+import { scheduleRepair } from '../framework/scheduleRepair.js';
 import { getAlbumReference, getEditableAlbum } from './albumDocuments.js';
 import { refreshAlbumSummary } from './albumSummary.js';
 
@@ -47,6 +48,7 @@ function getDetachedFields(post) {
 
 /** Takes the posts out of the album. They stay with their owners. */
 async function detachPosts(context, albumId, postIds) {
+  await scheduleRepair(context, 'albums.completePostRemoval', { albumId, postIds });
   const getReference = (postId) => context.firestore.doc(`posts/${postId}`);
   await context.firestore.runTransaction(async (transaction) => {
     for (const post of await getExistingDocuments(transaction, postIds.map(getReference))) {

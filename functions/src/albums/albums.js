@@ -4,12 +4,11 @@ import { MAX_ALBUM_COUNT } from '../../shared/limits.js';
 import { getAlbumAudience } from '../access/audiences.js';
 import { notifyAlbumCreated } from '../activity/notifications.js';
 import { GrpcStatus, hasStatus } from '../framework/documents.js';
+import { scheduleRepair } from '../framework/scheduleRepair.js';
 import { NO_LOCATION } from '../framework/schemas.js';
 import { getAlbumReference, getEditableAlbum, writeMembership } from './albumDocuments.js';
 import { syncAlbumPosts } from './albumPosts.js';
 import { EMPTY_SUMMARY } from './albumSummary.js';
-
-const VISIBILITY_TASK_DELAY_SECONDS = 10;
 
 async function assertBelowAlbumLimit({ firestore }, ownerId) {
   const snapshot = await firestore
@@ -88,12 +87,8 @@ export async function updateAlbum(context, callerId, { albumId, visibility, loca
   });
   if (!visibility) return;
 
-  // Enqueued first, so that the posts get their new audience even if this process is killed.
-  await context.taskQueue.enqueue(
-    'albums.completeVisibilityChange',
-    { albumId },
-    { delaySeconds: VISIBILITY_TASK_DELAY_SECONDS },
-  );
+  // The task updates the feeds, and also the audiences if this process is killed.
+  await scheduleRepair(context, 'albums.completeVisibilityChange', { albumId });
   await syncAlbumPosts(context, albumId);
   await announceAlbum(context, updatedAlbum);
 }

@@ -27,14 +27,20 @@ async function findUser(auth, userId) {
 
 /**
  * Returns the account of a decoded `token`, or null if it is revoked, disabled, deleted or being
- * deleted. A token's signature stays valid for up to an hour after any of these.
+ * deleted. A token's signature stays valid for up to an hour after any of these. An account
+ * without a profile has not accepted the terms, and is not active either.
  */
-export async function findActiveAccount({ auth }, token, { allowsDeletingAccount } = {}) {
-  const user = token && (await findUser(auth, token.uid));
+export async function findActiveAccount({ auth, firestore }, token, options = {}) {
+  if (!token) return null;
+  const [user, profile] = await Promise.all([
+    findUser(auth, token.uid),
+    firestore.doc(`users/${token.uid}`).get(),
+  ]);
   if (!user || user.disabled) return null;
   const authTimeMs = token.auth_time * 1000;
   if (authTimeMs < Date.parse(user.tokensValidAfterTime)) return null;
-  if (user.customClaims?.isDeleting && !allowsDeletingAccount) return null;
+  if (user.customClaims?.isDeleting && !options.allowsDeletingAccount) return null;
+  if (!profile.exists && !options.allowsMissingProfile) return null;
   return { user, email: user.email, authTimeMs };
 }
 
@@ -44,7 +50,7 @@ export async function getActiveAccount(context, token, options) {
   if (!account) {
     throw new CodedError(
       ErrorCode.ACCOUNT_UNAVAILABLE,
-      `account ${token.uid} is revoked, disabled or deleted`,
+      `account ${token.uid} is revoked, disabled, deleted or without a profile`,
     );
   }
   return account;

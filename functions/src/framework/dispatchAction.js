@@ -14,15 +14,15 @@ function parseInput(schema, input) {
 /**
  * Authenticates and validates a callable `request`, then runs the action that it names.
  * An action is `{ schema, run(context, callerId, input, account) }`, with the optional flags
- * `allowsSignedOut` and `allowsDeletingAccount`.
+ * `allowsSignedOut`, `allowsMissingProfile` and `allowsDeletingAccount`.
  */
 export async function dispatchAction(context, actions, request) {
   const { action: actionName, input } = parseInput(requestSchema, request.data);
   if (!Object.hasOwn(actions, actionName)) {
     throw new CodedError(ErrorCode.INVALID_ARGUMENT, `action ${actionName} is not registered`);
   }
-  const { schema, run, allowsSignedOut, allowsDeletingAccount } = actions[actionName];
+  const { schema, run, allowsSignedOut, ...flags } = actions[actionName];
   const resolveAccount = allowsSignedOut ? findActiveAccount : getActiveAccount;
-  const account = await resolveAccount(context, request.auth?.token, { allowsDeletingAccount });
+  const account = await resolveAccount(context, request.auth?.token, flags);
   return run(context, account?.user.uid ?? null, parseInput(schema, input ?? {}), account);
 }

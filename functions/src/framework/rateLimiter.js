@@ -15,7 +15,7 @@ async function removeEntries(reference, entries) {
 
 /**
  * Counts `count` uses by `subjectId` in a sliding window, or throws `limit.errorCode` if they
- * would exceed `limit.maxCount`. Resolves to `refund(refundCount = count)`.
+ * would exceed `limit.maxCount`.
  *
  * Each use appends an entry to an array, and its index decides whether it is within the limit.
  * That is exact without a transaction, which concurrent requests would abort.
@@ -42,7 +42,6 @@ export async function consumeRateLimit({ firestore }, limit, subjectId, count = 
     throw new CodedError(errorCode, `${name} is limited to ${maxCount} per ${windowMs} ms`);
   }
   await removeEntries(reference, entries.filter(isExpired));
-  return (refundCount = count) => removeEntries(reference, newEntries.slice(0, refundCount));
 }
 
 export function deleteRateLimits({ firestore }, subjectId) {

@@ -2,6 +2,7 @@ import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { getFeedRuleFields } from '../../shared/friendships.js';
 import { deleteFriendNotifications } from '../activity/notifications.js';
 import { getDocument } from '../framework/documents.js';
+import { scheduleRepair } from '../framework/scheduleRepair.js';
 import { getFriendshipReference, writeFriendshipDeletion } from './friendshipDocuments.js';
 
 export function createNotFriendsError(userId, otherUserId) {
@@ -12,6 +13,7 @@ export function createNotFriendsError(userId, otherUserId) {
 export async function deleteFriendship(context, userId, otherUserId) {
   const reference = getFriendshipReference(context, userId, otherUserId);
   await deleteFriendNotifications(context, { requesterId: userId, addresseeId: otherUserId });
+  await scheduleRepair(context, 'feed.syncFriendship', { userId, otherUserId });
   await context.firestore.runTransaction(async (transaction) => {
     const friendship = await getDocument(reference, transaction);
     if (friendship) writeFriendshipDeletion(context, transaction, friendship);

@@ -6,14 +6,14 @@ import { MAX_UPLOAD_BYTES, MAX_UPLOAD_EDGE_PIXELS } from '../../shared/limits.js
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
 // Sizes are in pixels of a 3x screen: a feed card, a square grid cell and the profile's avatar.
-const FEED_SIZE = { width: 1080, height: 566, fit: 'outside', withoutEnlargement: true };
+const FEED_SIZE = { width: 1224, height: 640, fit: 'outside', withoutEnlargement: true };
 const THUMBNAIL_EDGE = 520;
 const AVATAR_EDGE = 384;
 const THUMBHASH_SIZE = { width: 64, height: 64, fit: 'inside' };
 
 // Above the quality of the app's export, so that encoding again adds no visible loss.
 const ORIGINAL_QUALITY = 92;
-const FEED_QUALITY = 78;
+const FEED_QUALITY = 80;
 const THUMBNAIL_QUALITY = 70;
 const AVATAR_QUALITY = 85;
 

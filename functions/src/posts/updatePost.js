@@ -2,6 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { getOwnedItem } from '../access/readAccess.js';
 import { createAlbum } from '../albums/albums.js';
 import { getDocument } from '../framework/documents.js';
+import { scheduleRepair } from '../framework/scheduleRepair.js';
 import { getLocationFields, getLocationReference, writePostLocation } from './postLocations.js';
 import { resolveSharingFields } from './postSharing.js';
 
@@ -30,9 +31,17 @@ export async function updateLocation(context, callerId, { postId, location, hide
 /** An absent `albumId` or `hideLocation` keeps its current value. */
 export async function updateSharing(context, callerId, input) {
   const { postId, visibility, newAlbum, networks } = input;
-  if (newAlbum) {
-    await getOwnedItem(context, callerId, context.firestore.doc(`posts/${postId}`));
-    await createAlbum(context, callerId, { albumId: input.albumId, ...newAlbum });
+  const { albumId: currentAlbumId } = await getOwnedItem(
+    context,
+    callerId,
+    context.firestore.doc(`posts/${postId}`),
+  );
+  if (newAlbum) await createAlbum(context, callerId, { albumId: input.albumId, ...newAlbum });
+  if (currentAlbumId) {
+    await scheduleRepair(context, 'albums.completePostRemoval', {
+      albumId: currentAlbumId,
+      postIds: [postId],
+    });
   }
   const previousPost = await updateOwnPost(context, callerId, postId, async (transaction, post) => {
     const { albumId = post.albumId, hideLocation = post.hideLocation } = input;
