@@ -39,8 +39,10 @@ export function createTestClient(backend, idToken) {
         body: JSON.stringify({ data: { action, input } }),
       });
       const { result, error } = await response.json();
-      if (error) throw new CodedError(error.details?.errorCode, `${action}: ${error.message}`);
-      return result;
+      if (!error) return result;
+      // `onCall` itself refuses an invalid token, with the status UNAUTHENTICATED and no details.
+      const errorCode = error.details?.errorCode ?? error.status.toLowerCase();
+      throw new CodedError(errorCode, `${action}: ${error.message}`);
     },
 
     upload(key, bytes) {
