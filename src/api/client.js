@@ -5,6 +5,8 @@ import { getFunctions, httpsCallableFromURL } from 'firebase/functions';
 import { CodedError, ErrorCode } from '../../functions/shared/errorCodes.js';
 import { getIdToken } from './auth.js';
 
+const REFUSED_LOGIN_ERROR_CODES = [ErrorCode.ACCOUNT_UNAVAILABLE, ErrorCode.UNAUTHENTICATED];
+
 export function createFirebaseClient({ firebaseOptions, persistence, appName }) {
   const app = initializeApp(firebaseOptions, appName);
   return {
@@ -23,7 +25,7 @@ function getCallErrorCode(error) {
 }
 
 /** Returns `callAction(action, input)`, which runs a server action and throws a CodedError. */
-export function createActionCaller(functions, functionsUrl) {
+export function createActionCaller({ auth, functions }, functionsUrl) {
   const callApi = httpsCallableFromURL(functions, `${functionsUrl}/api`);
 
   return async function callAction(action, input = {}) {
@@ -32,7 +34,12 @@ export function createActionCaller(functions, functionsUrl) {
       const response = await callApi({ action, input: JSON.parse(JSON.stringify(input)) });
       return response.data;
     } catch (error) {
-      throw new CodedError(getCallErrorCode(error), `${action} failed: ${error.message}`, {
+      const errorCode = getCallErrorCode(error);
+      if (REFUSED_LOGIN_ERROR_CODES.includes(errorCode)) {
+        // Firebase signs a revoked, disabled or deleted login out when its refresh fails.
+        await getIdToken(auth, { isFresh: true }).catch(() => {});
+      }
+      throw new CodedError(errorCode, `${action} failed: ${error.message}`, {
         cause: error,
       });
     }

@@ -19,7 +19,7 @@ export function createApi({ firebase, authStorage, config }) {
     auth: firebase.auth,
     authStorage,
     firestore: firebase.firestore,
-    callAction: createActionCaller(firebase.functions, config.functionsUrl),
+    callAction: createActionCaller(firebase, config.functionsUrl),
   };
   return {
     access: createAccessApi(client),

@@ -5,7 +5,8 @@ import { backend } from '../support/emulatorBackend.js';
 import { createFriendship, createTestPost, createTestUsers } from '../support/factories.js';
 import { renderApp } from '../support/renderApp.js';
 
-const LISBON = { lat: 38.7167, lng: -9.1333, placeName: 'Lisbon' };
+const POSITION = { lat: 38.7167, lng: -9.1333 };
+const LISBON = { ...POSITION, placeName: 'Lisbon' };
 const ALMADA = { lat: 38.68, lng: -9.157, placeName: 'Almada' };
 
 let owner;
@@ -36,7 +37,7 @@ it('check 8: a post with hideLocation shows another user no location and no pin'
   await renderApp({
     user: friend,
     initialUrl: getAppLink(getPhotoPath(hiddenPostId)),
-    locationState: { permission: 'granted', position: LISBON },
+    locationState: { permission: 'granted', position: POSITION },
   });
   await screen.findByLabelText('Back');
   await screen.findByText('Tram 28');
@@ -50,7 +51,7 @@ it('check 8: a post with hideLocation shows another user no location and no pin'
 });
 
 it('opens Photo detail from a pin', async () => {
-  await openMap({ user: friend, locationState: { permission: 'granted', position: LISBON } });
+  await openMap({ user: friend, locationState: { permission: 'granted', position: POSITION } });
 
   fireEvent.press(await screen.findByTestId('map pin'));
 
