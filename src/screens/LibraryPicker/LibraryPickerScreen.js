@@ -92,7 +92,7 @@ export function LibraryPickerScreen({ navigation, route }) {
             <EmptyState
               icon={Sparkles}
               title="Start with a photo"
-              message="Your edits are saved as you go, and wait for you here."
+              message="Your edits are kept here as you go."
               isScrollable={false}
             />
           }

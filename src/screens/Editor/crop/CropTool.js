@@ -1,7 +1,7 @@
-import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
+import FlipHorizontal from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip.js';
 import { IconButton } from '../../../components/IconButton.js';
@@ -9,13 +9,12 @@ import { showErrorToast, showToast } from '../../../components/Toasts.js';
 import { FULL_BOX } from '../../../imaging/geometry/cropGeometry.js';
 import { MAX_STRAIGHTEN_DEGREES } from '../../../imaging/tools/objects/crop.js';
 import { withParams } from '../../../store/editSession.js';
-import { spacing } from '../../../styles/tokens.js';
 import { ApplyToRow } from '../controls/ApplyToRow.js';
 import { OptionStrip } from '../controls/OptionStrip.js';
-import { PanelRow } from '../controls/PanelRow.js';
 import { ParamSlider } from '../controls/ParamSlider.js';
 import { ToolPanel } from '../controls/ToolPanel.js';
 import { useEditor } from '../editorContext.js';
+import { useIsNarrowScreen } from '../useIsNarrowScreen.js';
 import { fitToSelection, flipHorizontally, setAspect, turnClockwise } from './cropParams.js';
 import { CropStage } from './CropStage.js';
 
@@ -33,6 +32,15 @@ const ASPECTS = [
   '5:4',
 ];
 const ASPECT_LABELS = { free: 'Free', original: 'Original' };
+// The range is offset to start at 0, because the slider treats a value of 0 as unset.
+const STRAIGHTEN_SLIDER = {
+  label: 'Straighten',
+  param: 'straightenDegrees',
+  maximum: 2 * MAX_STRAIGHTEN_DEGREES,
+  toSliderValue: (degrees) => degrees + MAX_STRAIGHTEN_DEGREES,
+  toParamValue: (value) => value - MAX_STRAIGHTEN_DEGREES,
+  formatValue: (value) => `${value - MAX_STRAIGHTEN_DEGREES}°`,
+};
 
 /** While the tool is open, the canvas shows the whole photo, turned but not cut, with no frame. */
 export function getUncroppedOperations(operations) {
@@ -50,6 +58,7 @@ export function CropTool() {
     useEditor();
   const operation = activeOperation ?? createOperation('crop');
   const { params } = operation;
+  const isNarrowScreen = useIsNarrowScreen();
   const [resizedOperation, setResizedOperation] = useState(null);
 
   function changeCrop(patch, maskId = operation.maskId) {
@@ -68,6 +77,23 @@ export function CropTool() {
     else showToast('The selection is empty, so there is nothing to crop to.');
   }
 
+  const orientationButtons = (
+    <View style={styles.buttons}>
+      <IconButton
+        icon={RotateCw}
+        label="Rotate"
+        isFilled
+        onPress={() => changeCrop(turnClockwise(params))}
+      />
+      <IconButton
+        icon={FlipHorizontal}
+        label="Flip"
+        isFilled
+        onPress={() => changeCrop(flipHorizontally(params))}
+      />
+    </View>
+  );
+
   return (
     <>
       <CropStage
@@ -75,39 +101,22 @@ export function CropTool() {
         onChange={(patch) => changeCrop(patch, null)}
       />
       <ToolPanel>
-        <ApplyToRow onSelectMask={(mask) => fitBoxToMask(mask).catch(showErrorToast)} />
-        <PanelRow style={styles.aspectRow}>
-          <OptionStrip aria-label="Aspect ratio" style={styles.aspects}>
-            {ASPECTS.map((aspect) => (
-              <Chip
-                key={aspect}
-                label={ASPECT_LABELS[aspect] ?? aspect}
-                isSelected={aspect === params.aspect}
-                onPress={() => changeCrop(setAspect(params, aspect, draft), null)}
-              />
-            ))}
-          </OptionStrip>
-          <IconButton
-            icon={RotateCw}
-            label="Rotate"
-            isFilled
-            onPress={() => changeCrop(turnClockwise(params))}
-          />
-          <IconButton
-            icon={FlipHorizontal}
-            label="Flip"
-            isFilled
-            onPress={() => changeCrop(flipHorizontally(params))}
-          />
-        </PanelRow>
-        <ParamSlider
-          operation={operation}
-          label="Straighten"
-          param="straightenDegrees"
-          minimum={-MAX_STRAIGHTEN_DEGREES}
-          maximum={MAX_STRAIGHTEN_DEGREES}
-          formatValue={(degrees) => `${degrees}°`}
+        <ApplyToRow
+          trailing={!isNarrowScreen && orientationButtons}
+          onSelectMask={(mask) => fitBoxToMask(mask).catch(showErrorToast)}
         />
+        <OptionStrip>
+          {isNarrowScreen && orientationButtons}
+          {ASPECTS.map((aspect) => (
+            <Chip
+              key={aspect}
+              label={ASPECT_LABELS[aspect] ?? aspect}
+              isSelected={aspect === params.aspect}
+              onPress={() => changeCrop(setAspect(params, aspect, draft), null)}
+            />
+          ))}
+        </OptionStrip>
+        <ParamSlider operation={operation} {...STRAIGHTEN_SLIDER} />
         <ParamSlider
           operation={operation}
           label="Size"
@@ -120,6 +129,5 @@ export function CropTool() {
 }
 
 const styles = StyleSheet.create({
-  aspectRow: { gap: spacing.xs, paddingLeft: 0 },
-  aspects: { flexGrow: 1, flexBasis: 0 },
+  buttons: { flexDirection: 'row' },
 });

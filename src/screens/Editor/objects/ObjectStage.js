@@ -1,5 +1,5 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
+import FlipHorizontal from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 

@@ -8,7 +8,7 @@ import { useServices } from '../../../hooks/useServices.js';
 import { STICKER_CATEGORIES } from '../../../imaging/stickers/stickerCatalog.js';
 import { getStickerArtwork } from '../../../imaging/stickers/stickerSheet.js';
 import { useTheme } from '../../../styles/theme.js';
-import { radii } from '../../../styles/tokens.js';
+import { radii, spacing } from '../../../styles/tokens.js';
 import { OptionStrip } from '../controls/OptionStrip.js';
 import { TILE_SIZE } from '../controls/OptionTile.js';
 
@@ -52,5 +52,9 @@ export function StickerPicker({ onChoose }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { padding: (TILE_SIZE - ARTWORK_SIZE) / 2, borderRadius: radii.input },
+  tile: {
+    marginVertical: spacing.xs,
+    padding: (TILE_SIZE - ARTWORK_SIZE) / 2,
+    borderRadius: radii.input,
+  },
 });
