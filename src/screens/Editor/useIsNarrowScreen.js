@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_WIDTH_FOR_LABELS = 350;
+const MIN_REGULAR_WIDTH = 350;
 
-/** Returns whether secondary buttons must drop their text to fit, at the user's text size. */
+/** Returns whether controls must take their compact form to fit, at the user's text size. */
 export function useIsNarrowScreen() {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_WIDTH_FOR_LABELS;
+  return width / fontScale < MIN_REGULAR_WIDTH;
 }

@@ -87,7 +87,7 @@ export function GestureArea({ testID, isActive = true, padding = 0, handlers, ch
           onLayout={(event) => setLayout(event.nativeEvent.layout)}
         />
       </GestureDetector>
-      <Animated.View style={[styles.overlay, overlayStyle]}>
+      <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, overlayStyle]}>
         {viewport.isMeasured && children}
       </Animated.View>
     </View>
@@ -96,5 +96,4 @@ export function GestureArea({ testID, isActive = true, padding = 0, handlers, ch
 
 const styles = StyleSheet.create({
   area: { flex: 1, overflow: 'hidden' },
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
 });

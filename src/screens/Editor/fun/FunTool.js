@@ -37,8 +37,10 @@ export function FunTool() {
   const { activeOperation: operation, tryTool } = useEditor();
   const viewport = useViewport();
   const [pushSize, setPushSize] = useState(DEFAULT_PUSH_SIZE);
+  const [touchedDistortion, setTouchedDistortion] = useState(null);
   const gestures = useDistortionGestures(pushSize);
   const distortion = DISTORTIONS.find(({ tool }) => tool === operation?.tool);
+  const isHintVisible = distortion && distortion !== touchedDistortion;
 
   function commitPushSize(size) {
     gestures.resetCircles();
@@ -72,9 +74,13 @@ export function FunTool() {
 
   return (
     <>
-      <Stage actions={<TrialActions />} {...gestures.handlers}>
+      <Stage
+        actions={<TrialActions />}
+        onPress={() => setTouchedDistortion(distortion)}
+        {...gestures.handlers}
+      >
         <CircleOutlines circles={gestures.circles} />
-        {distortion && <StageLabel>{distortion.hint}</StageLabel>}
+        {isHintVisible && <StageLabel>{distortion.hint}</StageLabel>}
       </Stage>
       <ToolPanel>
         <ApplyToRow />

@@ -1,5 +1,5 @@
 import Expand from 'lucide-react-native/icons/expand';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import FlipVertical2 from 'lucide-react-native/icons/flip-vertical-2';
 import Ghost from 'lucide-react-native/icons/ghost';
 import Globe from 'lucide-react-native/icons/globe';
 import Pointer from 'lucide-react-native/icons/pointer';
@@ -17,7 +17,7 @@ export const DISTORTIONS = [
   { tool: 'pinch', label: 'Pinch', icon: Shrink, hint: RADIAL_HINT },
   { tool: 'swirl', label: 'Swirl', icon: Shell, hint: RADIAL_HINT },
   { tool: 'fisheye', label: 'Fisheye', icon: Globe, hint: RADIAL_HINT },
-  { tool: 'mirror', label: 'Mirror', icon: FlipHorizontal2, hint: 'Drag to move the mirror.' },
+  { tool: 'mirror', label: 'Mirror', icon: FlipVertical2, hint: 'Drag to move the mirror.' },
   {
     tool: 'kaleidoscope',
     label: 'Kaleidoscope',

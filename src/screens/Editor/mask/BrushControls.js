@@ -3,10 +3,12 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Magnet from 'lucide-react-native/icons/magnet';
 import { Chip } from '../../../components/Chip.js';
 import { SliderRow } from '../controls/SliderRow.js';
+import { useIsNarrowScreen } from '../useIsNarrowScreen.js';
 import { ChipRow } from './ChipRow.js';
 
 export function BrushControls({ brush: { settings, changeSettings, previewSize } }) {
   const { size, softness, isEraser, shouldSnapToEdges } = settings;
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <>
       <ChipRow>
@@ -24,7 +26,7 @@ export function BrushControls({ brush: { settings, changeSettings, previewSize }
         />
         <Chip
           label="Snap to edges"
-          icon={Magnet}
+          icon={isNarrowScreen ? undefined : Magnet}
           isSelected={shouldSnapToEdges}
           onPress={() => changeSettings({ shouldSnapToEdges: !shouldSnapToEdges })}
         />

@@ -1,0 +1,222 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { encodePng } from '../../imaging/testSupport/testImages.js';
+import { TOOL_NAMES } from '../../imaging/tools/registry.js';
+import { RAILS } from './rails.js';
+import {
+  dragOnStage,
+  getCanvasColor,
+  layOutStage,
+  moveSlider,
+  openStage,
+  pinchStage,
+  pressControl,
+  tapStage,
+  tickSlider,
+  waitForColor,
+} from './testSupport/editorActions.js';
+import { renderEditor } from './testSupport/renderEditor.js';
+import { BLUE, NEGATIVE_RED, RED, RED_POINT } from './testSupport/testPhoto.js';
+
+function getTools(editor) {
+  return editor.getOperations().map(({ tool }) => tool);
+}
+
+it('offers each tool of the engine on exactly one rail', () => {
+  const railTools = RAILS.flatMap(({ toolLabels }) => Object.keys(toolLabels));
+  expect(railTools.sort()).toEqual([...TOOL_NAMES].sort());
+});
+
+describe('Effects', () => {
+  let editor;
+  beforeEach(async () => {
+    editor = await renderEditor();
+    await pressControl('Negative');
+    await waitForColor(RED_POINT, NEGATIVE_RED);
+  });
+
+  it('replaces the effect being tried', async () => {
+    await pressControl('Sepia');
+    expect(getTools(editor)).toEqual(['sepia']);
+  });
+
+  it('adds a second effect after Keep', async () => {
+    await pressControl('Keep and add another');
+    await pressControl('Sepia');
+    expect(getTools(editor)).toEqual(['negative', 'sepia']);
+  });
+
+  it('removes the effect being tried', async () => {
+    await pressControl('Remove this step');
+    await waitForColor(RED_POINT, RED);
+  });
+
+  it('draws a slider tick without a Redux action', async () => {
+    const onAction = jest.fn();
+    editor.store.subscribe(onAction);
+    await tickSlider('Strength', 0);
+    await waitForColor(RED_POINT, RED);
+    expect(onAction).not.toHaveBeenCalled();
+  });
+
+  it('does not render the rest of the screen on a slider tick', async () => {
+    const stageProps = screen.getByTestId('stage').props;
+    await tickSlider('Strength', 40);
+    expect(screen.getByText('40')).toBeOnTheScreen();
+    expect(screen.getByTestId('stage').props).toBe(stageProps);
+  });
+
+  it('makes a whole slider drag one undo step', async () => {
+    await tickSlider('Strength', 70);
+    await moveSlider('Strength', 30);
+    await pressControl('Undo');
+    expect(editor.getOperations()).toMatchObject([{ params: { strength: 100 } }]);
+  });
+
+  it('shows the original only while compare is held', async () => {
+    const compareButton = screen.getByLabelText('Hold to compare with the original');
+    fireEvent(compareButton, 'pressIn');
+    await waitForColor(RED_POINT, RED);
+    fireEvent(compareButton, 'pressOut');
+    await waitForColor(RED_POINT, NEGATIVE_RED);
+  });
+
+  it('sets the tint color from the palette', async () => {
+    await pressControl('Tint');
+    await pressControl('Tint color');
+    await pressControl('White');
+    expect(editor.getOperations()[0].params.color).toBe('#FFFFFF');
+  });
+
+  it('keeps the undo history across a restart', async () => {
+    await pressControl('Sepia');
+    await editor.restartEditor();
+    await layOutStage();
+    await pressControl('Undo');
+    await waitForColor(RED_POINT, NEGATIVE_RED);
+  });
+});
+
+describe('steps list', () => {
+  let editor;
+  beforeEach(async () => {
+    editor = await renderEditor();
+    await pressControl('Sepia');
+    await openStage('Adjust');
+    await moveSlider('Strength', 80);
+    await pressControl('2 steps');
+  });
+
+  it('changes an earlier step in its original position', async () => {
+    await pressControl('Change Sepia');
+    await moveSlider('Strength', 25);
+    expect(editor.getOperations()).toMatchObject([
+      { tool: 'sepia', params: { strength: 25 } },
+      { tool: 'brightness', params: { strength: 80 } },
+    ]);
+  });
+
+  it('deletes an earlier step', async () => {
+    await pressControl('Delete Sepia');
+    expect(getTools(editor)).toEqual(['brightness']);
+  });
+
+  it('gives a selection to an earlier step only', async () => {
+    await openStage('Select area for Sepia');
+    await tapStage(RED_POINT);
+    await pressControl('Done');
+    expect(editor.getOperations()).toMatchObject([
+      { maskId: expect.any(String) },
+      { maskId: null },
+    ]);
+  });
+});
+
+it('keeps one operation per adjustment', async () => {
+  const editor = await renderEditor();
+  await openStage('Adjust');
+  await moveSlider('Strength', 60);
+  await pressControl('Contrast');
+  await moveSlider('Strength', 70);
+  await pressControl('Brightness');
+  await moveSlider('Strength', 40);
+  expect(editor.getOperations()).toMatchObject([
+    { tool: 'brightness', params: { strength: 40 } },
+    { tool: 'contrast', params: { strength: 70 } },
+  ]);
+});
+
+describe('Fun', () => {
+  const leftPoint = { x: 0.25, y: 0.25 };
+  const rightPoint = { x: 0.5, y: 0.25 };
+  let editor;
+  const getParams = () => editor.getOperations()[0].params;
+  beforeEach(async () => {
+    editor = await renderEditor();
+    await openStage('Fun');
+  });
+
+  it('moves the center to a tap', async () => {
+    await pressControl('Bulge');
+    await tapStage(leftPoint);
+    expect(getParams().center).toEqual(leftPoint);
+  });
+
+  it('scales the radius by a pinch', async () => {
+    await pressControl('Swirl');
+    await moveSlider('Size', 20);
+    await pinchStage({ scale: 2 });
+    expect(getParams().radius).toBe(0.4);
+  });
+
+  it('adds one face warp push per drag', async () => {
+    await pressControl('Face warp');
+    await dragOnStage(leftPoint, { x: 0.4, y: 0.4 }, rightPoint);
+    expect(getParams().pushes).toMatchObject([{ from: leftPoint, to: rightPoint }]);
+  });
+
+  it('marks both eyes with one drag', async () => {
+    await pressControl('Big eyes');
+    await dragOnStage(leftPoint, rightPoint);
+    expect(getParams().centers).toEqual([leftPoint, rightPoint]);
+  });
+
+  it('mirrors in the chosen direction', async () => {
+    await pressControl('Mirror');
+    await pressControl('Mirror right to left');
+    await waitForColor(RED_POINT, BLUE);
+  });
+});
+
+describe('Red-eye', () => {
+  const eyePoint = { x: 0.5, y: 0.5 };
+  let editor;
+  beforeEach(async () => {
+    const getColor = (x, y) => (Math.hypot(x - 64, y - 64) < 3 ? RED : [220, 220, 220]);
+    editor = await renderEditor({ photoBytes: encodePng(128, 128, getColor) });
+    await openStage('Red-eye');
+  });
+
+  it('darkens a tapped red pupil', async () => {
+    await waitForColor(eyePoint, RED);
+    await tapStage(eyePoint);
+    await waitFor(() => expect(getCanvasColor(eyePoint)[0]).toBeLessThan(40));
+  });
+
+  it('removes the correction when the eye is tapped again', async () => {
+    await tapStage(eyePoint);
+    await tapStage(eyePoint);
+    expect(editor.getOperations()).toEqual([]);
+  });
+
+  it('shows a message when the tap finds no red', async () => {
+    await tapStage({ x: 0.1, y: 0.1 });
+    expect(await screen.findByText(/No red eye there/)).toBeOnTheScreen();
+  });
+});
+
+it('shows an error when the photo file of the draft is missing', async () => {
+  const editor = await renderEditor();
+  await editor.services.fileStore.remove(editor.getDraft().sourcePath);
+  await editor.restartEditor();
+  expect(await screen.findByText('The photo is no longer on this phone.')).toBeOnTheScreen();
+});

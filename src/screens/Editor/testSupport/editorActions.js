@@ -1,0 +1,129 @@
+// Drives a rendered Editor. The stage is a square, so on a square photo a point in fractions of the
+// stage is the same point in fractions of the photo.
+import { Picture, Skia } from '@shopify/react-native-skia';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { drawPicturePixels } from '../../../imaging/testSupport/testImages.js';
+
+export const STAGE_SIZE = 256;
+const TOUCHES_DOWN_EVENT_TYPE = 1;
+
+function toStagePoint({ x, y }) {
+  return { x: x * STAGE_SIZE, y: y * STAGE_SIZE };
+}
+
+/** Returns functions that send native events to the visible stage's gesture named `gestureName`. */
+function getGesture(gestureName) {
+  const { testID } = screen.getByTestId(/stage$/).props;
+  const { handlerTag } = getByGestureTestId(`${testID} ${gestureName}`);
+  const emitEvent = (eventName, event) =>
+    act(async () => DeviceEventEmitter.emit(eventName, { handlerTag, ...event }));
+  const changeState = (oldState, state, event) =>
+    emitEvent('onGestureHandlerStateChange', { oldState, state, ...event });
+  return {
+    emitStart: (event) => changeState(State.BEGAN, State.ACTIVE, event),
+    emitUpdate: (event) => emitEvent('onGestureHandlerEvent', event),
+    emitEnd: (event) => changeState(State.ACTIVE, State.END, event),
+  };
+}
+
+/** Waits for a stage, the Editor's or the Mask tool's, and gives it the layout that Jest lacks. */
+export async function layOutStage() {
+  const layout = { x: 0, y: 0, width: STAGE_SIZE, height: STAGE_SIZE };
+  const stage = await screen.findByTestId(/stage$/);
+  await act(async () => fireEvent(stage, 'layout', { nativeEvent: { layout } }));
+}
+
+export async function pressControl(label) {
+  const control = await screen.findByLabelText(label);
+  // The handler's promise is not awaited, since it may wait for a confirmation.
+  await act(async () => {
+    fireEvent.press(control);
+  });
+}
+
+/** Presses a control that shows another stage: a rail, or one that opens the Mask tool. */
+export async function openStage(label) {
+  await pressControl(label);
+  await layOutStage();
+}
+
+/** Puts a finger on the stage and starts a drag. Resolves to the actions that continue it. */
+export async function beginDrag(startPoint) {
+  const pan = getGesture('pan');
+  let position = toStagePoint(startPoint);
+  const getEvent = () => ({ ...position, translationX: position.x, translationY: position.y });
+  const addTouch = (numberOfTouches) =>
+    pan.emitUpdate({
+      eventType: TOUCHES_DOWN_EVENT_TYPE,
+      numberOfTouches,
+      changedTouches: [position],
+    });
+
+  await addTouch(1);
+  await pan.emitStart(getEvent());
+  return {
+    addSecondFinger: () => addTouch(2),
+    moveFinger(point) {
+      position = toStagePoint(point);
+      return pan.emitUpdate(getEvent());
+    },
+    liftFingers: () => pan.emitEnd(getEvent()),
+  };
+}
+
+export async function dragOnStage(startPoint, ...points) {
+  const drag = await beginDrag(startPoint);
+  for (const point of points) await drag.moveFinger(point);
+  await drag.liftFingers();
+}
+
+export function tapStage(point) {
+  return getGesture('tap').emitStart(toStagePoint(point));
+}
+
+/** Pinches about the middle of the stage. `rotation` is in radians. */
+export async function pinchStage({ scale = 1, rotation }) {
+  const pinch = getGesture('pinch');
+  const focalPoint = { focalX: STAGE_SIZE / 2, focalY: STAGE_SIZE / 2 };
+  await pinch.emitStart({ ...focalPoint, scale: 1 });
+  await pinch.emitUpdate({ ...focalPoint, scale });
+  if (rotation) {
+    await getGesture('rotation').emitStart({ rotation: 0 });
+    await getGesture('rotation').emitUpdate({ rotation });
+  }
+  await pinch.emitEnd({ ...focalPoint, scale });
+}
+
+function getSlider(label) {
+  return screen.getByTestId(`${label} slider`, { includeHiddenElements: true });
+}
+
+export function tickSlider(label, value) {
+  return act(async () => fireEvent(getSlider(label), 'valueChange', value));
+}
+
+/** Drags the slider named `label` to `value` and releases it. */
+export async function moveSlider(label, value) {
+  await tickSlider(label, value);
+  await act(async () => fireEvent(getSlider(label), 'slidingComplete', value));
+}
+
+/** Returns the `[r, g, b]` that the canvas shows at `point`, before the zoom. */
+export function getCanvasColor(point) {
+  const { x, y } = toStagePoint(point);
+  const recorder = Skia.PictureRecorder();
+  const canvas = recorder.beginRecording(Skia.XYWHRect(0, 0, 1, 1));
+  canvas.translate(-Math.floor(x), -Math.floor(y));
+  canvas.drawPicture(screen.UNSAFE_getAllByType(Picture)[0].props.picture.get());
+  return drawPicturePixels(recorder.finishRecordingAsPicture(), { width: 1, height: 1 }).getPixel(
+    0,
+    0,
+  );
+}
+
+export function waitForColor(point, expectedColor) {
+  return waitFor(() => expect(getCanvasColor(point)).toEqual(expectedColor));
+}
