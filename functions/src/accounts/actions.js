@@ -21,6 +21,7 @@ const linkCodeSchema = z.strictObject({ code: shortTextSchema });
 export const actions = {
   'accounts.createProfile': {
     schema: z.strictObject({ displayName: displayNameSchema }),
+    allowsMissingProfile: true,
     run: createProfile,
   },
   'accounts.updateProfile': {
@@ -55,10 +56,12 @@ export const actions = {
   },
   'accounts.verifyEmail': {
     schema: linkCodeSchema,
+    allowsMissingProfile: true,
     run: (context, callerId, input, account) => verifyEmail(context, account.user, input),
   },
   'accounts.delete': {
     schema: z.strictObject({}),
+    allowsMissingProfile: true,
     allowsDeletingAccount: true,
     run: (context, callerId, input, account) => deleteOwnAccount(context, account),
   },

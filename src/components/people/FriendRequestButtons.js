@@ -8,7 +8,11 @@ export function FriendRequestButtons({ userId, size = 'small' }) {
   const { friendships } = useApi();
   const [acceptRequest, isAccepting] = useAsyncAction(() => friendships.acceptRequest(userId));
   const [declineRequest, isDeclining] = useAsyncAction(() => friendships.declineRequest(userId));
-  const buttonProps = { size, isDisabled: isAccepting || isDeclining };
+  const buttonProps = {
+    size,
+    style: size === 'large' && styles.largeButton,
+    isDisabled: isAccepting || isDeclining,
+  };
 
   return (
     <View style={styles.buttons}>
@@ -20,4 +24,5 @@ export function FriendRequestButtons({ userId, size = 'small' }) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: 6 },
+  largeButton: { minWidth: 128 },
 });

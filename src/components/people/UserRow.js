@@ -44,8 +44,23 @@ export function UserRow({ userId, user, detail, trailing, onPress, style }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
-  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // Buttons that would leave the name too little width wrap onto a second line.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  person: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 140,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   labels: { flex: 1 },
   nameSkeleton: { width: '60%', height: 14, marginVertical: 3.5 },
 });

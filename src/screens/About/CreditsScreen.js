@@ -14,9 +14,7 @@ export function CreditsScreen() {
     <Screen>
       <AppBar title="Credits" />
       <FormScrollView>
-        <AppText color="textSecondary">
-          Dapple is made with work that these people share freely.
-        </AppText>
+        <AppText color="textSecondary">Dapple is built on freely shared work.</AppText>
         <RowGroup>
           {CREDITS.map(({ title, detail, url }) => (
             <Row

@@ -14,7 +14,7 @@ export const PRIVACY_POLICY = [
       'The photos you post, with their captions and locations, and your albums, comments and likes',
       'Your friendships, blocks and reports',
       'An encrypted access key for each network you link, never your password there',
-      'The addresses you send e-mail to, for as long as delivery needs them',
+      'The addresses you send e-mail to, for about 30 days',
       'Short-lived server logs, including your IP address, to keep Dapple secure',
     ],
   },

@@ -60,8 +60,8 @@ export function FriendSections({ friendList, onFindPeople }) {
         title: 'Requests',
         badgeCount: incomingRequests.length,
       }),
-      ...createSection('outgoing', outgoingRequests, { title: 'Sent requests' }),
       ...createSection('friend', friends, { title: formatCount(friends.length, 'friend') }),
+      ...createSection('outgoing', outgoingRequests, { title: 'Sent requests' }),
     ],
     [friends, incomingRequests, outgoingRequests],
   );

@@ -15,7 +15,7 @@ import { useProfile } from './useProfile.js';
 
 export function OtherProfile({ userId }) {
   const { profile, error, isLoading, retry } = useProfile(userId);
-  const { rule } = useFriendship(userId);
+  const { relationship, rule } = useFriendship(userId);
   const summary = useUserSummary(userId);
   const user = profile ?? summary;
   const isPrivate = error?.errorCode === ErrorCode.NOT_FOUND;
@@ -26,6 +26,7 @@ export function OtherProfile({ userId }) {
       user={user}
       profile={profile}
       isLoading={isLoading}
+      note={relationship === 'incoming' && 'Wants to be your friend'}
       action={user && <FriendButton user={user} size="large" />}
     >
       {rule && <FeedRuleCard userId={userId} rule={rule} hasUserRow={false} />}

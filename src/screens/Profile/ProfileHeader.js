@@ -30,7 +30,7 @@ function ProfileCounts({ profile }) {
 }
 
 /** `user` has the name and avatar, `profile` the counts, and `action` is the main button. */
-export function ProfileHeader({ user, profile, isLoading, action, children }) {
+export function ProfileHeader({ user, profile, isLoading, note, action, children }) {
   const { colors } = useTheme();
   return (
     <View style={styles.header}>
@@ -46,6 +46,11 @@ export function ProfileHeader({ user, profile, isLoading, action, children }) {
         )}
         {profile && <ProfileCounts profile={profile} />}
         {isLoading && <Skeleton style={styles.countsSkeleton} />}
+        {Boolean(note) && (
+          <AppText variant="label" style={styles.note}>
+            {note}
+          </AppText>
+        )}
         <View style={styles.action}>{action}</View>
       </View>
       {children}
@@ -68,10 +73,12 @@ const styles = StyleSheet.create({
   counts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 36,
   },
   countsSkeleton: { width: 190, height: 16, marginVertical: 10 },
+  note: { marginVertical: spacing.xs },
   action: { minWidth: 200, marginTop: spacing.sm },
 });

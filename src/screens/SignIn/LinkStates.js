@@ -34,5 +34,5 @@ export function LinkFailure({ error, message = getErrorMessage(error), action, o
 }
 
 const styles = StyleSheet.create({
-  spinner: { marginVertical: spacing.xl },
+  spinner: { marginVertical: spacing.xl * 2 },
 });

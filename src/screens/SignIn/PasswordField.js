@@ -14,7 +14,7 @@ const CURRENT_PASSWORD_PROPS = {
 const NEW_PASSWORD_PROPS = {
   autoComplete: 'new-password',
   rules: NEW_PASSWORD_RULES,
-  placeholder: `Password (${MIN_PASSWORD_LENGTH}+ characters)`,
+  placeholder: 'Choose a password',
   passwordRules: `minlength: ${MIN_PASSWORD_LENGTH};`,
 };
 

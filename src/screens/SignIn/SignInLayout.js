@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     ...shadows.floating,
   },
   iconCircle: { alignSelf: 'flex-start', padding: 14, borderRadius: radii.pill },
-  heading: { gap: spacing.xs },
+  heading: { gap: spacing.xs, marginBottom: spacing.xs },
 });

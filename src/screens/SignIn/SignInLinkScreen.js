@@ -2,7 +2,6 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
-import { showToast } from '../../components/Toasts.js';
 import { useApi } from '../../hooks/useServices.js';
 import { selectAccount } from '../../store/sessionSlice.js';
 import { LinkFailure, LinkProgress } from './LinkStates.js';
@@ -22,11 +21,10 @@ export function SignInLinkScreen({ navigation, route }) {
 
   async function redeemLink() {
     const result = await api.auth.redeemSignInLink(route.params?.code ?? '');
-    showToast(`Signed in as ${result.email}`);
     if (result.isPasswordReset || result.isPasswordRevoked) {
       navigation.replace('NewPassword', { isPasswordReset: result.isPasswordReset });
     } else {
-      await finishSignIn(result.userId);
+      await finishSignIn(result.userId, { toastText: `Signed in as ${result.email}` });
     }
   }
 

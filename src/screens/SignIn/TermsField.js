@@ -38,7 +38,6 @@ export function TermsField({ control }) {
           {AGREEMENT}
         </AppText>
       </Touchable>
-      <FormError message={fieldState.error?.message} />
       <View style={styles.links}>
         <Button
           label="Terms of use"
@@ -53,6 +52,7 @@ export function TermsField({ control }) {
           onPress={() => navigation.navigate('PrivacyPolicy')}
         />
       </View>
+      <FormError message={fieldState.error?.message} />
     </View>
   );
 }

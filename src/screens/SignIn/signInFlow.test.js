@@ -20,7 +20,9 @@ const ROUTES = {
 const createFailure = (errorCode) => () =>
   Promise.reject(new CodedError(errorCode, 'test failure'));
 const pressControl = (name, role = 'button') =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  act(async () => {
+    fireEvent.press(screen.getByRole(role, { name }));
+  });
 
 function fillFields(valuesByLabel) {
   for (const [label, text] of Object.entries(valuesByLabel))
@@ -78,6 +80,18 @@ describe('signing in', () => {
     await screen.findByText(/^Can’t reach the server/);
 
     await pressControl('Edit without an account');
+
+    expect(navigation.getCurrentRoute().name).toBe('LibraryPicker');
+  });
+
+  it('does not interrupt editing that began while the request was pending', async () => {
+    let resolveSignIn;
+    const signIn = () => new Promise((resolve) => (resolveSignIn = resolve));
+    const { navigation } = await openRoutes({ SignIn: {} }, { auth: { signIn } });
+    await submitSignIn();
+    await pressControl('Edit without an account');
+
+    await act(async () => resolveSignIn('maya'));
 
     expect(navigation.getCurrentRoute().name).toBe('LibraryPicker');
   });

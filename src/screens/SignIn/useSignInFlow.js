@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { showToast } from '../../components/Toasts.js';
 import { useApi } from '../../hooks/useServices.js';
 
@@ -6,10 +6,14 @@ import { useApi } from '../../hooks/useServices.js';
 export function useSignInFlow() {
   const api = useApi();
   const navigation = useNavigation();
+  const route = useRoute();
 
   /** Returns to the screen that opened SignIn with `shouldReturn`, or else opens the Feed. */
   function leaveFlow() {
     const { routes } = navigation.getState();
+    const wasClosedByUser = !routes.some(({ key }) => key === route.key);
+    if (wasClosedByUser) return;
+
     const signInIndex = routes.findIndex(
       ({ name, params }) => name === 'SignIn' && params?.shouldReturn,
     );
@@ -17,11 +21,15 @@ export function useSignInFlow() {
     else navigation.pop(routes.length - signInIndex);
   }
 
-  async function finishSignIn(userId) {
+  async function finishSignIn(userId, { toastText } = {}) {
     // If this read fails, useProfileGate repeats the check once the server answers.
     const summary = await api.users.getSummary(userId).catch(() => undefined);
-    if (summary === null) navigation.navigate('FinishProfile');
-    else leaveFlow();
+    if (summary === null) {
+      navigation.navigate('FinishProfile');
+      return;
+    }
+    leaveFlow();
+    if (toastText) showToast(toastText);
   }
 
   async function finishRegistration(displayName) {
