@@ -6,6 +6,11 @@ Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace
   set: () => {},
 });
 
+// A browser follows a tap with a click, which would hit the backdrop of a sheet that the tap opened.
+document.addEventListener('touchend', (event) => {
+  if (event.target.dataset.testid === 'stage' && event.cancelable) event.preventDefault();
+});
+
 async function startPreview() {
   // Skia reads this global when it is first imported, so the app is required afterwards.
   globalThis.CanvasKit = await globalThis.CanvasKitInit({ locateFile: (name) => `/${name}` });

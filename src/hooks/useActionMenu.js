@@ -1,5 +1,6 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../styles/theme.js';
@@ -13,6 +14,12 @@ export function useActionMenu() {
   const { showActionSheetWithOptions } = useActionSheet();
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
+  const [chosenAction, setChosenAction] = useState(null);
+
+  // Android's sheet reports a choice before it has closed, and would drop a menu opened then.
+  useEffect(() => {
+    chosenAction?.onPress?.();
+  }, [chosenAction]);
 
   function renderIcon({ icon: Icon, isDestructive }) {
     return <Icon size={22} color={isDestructive ? colors.error : colors.text} />;
@@ -41,7 +48,7 @@ export function useActionMenu() {
       },
     };
     Keyboard.dismiss();
-    showActionSheetWithOptions(options, (index) => items[index]?.onPress?.());
+    showActionSheetWithOptions(options, (index) => setChosenAction({ ...items[index] }));
   };
 }
 
