@@ -3,11 +3,10 @@ import { createAlbumsApi } from '../../src/api/albums.js';
 import { createFeedApi } from '../../src/api/feed.js';
 import { createPostsApi } from '../../src/api/posts.js';
 
-// These run the app's own queries as `client`, and return the number of documents received.
-
 export const PAGE_SIZE = 20;
 
-function getFirstValue(subscribe, input) {
+/** Resolves to the first value that an API's `subscribe(input, onChange, onError)` reports. */
+export function getFirstValue(subscribe, input) {
   return new Promise((resolve, reject) => {
     const resolveOnce = (value) => {
       unsubscribe();
@@ -17,6 +16,7 @@ function getFirstValue(subscribe, input) {
   });
 }
 
+/** Runs the app's queries for a feed page, and returns the number of documents received. */
 export async function readFeedPage(client) {
   const entries = await createFeedApi(client).getEntries({
     userId: client.id,
@@ -26,7 +26,7 @@ export async function readFeedPage(client) {
   return entries.length + posts.length;
 }
 
-/** `client` is a member of the album. */
+/** Runs the app's queries as a member, and returns the number of documents received. */
 export async function openAlbum(client, albumId) {
   const album = await getFirstValue(createAlbumsApi(client).subscribeToAlbum, albumId);
   const posts = await getFirstValue(createPostsApi(client).subscribeToAlbumPosts, {

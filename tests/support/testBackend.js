@@ -10,6 +10,7 @@ import { Firestore } from 'firebase-admin/firestore';
 import { createDirectoryBlobStore } from '../../dev/functions/directoryBlobStore.js';
 import { createContext } from '../../functions/src/createContext.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
+import { assertIndexesDeclared } from './indexUsage.js';
 import { createMemoryTaskQueue } from './memoryTaskQueue.js';
 import { createTestClient } from './testClient.js';
 
@@ -58,7 +59,8 @@ async function readAllDocuments(firestore) {
 
 /**
  * Hosts the real functions in this process, on the Auth emulator and a new project of the
- * Firestore emulator. `services` replaces the default stand-ins.
+ * Firestore emulator. `services` replaces the default stand-ins. `stop` throws if a query needed
+ * an index that firestore.indexes.json lacks.
  */
 export async function startTestBackend({ config, ...services } = {}) {
   if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
@@ -110,6 +112,7 @@ export async function startTestBackend({ config, ...services } = {}) {
       await Promise.all(clients.map((client) => client.close()));
       await firestore.terminate();
       await rm(blobDirectory, { recursive: true });
+      await assertIndexesDeclared(projectId);
     },
   };
   backend.signedOutUser = backend.createClient();

@@ -1,0 +1,81 @@
+import { before, describe, it } from 'node:test';
+import { expect } from 'expect';
+import { createAlbumsApi } from '../../src/api/albums.js';
+import { createCommentsApi } from '../../src/api/comments.js';
+import { createLikesApi } from '../../src/api/likes.js';
+import { createMailApi } from '../../src/api/mail.js';
+import { createNetworksApi } from '../../src/api/networks.js';
+import { createPostsApi } from '../../src/api/posts.js';
+import { getFirstValue, openAlbum } from '../support/appReads.js';
+import {
+  addAlbumMember,
+  createTestAlbum,
+  createTestComment,
+  createTestPost,
+  createTestUsers,
+} from '../support/factories.js';
+import { useBackend } from '../support/functionsHarness.js';
+
+const page = { postId: 'post', maxCount: 20 };
+
+// When it stops, the backend also checks these queries against firestore.indexes.json.
+const backend = useBackend();
+
+describe("the app's queries that need a composite index", () => {
+  let owner, member;
+  before(async () => {
+    [owner, member] = await createTestUsers(backend, 2);
+    await addAlbumMember(
+      owner,
+      await createTestAlbum(owner, { albumId: 'album', visibility: 'public' }),
+      member,
+    );
+    await createTestPost(owner, {
+      postId: 'post',
+      albumId: 'album',
+      networks: ['mastodon'],
+      emailRecipients: ['ken@example.com'],
+    });
+    await createTestComment(member, 'post');
+    await member.call('posts.setLike', { postId: 'post', isLiked: true });
+  });
+
+  const SUBSCRIPTIONS = {
+    'own posts': () => [createPostsApi(owner).subscribeToOwnPosts, { ...page, userId: owner.id }],
+    'own albums': () => [createAlbumsApi(owner).subscribeToOwnAlbums, owner.id],
+    'public albums': () => [createAlbumsApi(backend.signedOutUser).subscribeToPublicAlbums, page],
+    "one user's public albums": () => [
+      createAlbumsApi(member).subscribeToPublicAlbums,
+      { ...page, ownerId: owner.id },
+    ],
+    comments: () => [createCommentsApi(member).subscribeToComments, page],
+    likes: () => [createLikesApi(member).subscribeToLikes, page],
+    'cross-posts': () => [
+      createNetworksApi(owner).subscribeToCrossPosts,
+      { ...page, ownerId: owner.id },
+    ],
+  };
+  for (const [description, getSubscription] of Object.entries(SUBSCRIPTIONS)) {
+    it(`lists ${description}`, async () => {
+      expect(await getFirstValue(...getSubscription())).toHaveLength(1);
+    });
+  }
+
+  it('lists the albums shared with a member', async () => {
+    expect(await createAlbumsApi(member).getSharedAlbums(member.id)).toMatchObject([
+      { id: 'album' },
+    ]);
+  });
+
+  it('reads an album and its post', async () => {
+    expect(await openAlbum(member, 'album')).toBe(2);
+  });
+
+  it("reads a post's mail", async () => {
+    const mail = await getFirstValue(createMailApi(owner).subscribeToMail, {
+      ownerId: owner.id,
+      mailId: 'post',
+    });
+    expect(mail).toMatchObject({ status: 'pending' });
+  });
+});
