@@ -48,6 +48,7 @@ body {
     system-ui,
     sans-serif;
   text-align: center;
+  text-wrap: balance;
   overflow-wrap: anywhere;
 }
 

@@ -39,13 +39,12 @@ export function AlbumHeader({ album, isOwner, canAddPhotos }) {
           detail={album.visibility !== 'private' && CONTRIBUTOR_SUMMARIES[album.contributorMode]}
         />
       </View>
-      <View style={styles.row}>
+      <View style={styles.people}>
         <AlbumPeople album={album} />
         {Boolean(placeName) && (
           <Chip
             icon={MapPin}
             label={placeName}
-            style={styles.location}
             onPress={() =>
               navigation.popTo('Tabs', {
                 screen: 'Map',
@@ -56,7 +55,7 @@ export function AlbumHeader({ album, isOwner, canAddPhotos }) {
         )}
       </View>
       {canAddPhotos && (
-        <View style={styles.row}>
+        <View style={styles.buttons}>
           <Button
             label="Add photo"
             icon={ImagePlus}
@@ -83,12 +82,14 @@ export function AlbumHeader({ album, isOwner, canAddPhotos }) {
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingTop: 14, paddingBottom: 6 },
   texts: { gap: spacing.xs },
-  row: {
+  people: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
-  location: { maxWidth: '42%' },
+  buttons: { flexDirection: 'row', gap: spacing.md },
   button: { flex: 1, minHeight: 46, paddingHorizontal: spacing.sm },
 });

@@ -8,7 +8,6 @@ import { AppBar } from '../../components/AppBar.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { ChoiceField } from '../../components/ChoiceField.js';
-import { requestConfirmation } from '../../components/ConfirmDialog.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ErrorState } from '../../components/ErrorState.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
@@ -16,38 +15,26 @@ import { UserList } from '../../components/people/UserList.js';
 import { UserListSkeleton } from '../../components/people/UserListSkeleton.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
-import { showToast } from '../../components/Toasts.js';
 import { useAlbum } from '../../hooks/useAlbum.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useApi } from '../../hooks/useServices.js';
 import { useTheme } from '../../styles/theme.js';
 import { spacing } from '../../styles/tokens.js';
 import { formatCount } from '../../utilities/formatCount.js';
 import { FriendCheckbox } from './FriendCheckbox.js';
 import { useInvitableFriends } from './useInvitableFriends.js';
 
-const ROLE_CHOICES = {
-  contributor: { label: ROLE_LABELS.contributor, description: 'Can see the album and add photos.' },
-  viewer: { label: ROLE_LABELS.viewer, description: 'Can see the album, like and comment.' },
-};
-
-function useInvitation(album) {
-  const api = useApi();
-  const navigation = useNavigation();
-  return useAsyncAction(async (userIds, role) => {
-    if (album.visibility === 'private') {
-      const isConfirmed = await requestConfirmation({
-        title: 'Open this album to members?',
-        message: 'Only you can see it now. Inviting someone changes it to Members.',
-        confirmLabel: 'Change and invite',
-      });
-      if (!isConfirmed) return;
-      await api.albums.updateAlbum(album.id, { visibility: 'members' });
-    }
-    await api.albums.inviteMembers(album.id, userIds, role);
-    showToast(`Invited ${formatCount(userIds.length, 'friend')}`);
-    navigation.goBack();
-  });
+function getRoleChoices({ contributorMode }) {
+  const contributorText =
+    contributorMode === 'owner'
+      ? 'Can add photos once Album settings allow contributors.'
+      : 'Can see the album and add photos.';
+  const viewerText =
+    contributorMode === 'anyone'
+      ? 'Can still add photos, because this album lets anyone add.'
+      : 'Can see the album, like and comment.';
+  return {
+    contributor: { label: ROLE_LABELS.contributor, description: contributorText },
+    viewer: { label: ROLE_LABELS.viewer, description: viewerText },
+  };
 }
 
 function InviteForm({ album }) {
@@ -113,7 +100,12 @@ function InviteForm({ album }) {
         }
       />
       <View style={[styles.footer, { borderTopColor: colors.border }]}>
-        <ChoiceField label="Invite as" choices={ROLE_CHOICES} value={role} onChange={setRole} />
+        <ChoiceField
+          label="Invite as"
+          choices={getRoleChoices(album)}
+          value={role}
+          onChange={setRole}
+        />
         <Button
           label={
             selectedIds.length > 0

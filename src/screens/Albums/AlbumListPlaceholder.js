@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import Images from 'lucide-react-native/icons/images';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { AlbumGridSkeleton } from '../../components/albums/AlbumGrid.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ErrorState } from '../../components/ErrorState.js';
 import { SignedOutState } from '../../components/SignedOutState.js';
+import { Skeleton } from '../../components/Skeleton.js';
 import { selectIsOnline, selectUserId } from '../../store/sessionSlice.js';
 
 const EMPTY_STATES = {
@@ -46,29 +48,26 @@ export function AlbumListPlaceholder({ listName, list: { hasLoaded, error, retry
         icon={Images}
         title="Collect photos together"
         message="Sign in to make albums and see the ones friends share with you."
-        isScrollable={false}
       />
     );
   }
   if (hasLoaded) {
     const { action, ...stateProps } = EMPTY_STATES[listName];
     const onPress = () => navigation.navigate(action.routeName, action.params);
-    return (
-      <EmptyState
-        {...stateProps}
-        actions={[{ label: action.label, onPress }]}
-        isScrollable={false}
-      />
-    );
+    return <EmptyState {...stateProps} actions={[{ label: action.label, onPress }]} />;
   }
   if (error || !isOnline) {
-    return (
-      <ErrorState
-        error={error ?? { errorCode: ErrorCode.NETWORK }}
-        onRetry={retry}
-        isScrollable={false}
-      />
-    );
+    return <ErrorState error={error ?? { errorCode: ErrorCode.NETWORK }} onRetry={retry} />;
   }
-  return <AlbumGridSkeleton />;
+  return (
+    <View accessible role="progressbar" aria-label="Loading albums" style={styles.skeletons}>
+      <Skeleton style={styles.heading} />
+      <AlbumGridSkeleton />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  skeletons: { paddingHorizontal: 10 },
+  heading: { width: 96, height: 20, marginHorizontal: 6, marginVertical: 14 },
+});

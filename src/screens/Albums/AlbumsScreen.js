@@ -54,13 +54,16 @@ export function AlbumsScreen({ navigation }) {
         onChange={setChosenListName}
         style={styles.lists}
       />
-      <AlbumGrid
-        key={listName}
-        albums={list.albums}
-        header={albumCount > 0 ? header : null}
-        empty={<AlbumListPlaceholder listName={listName} list={list} />}
-        onEndReached={list.loadMore}
-      />
+      {albumCount > 0 ? (
+        <AlbumGrid
+          key={listName}
+          albums={list.albums}
+          header={header}
+          onEndReached={list.loadMore}
+        />
+      ) : (
+        <AlbumListPlaceholder listName={listName} list={list} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { requestConfirmation } from '../../components/ConfirmDialog.js';
+import { showToast } from '../../components/Toasts.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useApi } from '../../hooks/useServices.js';
+import { formatCount } from '../../utilities/formatCount.js';
+
+/** Returns `[inviteFriends(userIds, role), isInviting]`. A successful invitation closes the screen. */
+export function useInvitation(album) {
+  const api = useApi();
+  const navigation = useNavigation();
+  return useAsyncAction(async (userIds, role) => {
+    if (album.visibility === 'private') {
+      const isConfirmed = await requestConfirmation({
+        title: 'Open this album to members?',
+        message: 'Only you can see it now. Inviting someone changes it to Members.',
+        confirmLabel: 'Change and invite',
+      });
+      if (!isConfirmed) return;
+      await api.albums.updateAlbum(album.id, { visibility: 'members' });
+    }
+    await api.albums.inviteMembers(album.id, userIds, role);
+    showToast(`Invited ${formatCount(userIds.length, 'friend')}`);
+    if (navigation.isFocused()) navigation.goBack();
+  });
+}

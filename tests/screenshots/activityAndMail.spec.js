@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { doc, updateDoc } from 'firebase/firestore';
+import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
+import { SEED_ALBUMS } from '../../dev/seed/albums.js';
+import { SEED_POSTS } from '../../dev/seed/posts.js';
+import { openPhoto } from '../support/browserPhotoLibrary.js';
+import { backend, getServerUrl } from '../support/emulatorBackend.js';
+import {
+  addAlbumMember,
+  createFriendship,
+  createTestAlbum,
+  createTestComment,
+  createTestPost,
+  createTestUser,
+} from '../support/factories.js';
+import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
+
+function createNamedUsers(...displayNames) {
+  return Promise.all(displayNames.map((displayName) => createTestUser(backend, { displayName })));
+}
+
+async function createSamplePost(owner, photoName, options) {
+  const bytes = await readFile(`dev/sample-photos/${photoName}.jpg`);
+  return createTestPost(owner, { bytes, ...options });
+}
+
+test('activity', async ({ page }) => {
+  const [user, albumOwner, commenter, requester] = await createNamedUsers(
+    'Noor Haddad',
+    'Ravi Menon',
+    'June Park',
+    'Otto Brandt',
+  );
+  await signIn(page, user);
+  await getControl(page, 'Activity').tap();
+  await expect(page.getByText('No activity yet')).toBeVisible();
+  await captureScreen(page, 'activity-empty');
+
+  await createFriendship(commenter, user);
+  const albumId = await createTestAlbum(albumOwner, { title: 'Autumn hikes' });
+  await addAlbumMember(albumOwner, albumId, user);
+  await createTestAlbum(commenter, { title: 'Market mornings', visibility: 'friends' });
+  await expect(page.getByText('Market mornings')).toBeVisible();
+  await getControl(page, 'Back').tap();
+  for (const photoName of ['autumn-ridge', 'forest-stream', 'mountain-trail']) {
+    await createSamplePost(albumOwner, photoName, { albumId });
+  }
+  const postId = await createSamplePost(user, 'red-bowl');
+  await commenter.call('posts.setLike', { postId, isLiked: true });
+  await albumOwner.call('posts.setLike', { postId, isLiked: true });
+  await createTestComment(commenter, postId, 'How did you keep just the red?');
+  await requester.call('friendships.sendRequest', { userId: user.id });
+
+  await getControl(page, 'Activity, unread').tap();
+  await expect(page.getByText('added 3 photos')).toBeVisible();
+  await captureScreen(page, 'activity-list', { hasSmallVariant: true });
+  await page.context().setOffline(true);
+  await captureScreen(page, 'activity-offline');
+});
+
+test('sending by e-mail', async ({ page }) => {
+  const [user] = await createNamedUsers('Noor Haddad');
+  const postId = await createSamplePost(user, 'two-dogs', {
+    caption: 'Pepper and Clove, up to no good.',
+  });
+  const address = `walt.${randomUUID().slice(0, 4)}@example.com`;
+  await signIn(page, user);
+  await page.goto(`/photos/${postId}`);
+  await getControl(page, 'Send photo').tap();
+  await getControl(page, 'Send by e-mail').tap();
+  await getControl(page, 'To', 'textbox').fill(`${address}; ines@example`);
+  await getControl(page, 'Send').tap();
+  await captureScreen(page, 'mail-invalid-address');
+
+  await getControl(page, 'To', 'textbox').fill(address);
+  await getControl(page, 'Message', 'textbox').fill('Thought you’d like this one!');
+  await captureScreen(page, 'mail-photo', { hasSmallVariant: true });
+  await page.context().setOffline(true);
+  await getControl(page, 'Send').tap();
+  await expect(getControl(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'mail-failed');
+  await page.context().setOffline(false);
+  await getControl(page, 'Retry').tap();
+  await expect(page.getByText(`Sent to ${address}`)).toBeVisible();
+
+  const [message] = await (await fetch(`${getServerUrl('inbox')}/messages?to=${address}`)).json();
+  await page.goto('about:blank');
+  await page.setContent(message.html);
+  await captureScreen(page, 'mail-received');
+});
+
+test('a post whose e-mail failed', async ({ page }) => {
+  const [user] = await createNamedUsers('Noor Haddad');
+  const postId = await createSamplePost(user, 'sunset', { emailRecipients: ['otto@example.com'] });
+  await signIn(page, user);
+  await page.goto(`/photos/${postId}`);
+  await expect(page.getByText('E-mailed to 1 person')).toBeVisible();
+
+  // The emulator applies no rules to this token.
+  const adminClient = backend.createClient('owner');
+  const failure = { status: 'failed', unsentRecipients: ['otto@example.com'] };
+  await updateDoc(doc(adminClient.firestore, 'mails', `${user.id}_${postId}`), failure);
+  await adminClient.close();
+  await expect(getControl(page, 'Retry e-mail')).toBeVisible();
+  await captureScreen(page, 'photo-mail-failed');
+  await getControl(page, 'Retry e-mail').tap();
+  await expect(page.getByText('E-mailed to 1 person')).toBeVisible();
+  await captureScreen(page, 'photo-mail-sent');
+});
+
+test('the album picker and recipients on the Share screen', async ({ page }) => {
+  await signIn(page, TEST_ACCOUNTS.maya);
+  await openPhoto(page, 'red-bowl');
+  await getControl(page, 'Share').tap();
+  await getControl(page, 'Album, None').tap();
+  await captureScreen(page, 'album-picker-list', { hasSmallVariant: true });
+  await getControl(page, 'New album').tap();
+  await getControl(page, 'Album title', 'textbox').fill('Kitchen colors');
+  await captureScreen(page, 'album-picker-new');
+  await getControl(page, 'Create album').tap();
+  await getControl(page, 'E-mail, Add people').tap();
+  await getControl(page, 'To', 'textbox').fill('walt@example.com, ines@example.com');
+  await captureScreen(page, 'share-recipients');
+});
+
+test('link pages', async ({ page }) => {
+  const paths = {
+    photo: `photos/${SEED_POSTS.sunset.id}`,
+    album: `albums/${SEED_ALBUMS.colorHunt.id}`,
+    private: `albums/${SEED_ALBUMS.recipes.id}`,
+    malformed: 'albums/%20',
+  };
+  for (const [state, path] of Object.entries(paths)) {
+    await page.goto(`${backend.url}/web/${path}`);
+    await captureScreen(page, `link-page-${state}`);
+  }
+});
