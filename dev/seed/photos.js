@@ -12,7 +12,9 @@ function definePhoto(fileName, [left, top, width, height] = []) {
 }
 
 const PHOTOS = {
-  astronaut: definePhoto('astronaut'),
+  // Each file in edited/ is the output of `npm run render` for a sample photo and the JSON beside it.
+  astronaut: { filePath: 'edited/astronaut.jpg' },
+  blueBrushes: { filePath: 'edited/paint-brushes.jpg' },
   brushes: definePhoto('paint-brushes'),
   cascade: definePhoto('forest-stream', [380, 260, 800, 800]),
   coffee: definePhoto('coffee'),
@@ -21,7 +23,6 @@ const PHOTOS = {
   fig: definePhoto('red-bowl', [620, 290, 620, 620]),
   larches: definePhoto('autumn-ridge', [0, 60, 1000, 800]),
   livingRoom: definePhoto('living-room'),
-  pinkBrush: definePhoto('paint-brushes'),
   redBowl: definePhoto('red-bowl'),
   ridge: definePhoto('autumn-ridge'),
   stream: definePhoto('forest-stream'),
