@@ -31,6 +31,7 @@ export const system = {
         if (source === popup) endSession(data.redirectUrl);
       }
       function endSession(redirectUrl) {
+        popup.close();
         clearInterval(timer);
         window.removeEventListener('message', receiveMessage);
         resolve(redirectUrl);

@@ -21,6 +21,13 @@ for (const [name, value] of Object.entries(globalThis.nodeGlobals)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
+// The emulators drop an idle connection after 5 s, and a busy test would reuse it before noticing.
+globalThis.fetch = (url, options) => {
+  const headers = new Headers(options?.headers);
+  headers.set('Connection', 'close');
+  return globalThis.nodeGlobals.fetch(url, { ...options, headers });
+};
+
 configure({ asyncUtilTimeout: 30_000 });
 
 // Listeners and uploads update the app at any time, as on a phone, so updates outside act() are expected.
