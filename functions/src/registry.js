@@ -51,4 +51,10 @@ export const tasks = {
 export const routerFactories = [createAccountRouter, createLinkRouter];
 
 /** Collections whose documents `cleanup` deletes once their `expiresAt` has passed. */
-export const expiringCollections = ['magicLinkCodes', 'mails', 'networkLinkRequests', 'rateLimits'];
+export const expiringCollections = [
+  'magicLinkCodes',
+  'mails',
+  'networkApps',
+  'networkLinkRequests',
+  'rateLimits',
+];
