@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { openPhoto, readGallery } from '../support/browserPhotoLibrary.js';
+import { choosePhotoOption } from '../support/choosePhotoOption.js';
 import { backend } from '../support/emulatorBackend.js';
 import { createFriendship, createJpeg, createTestUser } from '../support/factories.js';
 import { dragTouches, expect, getControl, signIn, test } from '../support/playwright.js';
@@ -53,8 +54,20 @@ test('a posted photo reaches a friend, who likes it and comments, until it is de
     await expect(getControl(page, 'Ken Sato: So calm')).toBeVisible();
   });
 
+  await test.step('the friend sees an edited caption and a changed audience', async () => {
+    await choosePhotoOption(page, 'Edit caption');
+    await getControl(page, 'Caption', 'textbox').fill('Deeper blue');
+    await getControl(page, 'Save').tap();
+    await choosePhotoOption(page, 'Change sharing');
+    await getControl(page, 'Public', 'radio').tap();
+    await getControl(page, 'Save').tap();
+
+    await expect(otherPage.getByText('Deeper blue').last()).toBeVisible();
+    await expect(otherPage.getByText('· Public')).toBeVisible();
+  });
+
   await test.step('a pinch zooms the full-screen photo', async () => {
-    await friendPhoto.tap();
+    await getControl(otherPage, 'Photo: Deeper blue').tap();
     const zoomablePhoto = otherPage.getByTestId('zoomable photo');
     await zoomablePhoto.tap({ trial: true });
     await dragTouches(otherPage, [
@@ -72,8 +85,7 @@ test('a posted photo reaches a friend, who likes it and comments, until it is de
   });
 
   await test.step('the owner saves the photo to the gallery', async () => {
-    await getControl(page, 'Photo options').tap();
-    await page.getByText('Save to gallery').tap();
+    await choosePhotoOption(page, 'Save to gallery');
     await expect.poll(() => readGallery(page)).toHaveLength(1);
 
     const [savedPhoto] = await readGallery(page);
@@ -81,8 +93,7 @@ test('a posted photo reaches a friend, who likes it and comments, until it is de
   });
 
   await test.step('deleting the photo closes it for the friend', async () => {
-    await getControl(page, 'Photo options').tap();
-    await page.getByText('Delete photo').tap();
+    await choosePhotoOption(page, 'Delete photo');
     await getControl(page, 'Delete').tap();
 
     await expect(otherPage.getByText('You don’t have access')).toBeVisible();

@@ -1,6 +1,7 @@
 import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
 import { SEED_POSTS } from '../../dev/seed/posts.js';
 import { captureWithText } from '../support/captureWithText.js';
+import { choosePhotoOption } from '../support/choosePhotoOption.js';
 import { backend, getServerUrl } from '../support/emulatorBackend.js';
 import { createTestUser } from '../support/factories.js';
 import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
@@ -8,11 +9,6 @@ import { captureScreen, expect, getControl, signIn, test } from '../support/play
 const { brushes, longest, privateCoffee, redBowl } = SEED_POSTS;
 const WITH_SMALL = { hasSmallVariant: true };
 const FIRESTORE_URLS = `${getServerUrl('firestore')}/**`;
-
-async function chooseOption(page, label) {
-  await getControl(page, 'Photo options').tap();
-  await page.getByText(label, { exact: true }).tap();
-}
 
 test('feed and photo, signed out', async ({ page }) => {
   await page.goto(`/photos/${privateCoffee.id}`);
@@ -61,7 +57,7 @@ test('feed and photo', async ({ page, context }) => {
   await captureWithText(page, 'Delete this photo?', 'photo-delete');
   await getControl(page, 'Cancel').tap();
   for (const label of ['Edit caption', 'Edit location', 'Change sharing']) {
-    await chooseOption(page, label);
+    await choosePhotoOption(page, label);
     await expect(getControl(page, 'Save')).toBeVisible();
     await captureScreen(page, `${label.toLowerCase().replace(' ', '-')}-default`);
     await getControl(page, 'Back').tap();

@@ -5,8 +5,18 @@ import { addAlbumMember, createTestAlbum, createTestUser } from '../support/fact
 import { expect, getControl, test } from '../support/playwright.js';
 
 const WITH_SMALL = { hasSmallVariant: true };
-// Uploads have no query string, unlike the renditions that the screens download.
-const UPLOAD_URLS = /\/media\/posts\/[^?]+$/;
+
+async function limitUploadSpeed(page, bytesPerSecond) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: bytesPerSecond,
+  });
+  return () => session.detach();
+}
 
 async function openShare(page, photoName, caption) {
   await openPhoto(page, photoName);
@@ -44,13 +54,14 @@ test('share sheet and upload queue', async ({ page, context }) => {
   await getControl(page, 'Post').tap();
   await captureWithText(page, 'Couldn’t post 1 photo', 'feed-upload-failed');
 
-  await page.route(UPLOAD_URLS, () => {});
   await openShare(page, 'two-dogs', 'Made two friends');
+  const removeSpeedLimit = await limitUploadSpeed(page, 8_000);
   await getControl(page, 'Post').tap();
   await captureWithText(page, 'Posting 1 photo', 'feed-uploading');
   await page.getByText('Posting 1 photo').tap();
   await captureWithText(page, 'Change album', 'uploads-default');
   await context.setOffline(true);
+  await removeSpeedLimit();
   await captureWithText(page, 'Waiting for network', 'uploads-offline', WITH_SMALL);
 
   await getControl(page, 'Cancel').tap();

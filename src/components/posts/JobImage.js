@@ -17,6 +17,7 @@ export function JobImage({ job, style }) {
     <Image
       source={fileStore.getUri(job.localUri)}
       recyclingKey={job.id}
+      cachePolicy="memory"
       style={[{ backgroundColor: colors.fill }, style]}
     />
   );

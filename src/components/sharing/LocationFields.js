@@ -1,12 +1,18 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useController } from 'react-hook-form';
+import { usePlaces } from '../../hooks/usePlaces.js';
+import { getPlaceName } from '../../utilities/gazetteer.js';
 import { LocationRow } from '../location/LocationRow.js';
 import { Row } from '../Row.js';
 import { Toggle } from '../Toggle.js';
 
 export function LocationField({ control }) {
   const { value, onChange } = useController({ control, name: 'location' }).field;
-  return <LocationRow value={value} onChange={onChange} />;
+  const needsName = Boolean(value) && !value.placeName;
+  const places = usePlaces(needsName);
+  const location =
+    needsName && places ? { ...value, placeName: getPlaceName(places, value) } : value;
+  return <LocationRow value={location} onChange={onChange} />;
 }
 
 export function HideLocationField({ control }) {

@@ -11,6 +11,7 @@ export function SubmitBar(buttonProps) {
   const insets = useSafeAreaInsets();
   const barStyle = {
     paddingBottom: insets.bottom + spacing.sm,
+    borderTopColor: colors.border,
     backgroundColor: colors.background,
   };
 
@@ -22,5 +23,5 @@ export function SubmitBar(buttonProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, borderTopWidth: 1 },
 });

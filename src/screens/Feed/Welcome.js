@@ -10,7 +10,9 @@ import { BeforeAfterSlider } from './BeforeAfterSlider.js';
 
 // The height of the bars, text and buttons. The photo gets the rest of the screen.
 const RESERVED_HEIGHT = 480;
-const MIN_PHOTO_HEIGHT = 170;
+const MIN_PHOTO_HEIGHT = 160;
+// On a narrower screen the title would wrap in display type.
+const MIN_DISPLAY_TITLE_WIDTH = 385;
 
 /** The Feed tab of a signed-out user. */
 export function Welcome() {
@@ -26,7 +28,11 @@ export function Welcome() {
         width={width - 2 * spacing.lg}
         height={Math.max(height - RESERVED_HEIGHT, MIN_PHOTO_HEIGHT)}
       />
-      <AppText role="heading" variant="display" style={styles.title}>
+      <AppText
+        role="heading"
+        variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'}
+        style={styles.title}
+      >
         Color just the part you love
       </AppText>
       <AppText color="textSecondary" style={styles.message}>
@@ -44,6 +50,6 @@ export function Welcome() {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xxl },
-  title: { marginTop: spacing.xs, fontSize: 27 },
+  title: { marginTop: spacing.xs },
   message: { marginTop: -spacing.xs, marginBottom: spacing.sm },
 });

@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import Send from 'lucide-react-native/icons/send';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -11,7 +10,6 @@ import { Screen } from '../../components/Screen.js';
 import { CaptionField } from '../../components/sharing/CaptionField.js';
 import { OptionsForm } from '../../components/sharing/OptionsForm.js';
 import { SubmitBar } from '../../components/sharing/SubmitBar.js';
-import { usePlaces } from '../../hooks/usePlaces.js';
 import { useServices } from '../../hooks/useServices.js';
 import { selectDraft } from '../../store/draftsSlice.js';
 import { selectUserId } from '../../store/sessionSlice.js';
@@ -26,31 +24,27 @@ const DISCARD_PROMPT = {
   message: 'Your edits are kept. The caption and sharing choices will be lost.',
 };
 
-/** Names the photo's own coordinates once the gazetteer has loaded. */
-function useDefaultPlaceName({ getValues, resetField }) {
-  const places = usePlaces(Boolean(getValues('location')));
-  useEffect(() => {
-    const location = getValues('location');
-    if (!places || !location || location.placeName) return;
-    const defaultValue = { ...location, placeName: getPlaceName(places, location) };
-    resetField('location', { defaultValue });
-  }, [places, getValues, resetField]);
+// The coordinates in a photo's metadata have no name.
+async function addPlaceName(location, gazetteer) {
+  if (!location || location.placeName) return location;
+  return { ...location, placeName: getPlaceName(await gazetteer.loadPlaces(), location) };
 }
 
 export function ShareScreen({ navigation, route }) {
   const { draftId, albumId = null } = route.params;
   const dispatch = useDispatch();
-  const { fileStore, haptics } = useServices();
+  const { fileStore, gazetteer, haptics } = useServices();
   const userId = useSelector(selectUserId);
   const draft = useSelector((state) => selectDraft(state, draftId));
   const form = useForm({
     defaultValues: createShareOptions({ albumId, location: draft?.location ?? null }),
   });
-  useDefaultPlaceName(form);
   const getExport = useDraftExport(draftId);
 
-  async function postPhoto(shareOptions) {
-    await dispatch(enqueueUpload({ ...(await getExport()), shareOptions }));
+  async function postPhoto(options) {
+    const location = await addPlaceName(options.location, gazetteer);
+    const { path } = await getExport();
+    await dispatch(enqueueUpload({ path, shareOptions: { ...options, location } }));
     haptics.playSuccess();
   }
 
@@ -88,7 +82,7 @@ export function ShareScreen({ navigation, route }) {
           <EmptyState
             icon={Send}
             title="Sign in to share"
-            message="Your photo and caption will be waiting right here."
+            message="Your photo and caption will wait here."
             isScrollable={false}
           />
         )}

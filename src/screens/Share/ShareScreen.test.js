@@ -4,6 +4,7 @@ import { CodedError, ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { createFakePostsApi } from '../../../tests/support/fakePostsApi.js';
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
 import { createDraft } from '../../store/draftThunks.js';
+import { saveIsWifiOnly } from '../../store/preferencesSlice.js';
 import { setAccount } from '../../store/sessionSlice.js';
 import { startUploads } from '../../store/uploadsSlice.js';
 import { UploadQueueScreen } from '../UploadQueue/UploadQueueScreen.js';
@@ -12,8 +13,13 @@ import { ShareScreen } from './ShareScreen.js';
 
 const PHOTO = { path: 'photos/a.jpg', width: 64, height: 64 };
 const THEOS_ALBUM = { id: 'trails', ownerId: 'theo', title: 'Trails', visibility: 'members' };
-// Post returns to the tabs. Showing the queue there makes the new job visible.
-const ROUTES = { Share: ShareScreen, Tabs: UploadQueueScreen, EditUpload: EditUploadScreen };
+// Post returns to the tabs or the album. Showing the queue there makes the new job visible.
+const ROUTES = {
+  Share: ShareScreen,
+  Tabs: UploadQueueScreen,
+  AlbumDetail: UploadQueueScreen,
+  EditUpload: EditUploadScreen,
+};
 
 async function renderShare({ userId = 'maya', albumId, location = null } = {}) {
   const { api } = createFakePostsApi({ albums: [THEOS_ALBUM] });
@@ -98,6 +104,18 @@ it('closes before the upload has finished', async () => {
   await pressControl('Post');
 
   expect(await screen.findByText('Uploading · 50%')).toBeOnTheScreen();
+});
+
+it('asks before using mobile data when Wi-Fi-only is on', async () => {
+  const { services, store } = await renderShare();
+  await store.dispatch(saveIsWifiOnly(true));
+  services.networkMonitor.setState({ isWifi: false });
+  await pressControl('Post');
+  await screen.findByText('Waiting for Wi-Fi');
+  await pressControl('Retry now');
+  await pressControl('Upload now');
+
+  expect(await screen.findByText('Posted')).toBeOnTheScreen();
 });
 
 it('keeps the caption when the disk is full', async () => {
