@@ -15,7 +15,7 @@ export function useBackendWithNetworks() {
   after(() => fakeNetworks.stop());
 
   function createAccount(network) {
-    return createNetworkAccount(network, fakeNetworks.ports);
+    return createNetworkAccount(network, { ports: fakeNetworks.ports });
   }
 
   async function linkNewAccount(user, network) {

@@ -1,7 +1,10 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import { StyleSheet, View } from 'react-native';
 import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { NETWORKS, parseAppPassword, parseHandle } from '../../../functions/shared/networks.js';
+import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { FormField } from '../../components/FormField.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
@@ -50,16 +53,33 @@ export function AppPasswordForm({ network, accountName }) {
         {...FIELD_PROPS}
         control={control}
         name="appPassword"
-        rules={{ validate: validateAppPassword }}
+        rules={{ required: 'Enter an app password.', validate: validateAppPassword }}
         label="App password"
         placeholder="xxxx-xxxx-xxxx-xxxx"
         icon={KeyRound}
         secureTextEntry
         enterKeyHint="go"
         onSubmitEditing={submitForm}
-        action={{ label: `Create one on ${label}`, onPress: openAppPasswordPage }}
       />
+      <View style={styles.help}>
+        <AppText variant="caption" color="textSecondary">
+          An app password is made for one app. Dapple uses it once and doesn’t keep it.
+        </AppText>
+        <Button
+          variant="link"
+          size="small"
+          icon={ExternalLink}
+          label={`Create one on ${label}`}
+          onPress={openAppPasswordPage}
+          style={styles.helpLink}
+        />
+      </View>
       <Button label="Link account" isLoading={isLinking} onPress={submitForm} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  help: { alignItems: 'flex-start' },
+  helpLink: { paddingHorizontal: 0 },
+});

@@ -41,7 +41,7 @@ export function LinkNetworkScreen({ route }) {
   return (
     <Screen>
       <AppBar title={`Link ${label}`} />
-      <OfflineBanner />
+      <OfflineBanner message="You’re offline. Connect to link an account." />
       <FormScrollView>
         <Introduction icon={getNetworkIcon(network)} label={label} />
         <Form network={network} accountName={accountName} />

@@ -1,0 +1,85 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { CodedError, ErrorCode } from '../../../functions/shared/errorCodes.js';
+import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
+import { NetworkToggles } from '../../components/networks/NetworkToggles.js';
+import { LinkNetworkScreen } from './LinkNetworkScreen.js';
+
+const ROUTES = {
+  Share: () => <NetworkToggles value={[]} onChange={() => {}} />,
+  LinkNetwork: LinkNetworkScreen,
+};
+
+function renderToggles({ links = [], isOffline = false, userId = 'maya', ...services } = {}) {
+  const networks = {
+    subscribeToLinks: (id, onChange, onError) =>
+      isOffline ? onError(new CodedError(ErrorCode.NETWORK, 'offline')) : onChange(links),
+    startOAuthLink: async () => ({ authorizationUrl: 'https://mastodon.example/oauth/authorize' }),
+    finishOAuthLink: jest.fn(),
+    linkWithAppPassword: jest.fn(),
+  };
+  const dependencies = createTestDependencies({ userId, api: { networks }, ...services });
+  return renderScreen(ROUTES, { dependencies });
+}
+
+async function pressControl(label) {
+  const control = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(control));
+}
+
+it.each([
+  ['closes the browser', null],
+  ['denies access', 'dapple://network-link?error=access_denied&state=abc'],
+])('keeps the form, without an error, when the user %s', async (_, redirectUrl) => {
+  const { api, services } = renderToggles();
+  services.system.openAuthSession.mockResolvedValue(redirectUrl);
+  await pressControl('Link account, Mastodon');
+  fireEvent.changeText(screen.getByLabelText('Your server'), 'mastodon.example');
+
+  await pressControl('Continue to Mastodon');
+
+  expect(services.system.openAuthSession).toHaveBeenCalled();
+  expect(api.networks.finishOAuthLink).not.toHaveBeenCalled();
+  expect(screen.getByLabelText('Continue to Mastodon')).toBeEnabled();
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('does not send a main password', async () => {
+  const { api } = renderToggles();
+  await pressControl('Link account, Bluesky');
+  fireEvent.changeText(screen.getByLabelText('Handle'), 'maya');
+  fireEvent.changeText(screen.getByLabelText('App password'), 'correct horse battery');
+
+  await pressControl('Link account');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/not your main password/);
+  expect(api.networks.linkWithAppPassword).not.toHaveBeenCalled();
+});
+
+it('fills in the account of a revoked link', async () => {
+  const accountName = '@maya@mastodon.example';
+  renderToggles({ links: [{ network: 'mastodon', accountName, isRevoked: true }] });
+
+  await pressControl('Link again, Mastodon');
+
+  expect(screen.getByLabelText('Your server')).toHaveDisplayValue(accountName);
+});
+
+describe('offline after a restart', () => {
+  async function restartOffline(userId) {
+    const { services } = renderToggles({ links: [{ network: 'bluesky', isRevoked: false }] });
+    await screen.findByLabelText('Bluesky');
+    await screen.unmountAsync();
+    renderToggles({ userId, isOffline: true, keyValueStore: services.keyValueStore });
+    await screen.findByText('Bluesky');
+  }
+
+  it('offers the networks that were linked', async () => {
+    await restartOffline('maya');
+    expect(screen.getByRole('switch', { name: 'Bluesky' })).toBeOnTheScreen();
+  });
+
+  it('does not offer them to another user', async () => {
+    await restartOffline('ken');
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
+});
