@@ -22,8 +22,9 @@ service cloud.firestore {
         : ['public']);
     }
 
+    // The first two conditions save a billed lookup.
     function canRead(item) {
-      return isUser(item.ownerId) || hasAnyAudienceKey(item.audience);
+      return isUser(item.ownerId) || 'public' in item.audience || hasAnyAudienceKey(item.audience);
     }
 
     function getPost(postId) {

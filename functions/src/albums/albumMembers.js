@@ -21,10 +21,6 @@ function assertCanInvite(album, ownerAudienceKeys, inviteeIds) {
   if (album.visibility === 'private') {
     throw new CodedError(ErrorCode.ALBUM_IS_PRIVATE, `album ${album.id} has visibility private`);
   }
-  const nonFriendId = inviteeIds.find(
-    (userId) => !ownerAudienceKeys.includes(getFriendsKey(userId)),
-  );
-  if (nonFriendId) throw createNotFriendsError(album.ownerId, nonFriendId);
   const memberCount = album.memberCount + inviteeIds.length;
   if (memberCount > MAX_ALBUM_MEMBER_COUNT) {
     throw new CodedError(
@@ -32,6 +28,10 @@ function assertCanInvite(album, ownerAudienceKeys, inviteeIds) {
       `album would have ${memberCount} members; the maximum is ${MAX_ALBUM_MEMBER_COUNT}`,
     );
   }
+  const nonFriendId = inviteeIds.find(
+    (userId) => !ownerAudienceKeys.includes(getFriendsKey(userId)),
+  );
+  if (nonFriendId) throw createNotFriendsError(album.ownerId, nonFriendId);
 }
 
 /** Users who are already members keep their role. */

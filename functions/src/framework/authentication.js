@@ -41,7 +41,7 @@ export async function findActiveAccount({ auth, firestore }, token, options = {}
   if (authTimeMs < Date.parse(user.tokensValidAfterTime)) return null;
   if (user.customClaims?.isDeleting && !options.allowsDeletingAccount) return null;
   if (!profile.exists && !options.allowsMissingProfile) return null;
-  return { user, email: user.email, authTimeMs };
+  return { user, authTimeMs };
 }
 
 export async function getActiveAccount(context, token, options) {
