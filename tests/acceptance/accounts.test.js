@@ -1,8 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { chooseMenuAction } from '../support/actionMenu.js';
 import { backend } from '../support/emulatorBackend.js';
 import {
   createFriendship,
+  createJpeg,
   createTestPost,
   createTestUser,
   createTestUsers,
@@ -13,7 +15,9 @@ import { renderApp } from '../support/renderApp.js';
 
 async function pressControl(name, role = 'button') {
   const controls = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(controls[0]));
+  await act(async () => {
+    fireEvent.press(controls[0]);
+  });
 }
 
 async function fillField(label, text) {
@@ -104,4 +108,39 @@ it('resets a forgotten password', async () => {
 
   await screen.findByLabelText('Your profile');
   expect(await signInWithPassword({ email, password: 'another long password' })).not.toBeNull();
+});
+
+it('returns to Share, with its caption, after signing in from there', async () => {
+  const { email, password } = await createTestUser(backend);
+  const { photoLibrary } = await renderApp();
+  photoLibrary.setNextPhotos([{ bytes: await createJpeg() }]);
+  for (const label of ['New photo', 'Library', 'Share']) await pressControl(label);
+  await fillField('Caption', 'Typed before signing in');
+
+  await pressControl('Sign in to post');
+  await fillField('E-mail', `${email.toUpperCase()} `);
+  await fillField('Password', password);
+  await pressControl('Sign in');
+  await pressControl('Post');
+
+  expect(await screen.findByLabelText('Photo: Typed before signing in')).toBeOnTheScreen();
+});
+
+it('hides a reported person until they are unblocked', async () => {
+  const [reporter, requester] = await createTestUsers(backend, 2);
+  await requester.call('friendships.sendRequest', { userId: reporter.id });
+  await renderApp({ user: reporter });
+  await pressControl('Friends', 'tab');
+  await pressControl(/^Test User/);
+
+  await pressControl('More options');
+  await chooseMenuAction('Report');
+  await chooseMenuAction('Spam or a scam');
+  await screen.findByText('Profile unavailable');
+  await pressControl('Blocked people');
+  await pressControl('Unblock');
+  fireEvent.press(within(await screen.findByTestId('confirm dialog')).getByLabelText('Unblock'));
+  await pressControl('Go back');
+
+  expect(await screen.findByLabelText('Add friend')).toBeOnTheScreen();
 });

@@ -1,0 +1,136 @@
+import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
+import { chooseSamplePhoto } from '../support/browserPhotoLibrary.js';
+import { captureWithText } from '../support/captureWithText.js';
+import { backend } from '../support/emulatorBackend.js';
+import { createTestUser } from '../support/factories.js';
+import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
+
+const { maya, ken, maximiliana } = TEST_ACCOUNTS;
+const WITH_SMALL = { hasSmallVariant: true };
+
+const searchPeople = (page, text) => page.getByLabel('Find people by name').fill(text);
+const tapRow = (page, text) => page.getByRole('button', { name: text }).last().tap();
+
+test('friends and profiles', async ({ page, context }) => {
+  await signIn(page, maya);
+  await getControl(page, 'Friends', 'tab').tap();
+  await captureWithText(page, 'Walt gets your photos', 'friends-default', WITH_SMALL);
+
+  await tapRow(page, maximiliana.displayName);
+  await captureWithText(page, '1 public album', 'profile-longest', WITH_SMALL);
+  await getControl(page, 'Back').tap();
+  await tapRow(page, ken.displayName);
+  await captureWithText(page, '2 public albums', 'profile-friend');
+  await tapRow(page, 'Unfriend');
+  await captureWithText(page, 'Unfriend Ken Sato?', 'profile-unfriend');
+  await getControl(page, 'Cancel').tap();
+  await tapRow(page, /^\d+ friends?$/);
+  await captureWithText(page, maya.displayName, 'friend-list-default');
+  await getControl(page, 'Back').tap();
+  await getControl(page, 'Back').tap();
+
+  await getControl(page, 'Your profile').tap();
+  await captureWithText(page, '1 public album', 'profile-own', WITH_SMALL);
+  await getControl(page, 'Public albums', 'radio').tap();
+  await captureScreen(page, 'profile-own-albums');
+  await getControl(page, 'Settings').tap();
+  await captureWithText(page, 'Everyone', 'settings-default', WITH_SMALL);
+  await getControl(page, 'Delete account').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-account');
+  await getControl(page, 'Back').tap();
+  await getControl(page, 'Back').tap();
+
+  await searchPeople(page, 'xyz');
+  await captureWithText(page, 'No one by that name', 'friends-search-empty');
+  await page.route(`${backend.url}/api`, () => {}, { times: 1 });
+  await searchPeople(page, 'ken');
+  await expect(page.getByLabel('Loading people')).toBeVisible();
+  await captureScreen(page, 'friends-loading');
+  await context.setOffline(true);
+  await searchPeople(page, 'walt');
+  await captureWithText(page, 'No connection', 'friends-offline');
+  await getControl(page, 'Clear search').tap();
+  await tapRow(page, ken.displayName);
+  await captureWithText(page, 'No connection', 'profile-offline');
+
+  for (const label of ['Back', 'Your profile', 'Settings']) await getControl(page, label).tap();
+  await captureWithText(page, 'Reconnect to change your account', 'settings-offline');
+  await getControl(page, 'Sign out').tap();
+  await captureWithText(page, 'Sign out?', 'settings-sign-out');
+  await getControl(page, 'Sign out').tap();
+  await expect(getControl(page, 'Edit a photo')).toBeVisible();
+});
+
+test('a new account', async ({ page, otherPage }) => {
+  const user = await createTestUser(backend, {
+    displayName: 'Noor Haddad',
+    email: 'noor@example.com',
+    emailVerified: false,
+  });
+  const otherUser = await createTestUser(backend, { displayName: 'Milo Brandt' });
+  await signIn(page, user);
+  await getControl(page, 'Friends', 'tab').tap();
+  await captureWithText(page, 'No friends yet', 'friends-empty');
+
+  await user.call('friendships.sendRequest', { userId: otherUser.id });
+  await captureWithText(page, otherUser.displayName, 'friends-sent-request');
+  await searchPeople(page, 'm');
+  await captureWithText(page, 'Add friend', 'friends-search', WITH_SMALL);
+  await searchPeople(page, 'sato');
+  await tapRow(page, ken.displayName);
+  await captureWithText(page, '2 public albums', 'profile-default');
+  await getControl(page, 'Back').tap();
+
+  await getControl(page, 'Your profile').tap();
+  await captureWithText(page, 'Everything you post', 'profile-own-empty');
+  await getControl(page, 'Edit profile').tap();
+  await getControl(page, 'Add a photo').tap();
+  await chooseSamplePhoto(page, 'dandelions');
+  await captureWithText(page, 'Change photo', 'edit-profile-default', WITH_SMALL);
+  await getControl(page, 'Back').tap();
+  await getControl(page, 'Settings').tap();
+  await tapRow(page, 'Who sees my profile');
+  await captureWithText(page, 'Only me', 'settings-visibility');
+  await page.getByText('Only me').tap();
+  await getControl(page, 'Blocked people').tap();
+  await captureWithText(page, 'No one is blocked', 'blocked-people-empty');
+  await getControl(page, 'Back').tap();
+  await getControl(page, 'Delete account').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-unverified');
+  await getControl(page, 'Delete account').tap();
+  await captureWithText(page, 'What stays', 'delete-account-default', WITH_SMALL);
+
+  await signIn(otherPage, otherUser);
+  await getControl(otherPage, 'Friends', 'tab').tap();
+  await tapRow(otherPage, user.displayName);
+  await captureWithText(otherPage, 'This profile is private', 'profile-private');
+  await getControl(otherPage, 'More options').tap();
+  await otherPage.getByText('Report', { exact: true }).tap();
+  await captureWithText(otherPage, 'Spam or a scam', 'profile-report');
+  await otherPage.getByText('Spam or a scam').tap();
+  await captureWithText(otherPage, 'Profile unavailable', 'profile-blocked');
+  await getControl(otherPage, 'Blocked people').tap();
+  await captureWithText(otherPage, 'Unblocking doesn’t', 'blocked-people-default');
+
+  await Promise.all([user, otherUser].map((client) => client.call('accounts.delete')));
+});
+
+test('signed out', async ({ page }) => {
+  await page.goto('/');
+  await getControl(page, 'Friends', 'tab').tap();
+  await captureWithText(page, 'Better with friends', 'friends-signed-out');
+  await getControl(page, 'Settings').tap();
+  await captureWithText(page, 'About Dapple', 'settings-signed-out');
+  await getControl(page, 'About Dapple').tap();
+  await captureWithText(page, 'Credits', 'about-default');
+
+  for (const [label, name] of [
+    ['Terms of use', 'terms'],
+    ['Privacy policy', 'privacy-policy'],
+    ['Credits', 'credits'],
+  ]) {
+    await getControl(page, label).tap();
+    await captureScreen(page, `${name}-default`);
+    await getControl(page, 'Back').tap();
+  }
+});

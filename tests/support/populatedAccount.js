@@ -1,0 +1,99 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { after } from 'node:test';
+import { startTestBackend } from './testBackend.js';
+import { createFakeAccount } from '../../dev/networks/fakeAccount.js';
+import { startFakeNetworks } from '../../dev/networks/fakeNetworks.js';
+import { createLoopbackNetworkAccess } from '../../dev/networks/loopbackNetworkAccess.js';
+import {
+  addAlbumMember,
+  createJpeg,
+  createTestAlbum,
+  createTestComment,
+  createTestPost,
+  createTestUser,
+  createTestUsers,
+  uploadTestPhoto,
+} from './factories.js';
+
+/** Starts a backend and the fake outside networks, which stop after the file's tests. */
+export async function startBackendWithNetworks() {
+  const networks = await startFakeNetworks();
+  const backend = await startTestBackend({ networkAccess: createLoopbackNetworkAccess(networks) });
+  after(() => Promise.all([backend.stop(), networks.stop()]));
+  return { ...backend, networks };
+}
+
+async function addAccountData(backend, user) {
+  const avatarKey = `avatars/${user.id}/${randomUUID()}`;
+  const networkAccount = createFakeAccount({
+    ports: backend.networks.ports,
+    network: 'mastodon',
+    username: 'member',
+  });
+  await user.upload(avatarKey, await createJpeg());
+  await user.call('accounts.updateProfile', { avatarKey });
+  await user.call('accounts.requestSignInLink', { email: user.email });
+  await networkAccount.linkToUser(user);
+  await networkAccount.authorizeUser(user);
+}
+
+async function addRelationships(backend, user) {
+  const [requester, addressee, reportedUser, reporter] = await createTestUsers(backend, 4);
+  const report = { targetType: 'user', reason: 'spam' };
+  await requester.call('friendships.sendRequest', { userId: user.id });
+  await user.call('friendships.sendRequest', { userId: addressee.id });
+  await user.call('reports.create', { ...report, targetId: reportedUser.id });
+  await reporter.call('reports.create', { ...report, targetId: user.id });
+  return { reportedUser };
+}
+
+async function addReactions(users, postId) {
+  for (const user of users) {
+    await user.call('posts.setLike', { postId, isLiked: true });
+    await createTestComment(user, postId);
+  }
+}
+
+/**
+ * Creates a user who has used every feature that stores data. `identifiers` are the strings by
+ * which stored data can refer to that user or to their items.
+ */
+export async function createPopulatedAccount(backend) {
+  const user = await createTestUser(backend, { displayName: randomUUID() });
+  const friend = await createTestUser(backend);
+  await addAccountData(backend, user);
+  const { reportedUser } = await addRelationships(backend, user);
+
+  const albumId = await createTestAlbum(user, { visibility: 'friends' });
+  const friendAlbumId = await createTestAlbum(friend);
+  await addAlbumMember(user, albumId, friend);
+  await addAlbumMember(friend, friendAlbumId, user);
+  const friendPostId = await createTestPost(friend, { albumId });
+  const contributedPostId = await createTestPost(user, { albumId: friendAlbumId });
+  const postId = await createTestPost(user, {
+    location: { lat: 37.76, lng: -122.44, placeName: 'San Francisco' },
+    networks: ['mastodon'],
+    emailRecipients: ['recipient@example.com'],
+  });
+  const unpostedId = await uploadTestPhoto(user);
+  const deletedPostId = await createTestPost(user);
+  await user.call('posts.delete', { postId: deletedPostId });
+  await addReactions([user, friend], postId);
+  await addReactions([user, friend], friendPostId);
+  await backend.runTasks();
+
+  const { tokenRef } = await backend.readDocument(`linkedNetworks/${user.id}_mastodon`);
+  const emailHash = createHash('sha256').update(user.email).digest('hex');
+  const itemIds = [albumId, postId, contributedPostId, unpostedId, deletedPostId, tokenRef];
+  const identifiers = [user.id, user.email, emailHash, user.displayName, ...itemIds];
+  return { user, friend, reportedUser, friendAlbumId, friendPostId, identifiers };
+}
+
+/** Returns the document paths and blob keys that contain any of `identifiers`. */
+export async function findReferences(backend, identifiers) {
+  const hasIdentifier = (text) => identifiers.some((identifier) => text.includes(identifier));
+  const documentPaths = Object.entries(await backend.readAllDocuments())
+    .filter((entry) => hasIdentifier(JSON.stringify(entry)))
+    .map(([documentPath]) => documentPath);
+  return [...documentPaths, ...(await backend.blobStore.list('')).filter(hasIdentifier)];
+}
