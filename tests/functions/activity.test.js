@@ -20,6 +20,11 @@ async function readNotifications(user, type) {
   return docs.map((snapshot) => ({ id: snapshot.id, ...snapshot.data() }));
 }
 
+async function markAsRead(user, type) {
+  const [{ id }] = await readNotifications(user, type);
+  await backend.firestore.doc(`users/${user.id}/notifications/${id}`).update({ isRead: true });
+}
+
 describe('activity', () => {
   let owner;
   let friend;
@@ -61,11 +66,14 @@ describe('activity', () => {
     ]);
   });
 
+  it('marks the friendship as read for the user who accepted it', async () => {
+    expect(await readNotifications(owner, 'friendAccepted')).toMatchObject([{ isRead: true }]);
+  });
+
   it('keeps a read notification read when the like is repeated', async () => {
     const postId = await createTestPost(owner);
     await friend.call('posts.setLike', { postId, isLiked: true });
-    const [{ id }] = await readNotifications(owner, 'like');
-    await backend.firestore.doc(`users/${owner.id}/notifications/${id}`).update({ isRead: true });
+    await markAsRead(owner, 'like');
 
     await friend.call('posts.setLike', { postId, isLiked: true });
 
@@ -130,6 +138,16 @@ describe('activity', () => {
 
     const notifications = await readNotifications(owner, 'photosAdded');
     expect(notifications.map((group) => group.postIds.sort())).toEqual([postIds.sort()]);
+  });
+
+  it('keeps a read group read when the task for its photo runs again', async () => {
+    const albumId = await createSharedAlbum();
+    const postId = await createTestPost(friend, { albumId });
+    await markAsRead(owner, 'photosAdded');
+
+    await backend.context.taskQueue.enqueue('activity.fanOutPhoto', { albumId, postId });
+
+    expect(await readNotifications(owner, 'photosAdded')).toMatchObject([{ isRead: true }]);
   });
 
   it('takes a deleted photo out of its group', async () => {

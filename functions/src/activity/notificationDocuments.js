@@ -7,8 +7,8 @@ export function getNotificationReference(context, userId, keyParts) {
 }
 
 /** A notification holds only ids. The app reads what they refer to with the reader's own access. */
-export function getUnreadFields(fields) {
-  return { ...fields, isRead: false, createdAt: FieldValue.serverTimestamp() };
+export function getNotificationFields(fields) {
+  return { isRead: false, ...fields, createdAt: FieldValue.serverTimestamp() };
 }
 
 /** Notifies each user but the actor. A notification that already exists keeps its read state. */
@@ -18,7 +18,7 @@ export async function createNotifications(context, userIds, keyParts, fields) {
     .filter((userId) => userId !== fields.actorId)
     .map((userId) =>
       writer
-        .create(getNotificationReference(context, userId, keyParts), getUnreadFields(fields))
+        .create(getNotificationReference(context, userId, keyParts), getNotificationFields(fields))
         .catch((error) => {
           if (!hasStatus(error, GrpcStatus.ALREADY_EXISTS)) throw error;
         }),

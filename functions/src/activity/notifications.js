@@ -5,8 +5,8 @@ import { createNotifications, getNotificationReference } from './notificationDoc
 
 const { FRIEND_REQUEST, FRIEND_ACCEPTED, LIKE, COMMENT, ALBUM_INVITATION } = NotificationType;
 
-function notifyAboutFriendship(context, { type, userId, actorId }) {
-  return createNotifications(context, [userId], [type, actorId], { type, actorId });
+function notifyAboutFriendship(context, userId, fields) {
+  return createNotifications(context, [userId], [fields.type, fields.actorId], fields);
 }
 
 function deleteInBothDirections(context, type, { requesterId, addresseeId }) {
@@ -17,21 +17,19 @@ function deleteInBothDirections(context, type, { requesterId, addresseeId }) {
 }
 
 export async function notifyFriendRequest(context, { requesterId, addresseeId }) {
-  await notifyAboutFriendship(context, {
-    type: FRIEND_REQUEST,
-    userId: addresseeId,
-    actorId: requesterId,
-  });
+  await notifyAboutFriendship(context, addresseeId, { type: FRIEND_REQUEST, actorId: requesterId });
 }
 
-/** Notifies both users, because an addressee who accepts automatically never saw the request. */
+/** Notifies both users. The addressee's notification is unread only after an automatic accept. */
 export async function notifyFriendAccepted(context, { requesterId, addresseeId }) {
   const type = FRIEND_ACCEPTED;
+  const requestKey = [FRIEND_REQUEST, requesterId];
+  const { exists: isRead } = await getNotificationReference(context, addresseeId, requestKey).get();
   await Promise.all([
-    deleteInBothDirections(context, FRIEND_REQUEST, { requesterId, addresseeId }),
-    notifyAboutFriendship(context, { type, userId: requesterId, actorId: addresseeId }),
-    notifyAboutFriendship(context, { type, userId: addresseeId, actorId: requesterId }),
+    notifyAboutFriendship(context, requesterId, { type, actorId: addresseeId }),
+    notifyAboutFriendship(context, addresseeId, { type, actorId: requesterId, isRead }),
   ]);
+  await deleteInBothDirections(context, FRIEND_REQUEST, { requesterId, addresseeId });
 }
 
 export async function deleteFriendNotifications(context, friendship) {

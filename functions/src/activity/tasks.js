@@ -8,7 +8,7 @@ import { getDocument, getDocuments } from '../framework/documents.js';
 import {
   createNotifications,
   getNotificationReference,
-  getUnreadFields,
+  getNotificationFields,
 } from './notificationDocuments.js';
 
 const { ALBUM_CREATED, PHOTOS_ADDED } = NotificationType;
@@ -37,17 +37,26 @@ async function shouldNotifyMember(context, post, memberId) {
   );
 }
 
+async function getNotifiedUserIds(context, { albumId, postId }) {
+  const notifications = context.firestore.collectionGroup('notifications');
+  const { docs } = await notifications.where('postIds', 'array-contains', postId).get();
+  return docs
+    .filter((snapshot) => snapshot.get('albumId') === albumId)
+    .map((snapshot) => snapshot.ref.parent.parent.id);
+}
+
 /** Groups the photos that one user adds to one album on one UTC day into one notification. */
 async function fanOutPhoto(context, { albumId, postId }) {
-  const [post, members] = await Promise.all([
+  const [post, members, notifiedUserIds] = await Promise.all([
     getDocument(context.firestore.doc(`posts/${postId}`)),
     getDocuments(context.firestore.collection(`albums/${albumId}/members`)),
+    getNotifiedUserIds(context, { albumId, postId }),
   ]);
   if (post?.albumId !== albumId) return;
 
   const day = post.updatedAt.toDate().toISOString().slice(0, 'YYYY-MM-DD'.length);
   const keyParts = [PHOTOS_ADDED, albumId, post.ownerId, day];
-  const fields = getUnreadFields({
+  const fields = getNotificationFields({
     type: PHOTOS_ADDED,
     actorId: post.ownerId,
     albumId,
@@ -55,7 +64,7 @@ async function fanOutPhoto(context, { albumId, postId }) {
   });
   await Promise.all(
     members.map(async ({ userId }) => {
-      if (await shouldNotifyMember(context, post, userId)) {
+      if (!notifiedUserIds.includes(userId) && (await shouldNotifyMember(context, post, userId))) {
         await getNotificationReference(context, userId, keyParts).set(fields, { merge: true });
       }
     }),

@@ -20,11 +20,12 @@ export function getMailReference(context, { ownerId, mailId }) {
   return context.firestore.doc(`mails/${ownerId}_${mailId}`);
 }
 
-/** Stores a pending mail, unless its owner already has one with this `mailId`. */
-export async function createMail(context, { recipients, ...fields }) {
+/** Stores a pending mail unless its owner has one with this `mailId`, and returns its status. */
+export function createMail(context, { recipients, ...fields }) {
   const reference = getMailReference(context, fields);
-  await context.firestore.runTransaction(async (transaction) => {
-    if (await getDocument(reference, transaction)) return;
+  return context.firestore.runTransaction(async (transaction) => {
+    const existingMail = await getDocument(reference, transaction);
+    if (existingMail) return existingMail.status;
     transaction.create(reference, {
       ...fields,
       recipientCount: recipients.length,
@@ -35,6 +36,7 @@ export async function createMail(context, { recipients, ...fields }) {
       leaseEndMs: 0,
       expiresAt: Timestamp.fromMillis(Date.now() + RETENTION_MS),
     });
+    return 'pending';
   });
 }
 

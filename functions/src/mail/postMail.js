@@ -6,7 +6,8 @@ import { createMail, recordMailResult } from './outbox.js';
 export async function requestPostMail(context, post, recipients) {
   if (recipients.length === 0) return;
   const mailKey = { ownerId: post.ownerId, mailId: post.id };
-  await createMail(context, { ...mailKey, kind: 'photo', itemId: post.id, note: '', recipients });
+  const mail = { ...mailKey, kind: 'photo', itemId: post.id, note: '', recipients };
+  if ((await createMail(context, mail)) !== 'pending') return;
   await context.taskQueue
     .enqueue('mail.deliver', mailKey)
     .catch(() => recordMailResult(context, mailKey, ErrorCode.MAIL_FAILED));
