@@ -21,6 +21,7 @@ import { spacing } from '../../styles/tokens.js';
 import { formatCount } from '../../utilities/formatCount.js';
 import { FriendCheckbox } from './FriendCheckbox.js';
 import { useInvitableFriends } from './useInvitableFriends.js';
+import { useInvitation } from './useInvitation.js';
 
 function getRoleChoices({ contributorMode }) {
   const contributorText =
