@@ -92,3 +92,11 @@ test('cross-post statuses', async ({ page }) => {
     .evaluate((title) => title.scrollIntoView({ block: 'start' }));
   await captureWithText(page, 'Signed out', 'settings-network-revoked', WITH_SMALL);
 });
+
+test('links that cannot be loaded', async ({ page, context }) => {
+  await signIn(page, await createUser());
+  await getControl(page, 'Your profile').tap();
+  await context.setOffline(true);
+  await getControl(page, 'Settings').tap();
+  await captureWithText(page, 'Reload', 'settings-network-offline');
+});
