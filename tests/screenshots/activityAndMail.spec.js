@@ -57,6 +57,29 @@ test('activity', async ({ page }) => {
   await captureScreen(page, 'activity-list', { hasSmallVariant: true });
   await page.context().setOffline(true);
   await captureScreen(page, 'activity-offline');
+
+  await page.context().setOffline(false);
+  await page.route(`${getServerUrl('firestore')}/**`, () => {});
+  await page.goto('/');
+  await getControl(page, 'Activity').tap();
+  await captureScreen(page, 'activity-loading');
+  await page.context().setOffline(true);
+  await expect(page.getByText('No connection').last()).toBeVisible();
+  await captureScreen(page, 'activity-error');
+});
+
+test('sending an album link by e-mail', async ({ page }) => {
+  async function openMailScreen() {
+    await page.goto(`/albums/${SEED_ALBUMS.goldenHour.id}`);
+    await getControl(page, 'Send album').tap();
+    await getControl(page, 'Send by e-mail').tap();
+    await expect(getControl(page, 'Send by e-mail', 'heading')).toBeVisible();
+  }
+  await openMailScreen();
+  await captureScreen(page, 'mail-signed-out');
+  await signIn(page, TEST_ACCOUNTS.maya);
+  await openMailScreen();
+  await captureScreen(page, 'mail-album');
 });
 
 test('sending by e-mail', async ({ page }) => {

@@ -18,7 +18,7 @@ const PAGE_HEADERS = {
  * `{ title, byline?, message?, imageUrls?, action?: { label, url },
  * preview?: { url, description, imageUrl? } }`.
  */
-export function renderPage(page) {
+function renderPage(page) {
   return `<!doctype html>\n${renderTemplate({ ...page, styleElement })}`;
 }
 

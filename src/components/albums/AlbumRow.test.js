@@ -36,7 +36,7 @@ it('makes a public album that anyone can add to, without a server', async () => 
 
 it.each([
   ['a blank title', ' ', 'Give the album a title.'],
-  ['a title of 81 graphemes', '👍🏽'.repeat(81), 'Use at most 80 characters.'],
+  ['a title of 81 graphemes', '👍🏽'.repeat(81), 'That’s 1 character too long.'],
 ])('refuses %s', async (description, title, expectedMessage) => {
   const onChange = await openNewAlbumFormOffline();
 

@@ -2,18 +2,20 @@ import {
   MAX_ALBUM_DESCRIPTION_LENGTH,
   MAX_ALBUM_TITLE_LENGTH,
 } from '../../../functions/shared/limits.js';
-import { createMaxLengthRule } from '../../utilities/maxLengthRule.js';
+import { getLengthError } from '../../utilities/getLengthError.js';
 
 export const DEFAULT_ALBUM_VISIBILITY = 'members';
 
 export const TITLE_RULES = {
   validate: {
     isPresent: (title) => title.trim() !== '' || 'Give the album a title.',
-    isWithinLimit: createMaxLengthRule(MAX_ALBUM_TITLE_LENGTH),
+    isWithinLimit: (text) => getLengthError(text, MAX_ALBUM_TITLE_LENGTH),
   },
 };
 
-export const DESCRIPTION_RULES = { validate: createMaxLengthRule(MAX_ALBUM_DESCRIPTION_LENGTH) };
+export const DESCRIPTION_RULES = {
+  validate: (text) => getLengthError(text, MAX_ALBUM_DESCRIPTION_LENGTH),
+};
 
 export function getDefaultContributorMode(visibility) {
   return visibility === 'public' ? 'anyone' : 'members';

@@ -17,10 +17,10 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt.js';
 import { spacing } from '../../styles/tokens.js';
 import { getErrorMessage } from '../../utilities/errorMessages.js';
-import { createMaxLengthRule } from '../../utilities/maxLengthRule.js';
+import { getLengthError } from '../../utilities/getLengthError.js';
 import { useMailSender } from './useMailSender.js';
 
-const NOTE_RULES = { validate: createMaxLengthRule(MAX_MAIL_NOTE_LENGTH) };
+const NOTE_RULES = { validate: (text) => getLengthError(text, MAX_MAIL_NOTE_LENGTH) };
 
 function describeFailure(recipients, failedRecipients) {
   const failure = `Couldn’t send to ${failedRecipients.join(', ')}.`;
