@@ -5,34 +5,37 @@ import path from 'node:path';
 import { createFunctions } from '../../functions/src/createFunctions.js';
 import { createSmtpMailer } from '../../functions/src/mail/smtpMailer.js';
 import { createPmtilesSource } from '../../functions/src/map/pmtilesSource.js';
-import { getFunctionsUrl, getPorts } from '../addresses.js';
+import { getFunctionsUrl, getPorts, PROJECT_ID } from '../addresses.js';
 import { createLoopbackNetworkAccess } from '../networks/loopbackNetworkAccess.js';
 import { createDirectoryBlobStore } from './directoryBlobStore.js';
 import { createNaturalEarthSource } from './naturalEarthSource.js';
 
-// The emulator does not pass this on to the process that discovers the functions.
+// Keeps Google's libraries from calling the cloud metadata server. They take the emulator's
+// K_SERVICE as proof of one, and the task queue asks it for the service account unless one is set.
 process.env.METADATA_SERVER_DETECTION = 'none';
+delete process.env.K_SERVICE;
+process.env.FIREBASE_CONFIG = JSON.stringify({
+  projectId: PROJECT_ID,
+  serviceAccountId: 'functions@example.com',
+});
 
-// That process has none of these variables either, and runs no function.
-const {
-  DAPPLE_HOST,
-  DAPPLE_PORT_BASE,
-  DAPPLE_DATA_DIRECTORY = tmpdir(),
-  MAP_ARCHIVE_URL,
-} = process.env;
-const portBase = Number(DAPPLE_PORT_BASE);
+// These are unset in the process that only discovers the functions.
+const host = process.env.DAPPLE_HOST;
+const dataDirectory = process.env.DAPPLE_DATA_DIRECTORY ?? path.join(tmpdir(), 'dapple-discovery');
+const mapArchiveUrl = process.env.MAP_ARCHIVE_URL;
+const portBase = Number(process.env.DAPPLE_PORT_BASE);
 const ports = getPorts(portBase);
 
 export const { api, media, web, tiles, tasks, cleanup } = createFunctions({
-  blobStore: createDirectoryBlobStore(path.join(DAPPLE_DATA_DIRECTORY, 'blobs')),
+  blobStore: createDirectoryBlobStore(path.join(dataDirectory, 'blobs')),
   mailer: createSmtpMailer({
     url: `smtp://127.0.0.1:${ports.smtp}`,
     from: 'Dapple <hello@example.com>',
   }),
-  tileSource: MAP_ARCHIVE_URL ? createPmtilesSource(MAP_ARCHIVE_URL) : createNaturalEarthSource(),
-  networkAccess: createLoopbackNetworkAccess({ ports, browserHost: DAPPLE_HOST }),
+  tileSource: mapArchiveUrl ? createPmtilesSource(mapArchiveUrl) : createNaturalEarthSource(),
+  networkAccess: createLoopbackNetworkAccess({ ports, browserHost: host }),
   config: {
-    webUrl: `${getFunctionsUrl(DAPPLE_HOST, portBase)}/web`,
+    webUrl: `${getFunctionsUrl(host, portBase)}/web`,
     operatorEmail: 'operator@example.com',
     tokenSecret: 'development-only-secret-for-fake-networks',
     appLinks: {
