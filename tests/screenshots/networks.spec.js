@@ -98,5 +98,5 @@ test('links that cannot be loaded', async ({ page, context }) => {
   await getControl(page, 'Your profile').tap();
   await context.setOffline(true);
   await getControl(page, 'Settings').tap();
-  await captureWithText(page, 'Reload', 'settings-network-offline');
+  await captureWithText(page, 'Your networks didn’t load', 'settings-network-offline');
 });

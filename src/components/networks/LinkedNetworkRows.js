@@ -7,6 +7,11 @@ import { RowGroup } from '../RowGroup.js';
 import { showToast } from '../Toasts.js';
 import { NetworkRows } from './NetworkRows.js';
 
+/** A zero-width space makes a long `@name@server` wrap before the server. */
+function addLineBreakHint(accountName = '') {
+  return accountName.replace(/(.)@/, '$1\u200B@');
+}
+
 function UnlinkButton({ network }) {
   const api = useApi();
   const { label } = NETWORKS[network];
@@ -43,7 +48,7 @@ export function LinkedNetworkRows() {
     <RowGroup>
       <NetworkRows
         getLinkedRowProps={(link) => ({
-          detail: link.accountName,
+          detail: addLineBreakHint(link.accountName),
           trailing: renderUnlinkButton(link),
         })}
         renderRevokedAction={renderUnlinkButton}

@@ -1,5 +1,8 @@
-import { StyleSheet } from 'react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
 import { NETWORK_IDS, NETWORKS } from '../../../functions/shared/networks.js';
+import { spacing } from '../../styles/tokens.js';
+import { getErrorMessage } from '../../utilities/errorMessages.js';
 import { Button } from '../Button.js';
 import { Row } from '../Row.js';
 import { Skeleton } from '../Skeleton.js';
@@ -11,21 +14,37 @@ import { useLinkedNetworks } from './useLinkedNetworks.js';
 export function NetworkRows({ getLinkedRowProps, renderRevokedAction }) {
   const { links, error, retry } = useLinkedNetworks();
 
+  if (!links && error) {
+    const retryButton = (
+      <Button
+        variant="link"
+        size="small"
+        label="Retry"
+        accessibilityLabel="Retry loading networks"
+        onPress={retry}
+      />
+    );
+    return (
+      <Row
+        icon={CircleAlert}
+        label="Your networks didn’t load"
+        detail={getErrorMessage(error)}
+        trailing={retryButton}
+      />
+    );
+  }
+
   function getRowProps(network) {
-    if (!links && error) {
-      const trailing = <Button variant="link" size="small" label="Reload" onPress={retry} />;
-      return { detail: 'Couldn’t load', trailing };
-    }
     if (!links) return { trailing: <Skeleton style={styles.skeleton} /> };
 
     const link = links.find((candidate) => candidate.network === network);
     if (!link) return { trailing: <LinkButton network={network} /> };
     if (!link.isRevoked) return getLinkedRowProps(link);
     const trailing = (
-      <>
+      <View style={styles.actions}>
         <LinkButton network={network} revokedLink={link} />
         {renderRevokedAction?.(link)}
-      </>
+      </View>
     );
     return { detail: 'Signed out', trailing };
   }
@@ -41,5 +60,13 @@ export function NetworkRows({ getLinkedRowProps, renderRevokedAction }) {
 }
 
 const styles = StyleSheet.create({
+  // Two actions stack on a narrow screen, which leaves room for the label.
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    maxWidth: '46%',
+  },
   skeleton: { width: 72, height: 16 },
 });
