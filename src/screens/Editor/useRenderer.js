@@ -22,7 +22,7 @@ export function useRenderer(draftId) {
       (openError) => setResult({ error: openError }),
     );
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'background') return;
+      if (appState === 'active') return;
       opening.then((preview) => preview?.updateThumbnail()).catch(showErrorToast);
     });
     return () => {

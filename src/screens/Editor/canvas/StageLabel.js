@@ -6,9 +6,9 @@ import { radii, spacing } from '../../../styles/tokens.js';
 export const STAGE_FILL_COLOR = 'rgba(44, 38, 47, 0.82)';
 
 /** A caption centered at the top of a picture. */
-export function StageLabel({ children }) {
+export function StageLabel({ style, children }) {
   return (
-    <View style={styles.label}>
+    <View style={[styles.label, style]}>
       <AppText variant="captionBold" style={styles.text}>
         {children}
       </AppText>

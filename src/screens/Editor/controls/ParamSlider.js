@@ -6,7 +6,7 @@ const getSameValue = (value) => value;
 
 /**
  * Edits `param` of `operation`: each tick is previewed and passed to `onPreview`, and the release is
- * one undo step. It is disabled while `operation` is null.
+ * one undo step and calls `onRelease`. It is disabled while `operation` is null.
  */
 export function ParamSlider({
   operation,

@@ -2,7 +2,7 @@ import { useEffect, useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { darkColors } from '../../../styles/palette.js';
-import { radii } from '../../../styles/tokens.js';
+import { radii, spacing } from '../../../styles/tokens.js';
 import { PictureView } from '../canvas/PictureView.js';
 import { StageLabel } from '../canvas/StageLabel.js';
 import { usePicture } from '../canvas/usePicture.js';
@@ -36,11 +36,12 @@ export function DetailView({ ref, label, operation, point, size }) {
   return (
     <View accessible role="img" aria-label={`${label}, magnified`} style={[styles.view, size]}>
       <PictureView picture={picture} />
-      <StageLabel>{label}</StageLabel>
+      <StageLabel style={styles.label}>{label}</StageLabel>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   view: { overflow: 'hidden', borderRadius: radii.input, backgroundColor: darkColors.fill },
+  label: { top: spacing.xs, left: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: 0 },
 });

@@ -2,7 +2,7 @@ import Focus from 'lucide-react-native/icons/focus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { clamp, useSharedValue } from 'react-native-reanimated';
 import { withParams } from '../../../store/editSession.js';
 import { spacing } from '../../../styles/tokens.js';
 import { CircleOutlines } from '../canvas/CircleOutlines.js';
@@ -19,6 +19,7 @@ import { DetailView } from './DetailView.js';
 
 const MARKER_RADIUS = 16;
 const DETAIL_HEIGHT_FRACTION = 0.15;
+const BLUR_SIGMA_PER_EDGE_PIXEL = 1 / 1600;
 // The slider counts tenths of a source pixel.
 const BLUR_SIZE_SLIDER = {
   label: 'Blur size',
@@ -30,8 +31,14 @@ const BLUR_SIZE_SLIDER = {
   formatValue: (sliderValue) => (sliderValue / 10).toFixed(1),
 };
 
+/** The same softness spans fewer pixels in a small photo, where a large sigma draws halos. */
+function getInitialBlurSigma({ width, height }) {
+  const blurSigma = Math.max(width, height) * BLUR_SIGMA_PER_EDGE_PIXEL;
+  return Number(clamp(blurSigma, 0.8, 1.5).toFixed(1));
+}
+
 export function FocusTool() {
-  const { activeOperation, createOperation, commitOperation, removeOperation } = useEditor();
+  const { draft, activeOperation, createOperation, commitOperation, removeOperation } = useEditor();
   const viewport = useViewport();
   const windowSize = useWindowDimensions();
   const [chosenPoint, setChosenPoint] = useState(null);
@@ -40,7 +47,8 @@ export function FocusTool() {
   const afterView = useRef(null);
 
   const point = chosenPoint ?? getVisibleCenter(viewport);
-  const defaultOperation = activeOperation ?? createOperation('focus');
+  const defaultOperation =
+    activeOperation ?? createOperation('focus', { blurSigma: getInitialBlurSigma(draft) });
   const neutralOperation = withParams(defaultOperation, { strength: 0 });
   const operation = activeOperation ?? neutralOperation;
   const detailSize = {
@@ -107,7 +115,12 @@ export function FocusTool() {
             size={detailSize}
           />
         </PanelRow>
-        <ParamSlider operation={defaultOperation} onPreview={previewDetail} {...BLUR_SIZE_SLIDER} />
+        <ParamSlider
+          operation={defaultOperation}
+          onPreview={previewDetail}
+          onRelease={() => previewDetail(operation)}
+          {...BLUR_SIZE_SLIDER}
+        />
         <ParamSlider operation={operation} onPreview={previewDetail} />
       </ToolPanel>
     </>

@@ -53,8 +53,14 @@ export function getTappedParams({ tool, params }, touch) {
 
 /** Returns the circles that mark the center and the reach of a distortion, in stage points. */
 export function getHandleCircles({ center, centers = [], radius }, viewport) {
-  const radii = radius ? [HANDLE_RADIUS, radius * viewport.sourceLongEdge] : [2 * HANDLE_RADIUS];
-  return (center ? [center] : centers).flatMap((point) =>
-    radii.map((circleRadius) => ({ ...viewport.toScreenPoint(point), radius: circleRadius })),
-  );
+  const toCircle = (point, circleRadius) => ({
+    ...viewport.toScreenPoint(point),
+    radius: circleRadius,
+  });
+  const toReachCircle = (point) => toCircle(point, radius * viewport.sourceLongEdge);
+  // Eyes have no center mark, which would cover them.
+  if (!center) return centers.map(toReachCircle);
+  return radius
+    ? [toCircle(center, HANDLE_RADIUS), toReachCircle(center)]
+    : [toCircle(center, 2 * HANDLE_RADIUS)];
 }

@@ -58,7 +58,7 @@ export function Magnifier({ magnifier: { picture, lens, markers } }) {
       <Animated.View style={[styles.ring, ringStyle]}>
         <View style={styles.lens}>
           <PictureView picture={picture} />
-          <View>
+          <View style={styles.lensOutline}>
             <Svg width={16} height={16} strokeLinecap="round">
               <Path d={CROSSHAIR_PATH} stroke={darkColors.scrim} strokeWidth={3.5} />
               <Path d={CROSSHAIR_PATH} stroke={darkColors.text} strokeWidth={1.5} />
@@ -83,4 +83,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   lens: { ...circle, width: LENS_SIZE, height: LENS_SIZE, overflow: 'hidden' },
+  lensOutline: {
+    ...circle,
+    width: LENS_SIZE,
+    height: LENS_SIZE,
+    borderWidth: 1.5,
+    borderColor: darkColors.scrim,
+  },
 });

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useServices } from '../../../hooks/useServices.js';
+import { MAX_MASK_COLOR_COUNT } from '../../../imaging/limits.js';
 import { isDistinctColor } from '../../../imaging/masks/colorDistance.js';
 import { createId } from '../../../utilities/createId.js';
 import { useEditor } from '../editorContext.js';
@@ -47,6 +48,8 @@ export function useColorPicking({ mask, operationId, commitMask, drawSelection }
     const { swatchId, pickedMask } = activePick.current;
     const rgbs = getNewColors(touch, pickedMask);
     if (rgbs.length === 0) return;
+    // addColors throws at the limit. Ending the drag first keeps its colors and reports only once.
+    if (pickedMask.colors.length >= MAX_MASK_COLOR_COUNT) commitPick();
     const nextMask = addColors(pickedMask, rgbs, { swatchId, tolerance: nextTolerance });
     activePick.current = { swatchId, pickedMask: nextMask };
     drawSelection({ mask: nextMask, isLive: true });
@@ -73,11 +76,8 @@ export function useColorPicking({ mask, operationId, commitMask, drawSelection }
   }
 
   function pickColor(touch) {
-    try {
-      beginPick(touch);
-    } finally {
-      commitPick();
-    }
+    beginPick(touch);
+    commitPick();
   }
 
   function previewTolerance(tolerance) {

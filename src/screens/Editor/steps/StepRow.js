@@ -16,7 +16,7 @@ function getAreaLabel({ maskId, isMaskInverted }) {
 export function StepRow({ operation, isActive, onChange, onReselect, onDelete }) {
   const rail = findRailForTool(operation.tool);
   const label = rail.toolLabels[operation.tool];
-  const detail = rail.getStepDetail?.(operation) ?? `Strength ${operation.params.strength}`;
+  const detail = rail.getStepDetail?.(operation) ?? `Strength\u00A0${operation.params.strength}`;
   // A crop has no mask of its own; its panel fits the box to a selection.
   const isMaskable = operation.tool !== 'crop';
 
@@ -34,7 +34,7 @@ export function StepRow({ operation, isActive, onChange, onReselect, onDelete })
           <AppText variant="bodyBold" numberOfLines={1}>
             {label}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {isMaskable ? `${getAreaLabel(operation)} · ${detail}` : detail}
           </AppText>
         </View>
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 60,
+    paddingVertical: spacing.sm,
     paddingLeft: spacing.lg,
   },
   texts: { flex: 1 },

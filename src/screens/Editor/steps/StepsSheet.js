@@ -23,7 +23,7 @@ export function StepsSheet({ isVisible, onClose }) {
     <Sheet isVisible={isVisible} title="Steps" onClose={onClose}>
       <AppText color="textSecondary" style={styles.hint}>
         {operations.length > 0
-          ? 'Tap a step to change it. The newest is on top.'
+          ? 'Newest first. Tap a step to change it.'
           : 'No steps yet. Each edit you make is listed here, so you can change it later.'}
       </AppText>
       <FlatList
