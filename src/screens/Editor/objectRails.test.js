@@ -62,6 +62,15 @@ describe('Text', () => {
     expect(getOperations()).toMatchObject([{ params: { text: 'Hello', center: TOP_LEFT } }]);
   });
 
+  it('keeps a bubble that is placed at the edge on the photo', async () => {
+    await renderRail('Text');
+
+    await enterTextAt({ x: 0.99, y: 0.25 }, 'Hello');
+
+    await waitForColor({ x: 0.8, y: 0.2 }, WHITE);
+    expect(getCanvasColor({ x: 0.995, y: 0.25 })).toEqual(GREEN);
+  });
+
   it('accepts 👍🏽 whole after 139 letters', async () => {
     const { getOperations } = await renderRail('Text');
     const text = `${'a'.repeat(139)}👍🏽`;

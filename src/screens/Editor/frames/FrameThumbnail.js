@@ -14,7 +14,7 @@ export const FrameThumbnail = memo(function FrameThumbnail({ frameStyle, color, 
   const { createShapes, defaultColor } = FRAME_STYLES[frameStyle];
   return (
     <>
-      <Image source={photoUri} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+      <Image source={photoUri} cachePolicy="memory" blurRadius={6} style={styles.photo} />
       <View>
         <Svg width={TILE_SIZE} height={TILE_SIZE} viewBox={VIEW_BOX}>
           {createShapes(FRAME_RECT, color ?? defaultColor).map((shape, index) => (
@@ -24,4 +24,8 @@ export const FrameThumbnail = memo(function FrameThumbnail({ frameStyle, color, 
       </View>
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  photo: { position: 'absolute', inset: 0, opacity: 0.7 },
 });

@@ -3,15 +3,15 @@ import FlipHorizontal from 'lucide-react-native/icons/triangles-centerline-dashe
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 
-import { useServices } from '../../../hooks/useServices.js';
 import { getTool } from '../../../imaging/tools/registry.js';
 import { withParams } from '../../../store/editSession.js';
 import { Stage } from '../canvas/Stage.js';
 import { useEditor, useViewport } from '../editorContext.js';
 import { ObjectHandles } from './ObjectHandles.js';
-import { containsPoint, getObjectLayout, isOnHandle } from './objectLayout.js';
+import { containsPoint, isOnHandle } from './objectLayout.js';
 import { dragObject } from './objectTransforms.js';
 import { useObjectGestures } from './useObjectGestures.js';
+import { useObjectLayout } from './useObjectLayout.js';
 
 const DUPLICATE_OFFSET = { from: { x: 0, y: 0 }, to: { x: 32, y: 32 } };
 
@@ -23,12 +23,10 @@ export function ObjectStage({
   onEditText,
   onTapPhoto,
 }) {
-  const { imagingRuntime } = useServices();
   const editor = useEditor();
-  const { draft, operations, activeOperation, activateOperation, commitOperation } = editor;
+  const { operations, activeOperation, activateOperation, commitOperation } = editor;
   const viewport = useViewport();
-  const getLayout = (operation) =>
-    getObjectLayout(operation, { runtime: imagingRuntime, viewport, sourceSize: draft });
+  const getLayout = useObjectLayout();
   const activeLayout = activeOperation && getLayout(activeOperation);
   const gestureHandlers = useObjectGestures({ activeLayout, findLayoutAt, onAdjustingChange });
 

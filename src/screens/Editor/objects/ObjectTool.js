@@ -33,7 +33,7 @@ export function ObjectTool({ railId }) {
   }
 
   function addText(point) {
-    composer.open(createObject('text', newTextParams, point));
+    composer.openComposer(createObject('text', newTextParams, point));
   }
 
   function addSticker(stickerId) {
@@ -55,7 +55,7 @@ export function ObjectTool({ railId }) {
           )
         }
         onAdjustingChange={setIsAdjusting}
-        onEditText={composer.open}
+        onEditText={composer.openComposer}
         onTapPhoto={isTextRail ? addText : undefined}
       />
       <ToolPanel>

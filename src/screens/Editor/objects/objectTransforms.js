@@ -68,6 +68,18 @@ export function getInitialPlacement(tool, point, { viewport, sourceSize }) {
   };
 }
 
+/** Moves an upright object the shortest distance that brings all of it onto the photo. */
+export function moveOntoPhoto({ center, corners: [topLeft] }, viewport) {
+  const { x, y, width, height } = viewport.imageRect;
+  const marginX = Math.min(Math.abs(center.x - topLeft.x), width / 2);
+  const marginY = Math.min(Math.abs(center.y - topLeft.y), height / 2);
+  const point = {
+    x: clamp(center.x, x + marginX, x + width - marginX),
+    y: clamp(center.y, y + marginY, y + height - marginY),
+  };
+  return { center: viewport.toSourcePoint(point) };
+}
+
 export function pinchObject({ operation, matrix }, { scale, rotation }, viewport) {
   const { tool, params } = operation;
   const maxSize = getMaxSize(tool, viewport);

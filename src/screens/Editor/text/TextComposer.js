@@ -8,7 +8,7 @@ import { TextField } from '../../../components/TextField.js';
 import { MAX_BUBBLE_TEXT_LENGTH } from '../../../imaging/tools/objects/text.js';
 import { spacing } from '../../../styles/tokens.js';
 
-export function TextComposer({ isOpen, isNew, text, changeText, close }) {
+export function TextComposer({ isOpen, isNew, text, changeText, closeComposer }) {
   function changeTextWithinLimit(nextText) {
     const limitedText = truncateGraphemes(nextText, MAX_BUBBLE_TEXT_LENGTH);
     // At the limit, a character typed in the middle must not displace the last one.
@@ -17,7 +17,7 @@ export function TextComposer({ isOpen, isNew, text, changeText, close }) {
   }
 
   return (
-    <Sheet isVisible={isOpen} title={isNew ? 'Add text' : 'Edit text'} onClose={close}>
+    <Sheet isVisible={isOpen} title={isNew ? 'Add text' : 'Edit text'} onClose={closeComposer}>
       <TextField
         label="Bubble text"
         placeholder="Say something…"
@@ -28,7 +28,7 @@ export function TextComposer({ isOpen, isNew, text, changeText, close }) {
         inputStyle={styles.input}
         footer={<CharacterCounter text={text} maxLength={MAX_BUBBLE_TEXT_LENGTH} />}
       />
-      <Button label="Done" onPress={close} style={styles.button} />
+      <Button label="Done" onPress={closeComposer} style={styles.button} />
     </Sheet>
   );
 }
