@@ -59,7 +59,13 @@ function InviteForm({ album }) {
   }
 
   if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (isLoading) return <UserListSkeleton style={styles.skeleton} />;
+  if (isLoading) {
+    return (
+      <View style={styles.skeleton}>
+        <UserListSkeleton />
+      </View>
+    );
+  }
   if (friendIds.length === 0 && !isInviting) {
     return (
       <EmptyState
