@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { AppBar } from '../../components/AppBar.js';
@@ -43,13 +43,7 @@ function ActivityList() {
   if (error || (isLoading && !isOnline)) {
     return <ErrorState error={error ?? { errorCode: ErrorCode.NETWORK }} onRetry={retry} />;
   }
-  if (isLoading || isPageHidden) {
-    return (
-      <View style={styles.skeleton}>
-        <UserListSkeleton />
-      </View>
-    );
-  }
+  if (isLoading || isPageHidden) return <UserListSkeleton isPadded />;
   if (items.length === 0) {
     return (
       <EmptyState
@@ -85,5 +79,4 @@ export function ActivityScreen() {
 
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.md, marginBottom: spacing.xs },
-  skeleton: { padding: spacing.lg },
 });

@@ -59,13 +59,7 @@ function InviteForm({ album }) {
   }
 
   if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (isLoading) {
-    return (
-      <View style={styles.skeleton}>
-        <UserListSkeleton />
-      </View>
-    );
-  }
+  if (isLoading) return <UserListSkeleton isPadded />;
   if (friendIds.length === 0 && !isInviting) {
     return (
       <EmptyState
@@ -140,7 +134,6 @@ export function AlbumInviteScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { padding: spacing.lg },
   search: { margin: spacing.lg, marginBottom: 0 },
   noMatch: { padding: spacing.xl, textAlign: 'center' },
   footer: {
