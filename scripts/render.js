@@ -1,4 +1,5 @@
 // Usage: npm run render -- INPUT EDIT_JSON OUTPUT [--max-edge N]
+import { imageDimensionsFromData } from 'image-dimensions';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -50,9 +51,17 @@ async function readEdit(editPath) {
   }
 }
 
-async function render({ inputPath, editPath, outputPath, format, maxEdge }) {
+async function readPhoto(inputPath) {
+  const bytes = new Uint8Array(await readFile(inputPath));
+  if (imageDimensionsFromData(bytes)?.type === 'heic') {
+    throw new Error(`${inputPath} is HEIC, which only a phone decodes; convert it to JPEG first`);
+  }
+  return bytes;
+}
+
+async function renderFile({ inputPath, editPath, outputPath, format, maxEdge }) {
   const edit = parseEdit(await readEdit(editPath));
-  const photoBytes = new Uint8Array(await readFile(inputPath));
+  const photoBytes = await readPhoto(inputPath);
   const readBrushBitmap = (uri) =>
     readFile(uri.startsWith('file:') ? fileURLToPath(uri) : path.resolve(editPath, '..', uri));
 
@@ -64,7 +73,7 @@ async function render({ inputPath, editPath, outputPath, format, maxEdge }) {
 }
 
 try {
-  await render(parseOptions());
+  await renderFile(parseOptions());
 } catch (error) {
   console.error(error.errorCode ? `${getErrorMessage(error)}\n${error.message}` : error.message);
   process.exitCode = 1;

@@ -3,13 +3,25 @@
  * creates a context per surface and never frees it, and a browser allows about 16.
  */
 export function createWebGlSurfaceFactory(Skia, CanvasKit) {
-  let contextHandle;
-  let directContext;
+  let rootSurface;
+
+  function createRootSurface() {
+    const context = CanvasKit.MakeWebGLContext(
+      CanvasKit.GetWebGLContext(new OffscreenCanvas(1, 1)),
+    );
+    return CanvasKit.MakeRenderTarget(context, 1, 1);
+  }
 
   return (width, height) => {
-    contextHandle ??= CanvasKit.GetWebGLContext(new OffscreenCanvas(1, 1));
-    directContext ??= CanvasKit.MakeWebGLContext(contextHandle);
-    const renderTarget = CanvasKit.MakeRenderTarget(directContext, width, height);
+    rootSurface ??= createRootSurface();
+    // A surface from MakeRenderTarget has mipmaps, and regenerates them on every flush.
+    const renderTarget = rootSurface.makeSurface({
+      width,
+      height,
+      colorType: CanvasKit.ColorType.RGBA_8888,
+      alphaType: CanvasKit.AlphaType.Premul,
+      colorSpace: CanvasKit.ColorSpace.SRGB,
+    });
     if (!renderTarget) {
       return null;
     }

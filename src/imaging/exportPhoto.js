@@ -1,5 +1,5 @@
 import { CodedError, ErrorCode } from '../../functions/shared/errorCodes.js';
-import { copyToRaster, decodeImage, encodeImage } from './images.js';
+import { copyToRaster, decodeImage, encodeImage, readPixels } from './images.js';
 import { renderEdit } from './renderEdit.js';
 import { withScope } from './scope.js';
 import { getImageSize } from './sizes.js';
@@ -7,6 +7,15 @@ import { getImageSize } from './sizes.js';
 // Shares of the progress bar; encoding takes the rest.
 const DECODE_SHARE = 0.15;
 const RENDER_SHARE = 0.6;
+
+// A GPU that has lost its context, or is refusing work from a background app, draws nothing and
+// reports no error. A finished photo is opaque.
+function assertDrawn(image) {
+  const center = { x: Math.floor(image.width() / 2), y: Math.floor(image.height() / 2) };
+  if (readPixels(image, { ...center, width: 1, height: 1 }).data[3] !== 255) {
+    throw new CodedError(ErrorCode.RENDER_FAILED, 'the exported image is transparent');
+  }
+}
 
 /**
  * Applies `edit` to an imported photo and resolves to `{ bytes, width, height }`. Other options:
@@ -33,6 +42,7 @@ export async function exportPhoto(runtime, options) {
   const image = withScope((own) => copyToRaster(own(texture)));
 
   try {
+    assertDrawn(image);
     await reportProgress(DECODE_SHARE + RENDER_SHARE);
     const bytes = encodeImage(image, format);
     onProgress?.(1);

@@ -63,3 +63,15 @@ it('stops and disposes its images when the signal aborts between passes', async 
 
   expect(leakedCount).toBe(0);
 });
+
+it('rejects instead of writing a blank photo when the GPU draws nothing', async () => {
+  function createSurface(width, height) {
+    const surface = runtime.createSurface(width, height);
+    surface.flush = () => surface.getCanvas().clear(runtime.Skia.Color('transparent'));
+    return surface;
+  }
+
+  const result = exportPhoto({ ...runtime, createSurface }, { photoBytes, edit });
+
+  await expect(result).rejects.toMatchObject({ errorCode: 'renderFailed' });
+});

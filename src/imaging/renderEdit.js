@@ -9,6 +9,7 @@ import { createRenderer } from './render/renderer.js';
 import { filterSteps, groupIntoPasses, resolveSteps, toGuideSteps } from './render/steps.js';
 import { getWorkingEdge } from './render/workingEdge.js';
 import { getImageSize, getLongEdge, scaleToEdge } from './sizes.js';
+import { FilterMode } from './skiaEnums.js';
 
 async function readBrushBitmaps(steps, readBrushBitmap) {
   const uris = [...new Set(steps.map(({ mask }) => mask?.brushBitmapUri).filter(Boolean))];
@@ -34,16 +35,21 @@ function isMaskedOverlay({ tool, mask }) {
 function createStepSelection(context, { images, brushBitmaps }, step) {
   const bytes = brushBitmaps.get(step.mask.brushBitmapUri);
   return createSelectionLayer(context, step, {
-    guide: context.toLayer(images.guide),
+    guide: context.toLayer(images.guide, FilterMode.Nearest),
     brushImage: bytes && context.own(decodeImage(context.Skia, bytes)),
   });
 }
 
 function createPassLayer(context, job, image, pass) {
-  return pass.reduce((photo, step) => {
-    const selection = step.mask && createStepSelection(context, job, step);
-    return applyStep(context, photo, step, { selection });
-  }, context.toLayer(image));
+  // A pointwise pass reads only pixel centers, so it needs no filtering.
+  const filterMode = pass[0]?.tool.isPointwise ? FilterMode.Nearest : FilterMode.Linear;
+  return pass.reduce(
+    (photo, step) => {
+      const selection = step.mask && createStepSelection(context, job, step);
+      return applyStep(context, photo, step, { selection });
+    },
+    context.toLayer(image, filterMode),
+  );
 }
 
 function renderOutputImage(context, job, lastPass) {
@@ -79,7 +85,9 @@ export async function renderEdit(runtime, sourceImage, options) {
   const sourceEdge = getLongEdge(sourceSize);
   const workingEdge = getWorkingEdge(sourceSize, (sourceEdge * size.width) / geometry.width);
   const brushBitmaps = await readBrushBitmaps(steps, readBrushBitmap);
-  await runtime.loadAssets();
+  if (steps.some(({ tool }) => tool.draw)) {
+    await runtime.loadAssets();
+  }
 
   const renderer = createRenderer(runtime, sourceSize);
   const { images, replaceImages } = createWorkingImages(sourceImage);
@@ -97,8 +105,9 @@ export async function renderEdit(runtime, sourceImage, options) {
       replaceImages({ photo: image, guide: image });
     }
     const passes = groupIntoPasses(filterSteps(steps, 'pixel'));
-    // The last pass is drawn straight into the output, unless a mask needs the guide after it.
-    const lastPass = steps.some(isMaskedOverlay) ? [] : (passes.pop() ?? []);
+    // The last pass is drawn straight into the output, unless a crop or a mask reads its result.
+    const isResultRead = steps.some((step) => step.tool.kind === 'crop' || isMaskedOverlay(step));
+    const lastPass = isResultRead ? [] : (passes.pop() ?? []);
     for (const [index, pass] of passes.entries()) {
       await onPass?.(index / (passes.length + 1));
       replaceImages({ photo: renderPass(images.photo, pass) });

@@ -1,24 +1,23 @@
-import { MAX_MASK_COLOR_COUNT } from '../limits.js';
-import { toUniformArray } from '../render/uniforms.js';
+import { getArrayLength, toUniformArray, unrollSksl } from '../render/uniforms.js';
 import { getMatchDistance, LAB_SKSL, toLab } from './colorDistance.js';
 
-// A loop in SkSL has a constant bound, so there is one shader for each of these capacities.
-const COLOR_CAPACITIES = [1, 8, 24, MAX_MASK_COLOR_COUNT];
 const UNMATCHABLE_COLOR = [0, 0, 0, -1];
 
-const getColorMatchSksl = (capacity) => `
+const getColorMatchSksl = (colorCount) => `
 uniform shader guide;
-uniform float4 colors[${capacity}]; // L, a, b, squared match distance
+uniform float4 colors[${getArrayLength(colorCount)}]; // L, a, b, squared match distance
 ${LAB_SKSL}
+
+float matchColor(float3 lab, float4 color) {
+  float3 difference = lab - color.xyz;
+  return step(dot(difference, difference), color.w);
+}
 
 half4 main(float2 position) {
   // Textures are sampled at half precision; rounding restores the exact 8-bit value.
   float3 lab = toLab(floor(float3(guide.eval(position).rgb) * 255.0 + 0.5) / 255.0);
   float match = 0.0;
-  for (int index = 0; index < ${capacity}; index++) {
-    float3 difference = lab - colors[index].xyz;
-    match = max(match, step(dot(difference, difference), colors[index].w));
-  }
+  ${unrollSksl(colorCount, (index) => `match = max(match, matchColor(lab, colors[${index}]));`)}
   return half4(match);
 }`;
 
@@ -36,14 +35,13 @@ half4 main(float2 position) {
 const EMPTY_SKSL = 'half4 main(float2 position) { return half4(0); }';
 
 function createColorMatchLayer(context, colors, guide) {
-  const capacity = COLOR_CAPACITIES.find((count) => count >= colors.length);
   const items = colors.map(({ rgb, tolerance }) => [
     ...toLab(rgb),
     getMatchDistance(tolerance) ** 2,
   ]);
-  return context.createLayer(getColorMatchSksl(capacity), {
+  return context.createLayer(getColorMatchSksl(colors.length), {
     guide,
-    colors: toUniformArray(items, capacity, UNMATCHABLE_COLOR),
+    colors: toUniformArray(items, UNMATCHABLE_COLOR),
   });
 }
 

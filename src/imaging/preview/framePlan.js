@@ -1,7 +1,7 @@
 import { filterSteps } from '../render/steps.js';
 
-// A mask doubles the number of times that the steps before it are evaluated.
-const MAX_LATER_MASK_COUNT = 2;
+// Each mask is one more texture, and on a distortion it doubles the work of the steps before it.
+const MAX_LATER_MASK_COUNT = 3;
 const MAX_LATER_STEP_COUNT = 8;
 
 /** The pixel steps that run before the operation; all of them unless it is a pixel step itself. */

@@ -30,6 +30,7 @@ function recordFrame(session, edit, view) {
     toOutputLength(geometry, 1) * width * pixelRatio,
   );
 
+  images.beginFrame();
   return renderer.withContext(session.workingEdge, (context) =>
     recordPicture(context, view, (canvas) => {
       fitOutput(canvas, context, geometry, view);

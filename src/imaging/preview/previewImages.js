@@ -109,6 +109,7 @@ export function createPreviewImages({ Skia, renderer, sourceImage }) {
   }
 
   return {
+    beginFrame: cache.beginFrame,
     getGuideImage,
     getBrushImage,
     addBrushBitmap,

@@ -23,6 +23,9 @@ half4 main(float2 position) {
  * `selection` the effect covers the photo. `prepared` is the cached result of the tool's `prepare`.
  */
 export function applyStep(context, photo, { tool, params }, { selection, prepared } = {}) {
+  if (tool.isPointwise) {
+    return tool.apply(context, { photo, selection }, params);
+  }
   const layers = { photo, prepared: prepared ?? tool.prepare?.(context, photo, params) };
   // A tool without `apply` is cross-faded: its strength mixes the prepared layer with the photo.
   const effect = tool.apply ? tool.apply(context, layers, params) : layers.prepared;

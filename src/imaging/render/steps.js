@@ -39,8 +39,8 @@ export function toGuideSteps(pixelSteps) {
 }
 
 /**
- * Groups pixel steps into passes, each drawn by one shader. A step joins the previous pass if it
- * reads its input only once, which holds for a pointwise tool without a mask.
+ * Groups pixel steps into passes, each drawn by one shader. A pointwise step joins the previous
+ * pass, unless it has a mask, which may need the guide that results from that pass.
  */
 export function groupIntoPasses(pixelSteps) {
   const passes = [];

@@ -1,5 +1,5 @@
 import { MAX_EYE_COUNT } from '../../limits.js';
-import { toUniformArray } from '../../render/uniforms.js';
+import { getArrayLength, toUniformArray, unrollSksl } from '../../render/uniforms.js';
 import { length, list, POINT_ENTRIES, strength } from '../paramSchemas.js';
 import { defineWarpTool } from '../shared/warpTool.js';
 
@@ -15,21 +15,23 @@ export const bigEyes = defineWarpTool({
     radius: length(0.07),
   },
   getUniforms: (context, { centers, radius }) => ({
-    centers: toUniformArray(centers.map(context.toPixels), MAX_EYE_COUNT, [0, 0]),
-    centerCount: centers.length,
+    eyes: toUniformArray(
+      centers.map((center) => [...context.toPixels(center), 1]),
+      [0, 0, 0],
+    ),
     radius: radius * context.longEdge,
   }),
-  sksl: `
-uniform float2 centers[${MAX_EYE_COUNT}];
-uniform float centerCount;
+  getSksl: ({ centers }) => `
+uniform float3 eyes[${getArrayLength(centers.length)}]; // x, y, weight
 uniform float radius;
 
+float2 enlargeEye(float2 position, float3 eye) {
+  float2 offset = position - eye.xy;
+  return position - offset * 0.62 * amount * eye.z * getFalloff(offset, radius);
+}
+
 float2 mapPosition(float2 position) {
-  for (int index = 0; index < ${MAX_EYE_COUNT}; index++) {
-    if (float(index) >= centerCount) break;
-    float2 offset = position - centers[index];
-    position -= offset * 0.62 * amount * getFalloff(offset, radius);
-  }
+  ${unrollSksl(centers.length, (index) => `position = enlargeEye(position, eyes[${index}]);`)}
   return position;
 }`,
 });

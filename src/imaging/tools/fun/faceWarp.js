@@ -1,5 +1,5 @@
 import { MAX_PUSH_COUNT } from '../../limits.js';
-import { toUniformArray } from '../../render/uniforms.js';
+import { getArrayLength, toUniformArray, unrollSksl } from '../../render/uniforms.js';
 import { length, list, point, strength } from '../paramSchemas.js';
 import { defineWarpTool } from '../shared/warpTool.js';
 
@@ -27,23 +27,21 @@ export const faceWarp = defineWarpTool({
     const vectors = pushes.map(({ vector }) => vector);
     const radii = pushes.map(({ radius }) => radius);
     return {
-      vectors: toUniformArray(vectors, MAX_PUSH_COUNT, [0, 0, 0, 0]),
-      radii: toUniformArray(radii, MAX_PUSH_COUNT, 1),
-      pushCount: pushes.length,
+      vectors: toUniformArray(vectors, [0, 0, 0, 0]),
+      radii: toUniformArray(radii, 1),
     };
   },
-  sksl: `
-uniform float4 vectors[${MAX_PUSH_COUNT}]; // start, displacement
-uniform float radii[${MAX_PUSH_COUNT}];
-uniform float pushCount;
+  getSksl: ({ pushes }) => `
+uniform float4 vectors[${getArrayLength(pushes.length)}]; // start, displacement
+uniform float radii[${getArrayLength(pushes.length)}];
+
+void undoPush(inout float2 position, float4 push, float radius) {
+  float2 displacement = amount * push.zw;
+  position -= displacement * getFalloff(position - push.xy - displacement, radius);
+}
 
 float2 mapPosition(float2 position) {
-  for (int index = 0; index < ${MAX_PUSH_COUNT}; index++) {
-    if (float(index) >= pushCount) break;
-    float2 displacement = amount * vectors[index].zw;
-    float2 offset = position - vectors[index].xy - displacement;
-    position -= displacement * getFalloff(offset, radii[index]);
-  }
+  ${unrollSksl(pushes.length, (index) => `undoPush(position, vectors[${index}], radii[${index}]);`)}
   return position;
 }`,
 });

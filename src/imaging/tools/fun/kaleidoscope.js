@@ -7,7 +7,7 @@ export const kaleidoscope = defineWarpTool({
     center: context.toPixels(center),
     segmentAngle: (2 * Math.PI) / Math.round(segmentCount),
   }),
-  sksl: `
+  getSksl: () => `
 uniform float2 center;
 uniform float segmentAngle;
 

@@ -19,7 +19,7 @@ export const mirror = defineWarpTool({
     normal: NORMALS[direction],
     center: context.toPixels(center),
   }),
-  sksl: `
+  getSksl: () => `
 uniform float2 normal;
 uniform float2 center;
 

@@ -1,19 +1,20 @@
 import { MAX_EYE_COUNT } from '../../limits.js';
-import { toUniformArray } from '../../render/uniforms.js';
+import { getArrayLength, toUniformArray, unrollSksl } from '../../render/uniforms.js';
 import { length, list, POINT_ENTRIES, strength } from '../paramSchemas.js';
 
-const SKSL = `
+const EYE_OUTSIDE_PHOTO = [-10, -10, 1];
+
+const getSksl = (eyeCount) => `
 uniform shader photo;
-uniform float3 eyes[${MAX_EYE_COUNT}]; // x, y, radius
-uniform float eyeCount;
+uniform float3 eyes[${getArrayLength(eyeCount)}]; // x, y, radius
+
+float getCoverage(float2 position, float3 eye) {
+  return 1.0 - smoothstep(0.8, 1.0, distance(position, eye.xy) / eye.z);
+}
 
 half4 main(float2 position) {
   float coverage = 0.0;
-  for (int index = 0; index < ${MAX_EYE_COUNT}; index++) {
-    if (float(index) >= eyeCount) break;
-    float relativeDistance = distance(position, eyes[index].xy) / eyes[index].z;
-    coverage = max(coverage, 1.0 - smoothstep(0.8, 1.0, relativeDistance));
-  }
+  ${unrollSksl(eyeCount, (index) => `coverage = max(coverage, getCoverage(position, eyes[${index}]));`)}
   float3 color = photo.eval(position).rgb;
   // Skin and the white catchlight are far less red than a lit pupil, so they stay.
   float redness = (color.r - max(color.g, color.b)) / (color.r + 0.05);
@@ -32,10 +33,9 @@ export const redEye = {
       ...context.toPixels(eye),
       eye.radius * context.longEdge,
     ]);
-    return context.createLayer(SKSL, {
+    return context.createLayer(getSksl(eyes.length), {
       photo,
-      eyes: toUniformArray(eyes, MAX_EYE_COUNT, [0, 0, 1]),
-      eyeCount: eyes.length,
+      eyes: toUniformArray(eyes, EYE_OUTSIDE_PHOTO),
     });
   },
 };

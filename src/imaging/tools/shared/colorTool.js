@@ -4,8 +4,10 @@ import { LUMA_SKSL } from './sksl.js';
 const NEUTRAL_STRENGTH = 50;
 
 function definePointwiseTool({ sksl, result, getUniforms, ...tool }) {
-  const source = `
+  // Blending here reads the photo once, where the engine's general blend would read it twice.
+  const getSource = (hasSelection) => `
 uniform shader photo;
+${hasSelection ? 'uniform shader selection;' : ''}
 uniform float2 photoSize;
 uniform float amount;
 ${LUMA_SKSL}
@@ -14,16 +16,18 @@ ${sksl}
 half4 main(float2 position) {
   float3 color = photo.eval(position).rgb;
   float3 mapped = saturate(mapColor(color, position / photoSize));
-  return half4(${result}, 1);
+  float coverage = ${hasSelection ? 'selection.eval(position).a' : '1.0'};
+  return half4(mix(color, ${result}, coverage), 1);
 }`;
 
   return {
     ...tool,
     kind: 'pixel',
     isPointwise: true,
-    apply: (context, { photo }, params) =>
-      context.createLayer(source, {
+    apply: (context, { photo, selection }, params) =>
+      context.createLayer(getSource(Boolean(selection)), {
         photo,
+        selection,
         photoSize: context.toPixels({ x: 1, y: 1 }),
         ...getUniforms(context, params),
       }),

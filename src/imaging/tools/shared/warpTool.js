@@ -1,11 +1,11 @@
 import { length, point, strength } from '../paramSchemas.js';
 
 /**
- * A distortion. `sksl` defines `float2 mapPosition(float2 position)`, the inverse mapping: the
- * source pixel to show at an output pixel. It scales its displacement by `amount`, from 0 to 1.
+ * A distortion. `getSksl(params)` defines `float2 mapPosition(float2 position)`, the inverse
+ * mapping: the source pixel to show at an output pixel. `amount`, 0 to 1, scales its displacement.
  */
-export function defineWarpTool({ sksl, params, getUniforms }) {
-  const source = `
+export function defineWarpTool({ getSksl, params, getUniforms }) {
+  const getSource = (values) => `
 uniform shader photo;
 uniform float2 photoSize;
 uniform float amount;
@@ -14,7 +14,7 @@ float getFalloff(float2 offset, float radius) {
   float weight = max(0.0, 1.0 - dot(offset, offset) / (radius * radius));
   return weight * weight;
 }
-${sksl}
+${getSksl(values)}
 
 half4 main(float2 position) {
   // Past the photo's edges a reflection looks natural, where clamping would leave streaks.
@@ -22,7 +22,7 @@ half4 main(float2 position) {
 }`;
 
   const distort = (context, { photo }, values) =>
-    context.createLayer(source, {
+    context.createLayer(getSource(values), {
       photo,
       photoSize: context.toPixels({ x: 1, y: 1 }),
       amount: values.strength / 100,
@@ -34,7 +34,7 @@ half4 main(float2 position) {
 /** A distortion with a draggable `center` and a `radius`, which `sksl` reads in source pixels. */
 export function defineRadialWarpTool({ sksl, defaultStrength, defaultRadius }) {
   return defineWarpTool({
-    sksl: `uniform float2 center;\nuniform float radius;\n${sksl}`,
+    getSksl: () => `uniform float2 center;\nuniform float radius;\n${sksl}`,
     params: {
       strength: strength(defaultStrength),
       center: point(0.5, 0.5),
