@@ -52,7 +52,7 @@ export function useReport() {
 
     try {
       await api.reports.createReport({ targetType, targetId, reason });
-      showToast('Thanks for telling us. We’ll review your report.');
+      showToast('Thanks. We’ll review your report.');
       return true;
     } catch (error) {
       showErrorToast(error);

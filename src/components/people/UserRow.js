@@ -15,12 +15,17 @@ export function UserRow({ userId, user, detail, trailing, onPress, style }) {
   const loadedUser = useUserSummary(user ? null : userId);
   const summary = user ?? loadedUser;
 
+  function openProfile() {
+    // A double tap would otherwise push the profile twice.
+    if (navigation.isFocused()) navigation.push('Profile', { userId });
+  }
+
   return (
     <View style={[styles.row, style]}>
       <Touchable
         label={[summary?.displayName, detail].filter(Boolean).join(', ')}
         style={styles.person}
-        onPress={onPress ?? (() => navigation.push('Profile', { userId }))}
+        onPress={onPress ?? openProfile}
       >
         <Avatar user={summary} size={USER_ROW_AVATAR_SIZE} />
         <View style={styles.labels}>

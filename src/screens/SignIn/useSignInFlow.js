@@ -7,13 +7,13 @@ export function useSignInFlow() {
   const api = useApi();
   const navigation = useNavigation();
   const route = useRoute();
+  // The user can close the screen while a request is pending.
+  const isScreenClosed = () => !navigation.getState().routes.some(({ key }) => key === route.key);
 
   /** Returns to the screen that opened SignIn with `shouldReturn`, or else opens the Feed. */
   function leaveFlow() {
+    if (isScreenClosed()) return;
     const { routes } = navigation.getState();
-    const wasClosedByUser = !routes.some(({ key }) => key === route.key);
-    if (wasClosedByUser) return;
-
     const signInIndex = routes.findIndex(
       ({ name, params }) => name === 'SignIn' && params?.shouldReturn,
     );
@@ -24,8 +24,10 @@ export function useSignInFlow() {
   async function finishSignIn(userId, { toastText } = {}) {
     // If this read fails, useProfileGate repeats the check once the server answers.
     const summary = await api.users.getSummary(userId).catch(() => undefined);
-    if (summary === null) {
-      navigation.navigate('FinishProfile');
+    if (summary === null && !isScreenClosed()) {
+      // SignIn stays on the stack because leaveFlow reads its parameters.
+      if (route.name === 'SignIn') navigation.navigate('FinishProfile');
+      else navigation.replace('FinishProfile');
       return;
     }
     leaveFlow();
