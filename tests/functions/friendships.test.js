@@ -133,6 +133,15 @@ describe('feed', () => {
     expect(await readFeedPostIds(backend, user)).toEqual([postId]);
   });
 
+  it('forgets the rule of an ended friendship', async () => {
+    const [user, friend] = await createFriends();
+    await callFriendships(user, 'setFeedRule', friend, { rule: 'sendOnly' });
+    await callFriendships(user, 'unfriend', friend);
+    await createFriendship(user, friend);
+    const postId = await createTestPost(friend);
+    expect(await readFeedPostIds(backend, user)).toEqual([postId]);
+  });
+
   const REVOCATIONS = {
     'the post becomes private': (owner, friend, postId) =>
       owner.call('posts.updateSharing', { postId, visibility: 'private' }),

@@ -17,6 +17,7 @@ export async function getAccessGrants(context, userId, transaction) {
     audienceKeys: grants?.audienceKeys ?? getBaseKeys(userId),
     hiddenUserIds: grants?.hiddenUserIds ?? [],
     hiddenItemIds: grants?.hiddenItemIds ?? [],
+    feedExcludedIds: grants?.feedExcludedIds ?? [],
   };
 }
 
@@ -49,6 +50,15 @@ export function hideUser(context, writer, userId, hiddenUserId) {
 
 export function unhideUser(context, writer, userId, hiddenUserId) {
   mergeGrants(context, writer, userId, { hiddenUserIds: FieldValue.arrayRemove(hiddenUserId) });
+}
+
+/** Copies the outcome of a friendship's feed rules, so that fan-out reads no friendship. */
+export function setFeedExclusion(context, writer, { senderId, readerId, isExcluded }) {
+  mergeGrants(context, writer, senderId, {
+    feedExcludedIds: isExcluded
+      ? FieldValue.arrayUnion(readerId)
+      : FieldValue.arrayRemove(readerId),
+  });
 }
 
 export async function deleteAccessGrants(context, userId) {

@@ -1,4 +1,3 @@
-import { Filter } from 'firebase-admin/firestore';
 import {
   canRead,
   getAlbumIds,
@@ -7,26 +6,11 @@ import {
   getUserIds,
   PUBLIC_KEY,
 } from '../../shared/audience.js';
-import { getOtherUserId } from '../../shared/friendships.js';
 import { getAccessGrants } from '../access/accessGrants.js';
 import { getDocuments } from '../framework/documents.js';
 
 async function readFriendIds(context, userId) {
   return getFriendIds((await getAccessGrants(context, userId)).audienceKeys);
-}
-
-/** Reads only the friendships whose feed rules stop `senderId`, which are few. */
-async function readExcludedFriendIds({ firestore }, senderId) {
-  const matchDisabledRule = (senderField, ruleField) =>
-    Filter.and(Filter.where(senderField, '==', senderId), Filter.where(ruleField, '==', false));
-  const filter = Filter.or(
-    matchDisabledRule('requesterId', 'requesterSends'),
-    matchDisabledRule('requesterId', 'addresseeReceives'),
-    matchDisabledRule('addresseeId', 'addresseeSends'),
-    matchDisabledRule('addresseeId', 'requesterReceives'),
-  );
-  const friendships = await getDocuments(firestore.collection('friendships').where(filter));
-  return new Set(friendships.map((friendship) => getOtherUserId(friendship, senderId)));
 }
 
 async function readMemberIds({ firestore }, albumId) {
@@ -46,11 +30,9 @@ async function readAudienceUserIds(context, audience) {
 /** Returns the owner's friends whom the feed rules and the audience of a post or album allow. */
 export async function getFeedRecipientIds(context, item) {
   if (item.visibility === 'private') return [];
-  const [friendIds, excludedIds] = await Promise.all([
-    readFriendIds(context, item.ownerId),
-    readExcludedFriendIds(context, item.ownerId),
-  ]);
-  const recipientIds = friendIds.filter((friendId) => !excludedIds.has(friendId));
+  const { audienceKeys, feedExcludedIds } = await getAccessGrants(context, item.ownerId);
+  const excludedIds = new Set(feedExcludedIds);
+  const recipientIds = getFriendIds(audienceKeys).filter((friendId) => !excludedIds.has(friendId));
   if (canRead(item, [PUBLIC_KEY, getFriendsKey(item.ownerId)])) return recipientIds;
   const readerIds = await readAudienceUserIds(context, item.audience);
   return recipientIds.filter((friendId) => readerIds.has(friendId));

@@ -1,9 +1,9 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { getFriendsKey } from '../../shared/audience.js';
-import { getFriendshipId } from '../../shared/friendships.js';
-import { grantAudienceKey, revokeAudienceKey } from '../access/accessGrants.js';
+import { getFriendshipId, getOtherUserId, isFeedDelivered } from '../../shared/friendships.js';
+import { grantAudienceKey, revokeAudienceKey, setFeedExclusion } from '../access/accessGrants.js';
 
-// A friendship's status and the two users' audience keys always change in one transaction.
+// A friendship and the two users' access grants always change in one transaction.
 
 export function getFriendshipReference({ firestore }, userId, otherUserId) {
   return firestore.doc(`friendships/${getFriendshipId(userId, otherUserId)}`);
@@ -33,8 +33,22 @@ export function writeFriendshipAcceptance(context, transaction, { requesterId, a
   grantAudienceKey(context, transaction, addresseeId, getFriendsKey(requesterId));
 }
 
-export function writeFriendshipDeletion(context, transaction, { requesterId, addresseeId }) {
-  transaction.delete(getFriendshipReference(context, requesterId, addresseeId));
-  revokeAudienceKey(context, transaction, requesterId, getFriendsKey(addresseeId));
-  revokeAudienceKey(context, transaction, addresseeId, getFriendsKey(requesterId));
+export function writeFeedRules(context, transaction, friendship, ruleFields) {
+  transaction.update(getFriendshipReference(context, ...friendship.userIds), ruleFields);
+  for (const senderId of friendship.userIds) {
+    setFeedExclusion(context, transaction, {
+      senderId,
+      readerId: getOtherUserId(friendship, senderId),
+      isExcluded: !isFeedDelivered({ ...friendship, ...ruleFields }, senderId),
+    });
+  }
+}
+
+export function writeFriendshipDeletion(context, transaction, friendship) {
+  transaction.delete(getFriendshipReference(context, ...friendship.userIds));
+  for (const senderId of friendship.userIds) {
+    const readerId = getOtherUserId(friendship, senderId);
+    revokeAudienceKey(context, transaction, readerId, getFriendsKey(senderId));
+    setFeedExclusion(context, transaction, { senderId, readerId, isExcluded: false });
+  }
 }

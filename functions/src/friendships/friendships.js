@@ -3,7 +3,11 @@ import { getFeedRuleFields } from '../../shared/friendships.js';
 import { deleteFriendNotifications } from '../activity/notifications.js';
 import { getDocument } from '../framework/documents.js';
 import { scheduleRepair } from '../framework/scheduleRepair.js';
-import { getFriendshipReference, writeFriendshipDeletion } from './friendshipDocuments.js';
+import {
+  getFriendshipReference,
+  writeFeedRules,
+  writeFriendshipDeletion,
+} from './friendshipDocuments.js';
 
 export function createNotFriendsError(userId, otherUserId) {
   return new CodedError(ErrorCode.NOT_FRIENDS, `${userId} and ${otherUserId} are not friends`);
@@ -32,7 +36,7 @@ export async function setFeedRule(context, callerId, { userId, rule }) {
   await context.firestore.runTransaction(async (transaction) => {
     const friendship = await getDocument(reference, transaction);
     if (friendship?.status !== 'accepted') throw createNotFriendsError(callerId, userId);
-    transaction.update(reference, getFeedRuleFields(friendship, callerId, rule));
+    writeFeedRules(context, transaction, friendship, getFeedRuleFields(friendship, callerId, rule));
   });
   await context.runTask('feed.syncFriendship', { userId: callerId, otherUserId: userId });
 }
