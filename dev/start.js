@@ -11,6 +11,7 @@ import { assertPortsAvailable } from './backend/prerequisites.js';
 import { runCommand, runMain } from './backend/processes.js';
 import './copyCanvasKit.js';
 import { FAKE_APP_PASSWORD, FAKE_HOSTS } from './networks/hosts.js';
+import { renderQrCode } from './renderQrCode.js';
 import { TEST_ACCOUNTS, TEST_PASSWORD } from './seed/accounts.js';
 import { seedBackend } from './seed/seedBackend.js';
 
@@ -60,14 +61,19 @@ function printSummary({ host, ports, logPath }) {
 `);
 }
 
+function printPhoneLink(metroUrl) {
+  const url = `exp+dapple://expo-development-client/?url=${encodeURIComponent(metroUrl)}`;
+  console.log(`${renderQrCode(url)}\n\n  Scan this on a phone that has the development build.\n`);
+}
+
 function runMetro({ host, port, isLan, signal }) {
   const expoPath = createRequire(import.meta.url).resolve('expo/bin/cli');
   const options = ['--port', String(port), isLan ? '--lan' : '--localhost'];
   const environment = {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
+    // Skips Expo's downloads at start-up. It also turns off Expo's own QR code.
     EXPO_UNSTABLE_HEADLESS: '1',
-    EXPO_NO_QR_CODE: isLan ? '0' : '1',
     REACT_NATIVE_PACKAGER_HOSTNAME: host,
   };
   const command = [process.execPath, expoPath, 'start', import.meta.dirname, ...options];
@@ -95,6 +101,7 @@ await runMain(async (signal) => {
     }
     reloadFunctionsOnChange(ports.hub);
     printSummary({ host, ports, logPath });
+    if (isLan) printPhoneLink(`http://${host}:${ports.preview}`);
     const exitCode = await runMetro({ host, port: ports.preview, isLan, signal });
     console.log('Saving data and stopping the backend…');
     return signal.aborted ? 0 : exitCode;
