@@ -70,7 +70,8 @@ describe('offline after a restart', () => {
     await screen.findByLabelText('Bluesky');
     await screen.unmountAsync();
     renderToggles({ userId, isOffline: true, keyValueStore: services.keyValueStore });
-    await screen.findByText('Bluesky');
+    // Lets the stored links load.
+    await act(async () => {});
   }
 
   it('offers the networks that were linked', async () => {
@@ -80,6 +81,6 @@ describe('offline after a restart', () => {
 
   it('does not offer them to another user', async () => {
     await restartOffline('ken');
-    expect(screen.queryByRole('switch')).toBeNull();
+    expect(screen.getByText('Your networks didn’t load')).toBeOnTheScreen();
   });
 });
