@@ -2,7 +2,7 @@ import { Overlay, Map as PigeonMap } from 'pigeon-maps';
 import { useState } from 'react';
 import { MAX_TILE_ZOOM } from '../../functions/shared/limits.js';
 import { PIN_SIZE, SEARCH_CIRCLE_STYLE } from '../../src/styles/mapStyles.js';
-import { getZoomForDistance } from '../../src/utilities/mapZoom.js';
+import { getZoomForDistance } from '../../src/utilities/mapGeometry.js';
 
 const { strokeColor, strokeWidth, fillColor } = SEARCH_CIRCLE_STYLE;
 const CIRCLE_STYLE = { border: `${strokeWidth}px solid ${strokeColor}`, background: fillColor };

@@ -3,7 +3,7 @@ import { Image, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import NativeMapView, { Circle, Marker, UrlTile } from 'react-native-maps';
 import { MAX_TILE_ZOOM } from '../../functions/shared/limits.js';
 import { PIN_SIZE, SEARCH_CIRCLE_STYLE } from '../styles/mapStyles.js';
-import { getLongitudeSpan, getZoomForLongitudeSpan } from '../utilities/mapZoom.js';
+import { getLongitudeSpan, getZoomForLongitudeSpan } from '../utilities/mapGeometry.js';
 
 // The map fits whichever span needs more room, so a small one lets the longitude span set the zoom.
 const MIN_LATITUDE_SPAN = 0.0001;

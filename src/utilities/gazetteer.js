@@ -1,5 +1,5 @@
-import { distanceBetween } from 'geofire-common';
 import { getSearchWords } from '../../functions/shared/text.js';
+import { getDistanceKm } from './mapGeometry.js';
 
 const MAX_SUGGESTION_COUNT = 6;
 const ABBREVIATIONS = new Map([
@@ -69,8 +69,8 @@ export function searchPlaces(places, text) {
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 
-function measureDistance(place, { lat, lng }) {
-  const distanceKm = distanceBetween([lat, lng], [place.lat, place.lng]);
+function measureDistance(place, coordinate) {
+  const distanceKm = getDistanceKm(coordinate, place);
   const radiusKm = Math.sqrt(place.population / PEOPLE_PER_SQUARE_KM / Math.PI);
   return {
     place,

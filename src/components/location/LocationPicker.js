@@ -1,4 +1,3 @@
-import { distanceBetween } from 'geofire-common';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { useServices } from '../../hooks/useServices.js';
 import { useTheme } from '../../styles/theme.js';
 import { spacing } from '../../styles/tokens.js';
 import { getPlaceName } from '../../utilities/gazetteer.js';
+import { getDistanceKm } from '../../utilities/mapGeometry.js';
 import { AppText } from '../AppText.js';
 import { Button } from '../Button.js';
 import { MapPanel } from './MapPanel.js';
@@ -22,8 +22,7 @@ const MIN_MOVE_KM_AT_ZOOM_0 = 500;
 const PIN_ICON_SIZE = 44;
 
 function hasMoved({ center, zoom }, origin) {
-  const distanceKm = distanceBetween([center.lat, center.lng], [origin.lat, origin.lng]);
-  return distanceKm > MIN_MOVE_KM_AT_ZOOM_0 / 2 ** zoom;
+  return getDistanceKm(center, origin) > MIN_MOVE_KM_AT_ZOOM_0 / 2 ** zoom;
 }
 
 /** Chooses a `{ lat, lng, placeName }` by search, current position or the point under the pin. */

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
 import { useTheme } from '../../styles/theme.js';
 import { radii, spacing } from '../../styles/tokens.js';
-import { wrapLongitude } from '../../utilities/mapZoom.js';
+import { wrapLongitude } from '../../utilities/mapGeometry.js';
 import { AppText } from '../AppText.js';
 import { Touchable } from '../Touchable.js';
 

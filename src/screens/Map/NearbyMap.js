@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { distanceBetween } from 'geofire-common';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -9,6 +8,7 @@ import { PlaceSearch } from '../../components/location/PlaceSearch.js';
 import { TileMap } from '../../components/location/TileMap.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { shadows } from '../../styles/tokens.js';
+import { getDistanceKm } from '../../utilities/mapGeometry.js';
 import { getSearchCamera } from './getSearchCamera.js';
 import { NearbyPanel } from './NearbyPanel.js';
 import { useNearbyPosts } from './useNearbyPosts.js';
@@ -45,7 +45,12 @@ export function NearbyMap({ origin, userPosition, searchProps, onOriginChange })
 
   const { center, zoom } = view.viewport;
   const pins = usePins(search.data?.posts ?? NO_POSTS, Math.floor(zoom));
-  const panDistanceKm = distanceBetween([center.lat, center.lng], [origin.lat, origin.lng]);
+  const panDistanceKm = getDistanceKm(center, searchCamera.center);
+
+  function searchVisibleArea() {
+    // The circle sits below the camera's center, and keeps that offset.
+    onOriginChange({ lat: center.lat + origin.lat - searchCamera.center.lat, lng: center.lng });
+  }
 
   function openPost(post) {
     navigation.navigate('PhotoDetail', { postId: post.id });
@@ -81,7 +86,7 @@ export function NearbyMap({ origin, userPosition, searchProps, onOriginChange })
               label="Search this area"
               icon={RotateCw}
               size="small"
-              onPress={() => onOriginChange(center)}
+              onPress={searchVisibleArea}
               style={styles.searchAgain}
             />
           )}

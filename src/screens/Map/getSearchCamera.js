@@ -1,4 +1,4 @@
-import { getLongitudeSpan, getZoomForDistance } from '../../utilities/mapZoom.js';
+import { getLongitudeSpan, getZoomForDistance } from '../../utilities/mapGeometry.js';
 
 const CIRCLE_WIDTH_FRACTION = 0.92;
 // The app bar, the search controls, the photo strip and the tab bar.

@@ -1,3 +1,5 @@
+import { distanceBetween } from 'geofire-common';
+
 // Zoom levels are Web Mercator's: at zoom z the equator is 256 × 2^z points long.
 const TILE_POINTS = 256;
 const EQUATOR_KM = 40_075;
@@ -14,6 +16,10 @@ export function getZoomForLongitudeSpan(longitudeSpan, widthPoints) {
 export function getZoomForDistance(distanceKm, lat, lengthPoints) {
   const parallelKm = EQUATOR_KM * Math.cos((lat * Math.PI) / 180);
   return getZoomForLongitudeSpan((360 * distanceKm) / parallelKm, lengthPoints);
+}
+
+export function getDistanceKm(first, second) {
+  return distanceBetween([first.lat, first.lng], [second.lat, second.lng]);
 }
 
 export function wrapLongitude(lng) {
