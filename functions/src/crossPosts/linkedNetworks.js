@@ -21,7 +21,7 @@ function replaceLink(context, userId, network, newLink) {
     if (newLink) {
       transaction.set(getTokenReference(context, newLink.link.tokenRef), newLink.token);
       transaction.set(reference, newLink.link);
-    } else {
+    } else if (link) {
       transaction.delete(reference);
     }
     return token && { link, token };
