@@ -3,7 +3,7 @@ import { captureWithText } from '../support/captureWithText.js';
 import { backend, getServerUrl } from '../support/emulatorBackend.js';
 import { createTestUser } from '../support/factories.js';
 import { findMailedLinkPath } from '../support/mailedLinks.js';
-import { captureScreen, expect, getControl, test } from '../support/playwright.js';
+import { captureScreen, getControl, test } from '../support/playwright.js';
 
 const createAddress = (name) => `${name}${Date.now() % 10_000}@example.com`;
 
