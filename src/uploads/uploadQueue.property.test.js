@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { OUTCOMES } from './testSupport/fakePostServer.js';
-import { createTestDevice, setUpFakeTimers } from './testSupport/testDevice.js';
+import { OUTCOMES } from '../../tests/support/uploads/fakePostServer.js';
+import { createTestDevice, setUpFakeTimers } from '../../tests/support/uploads/testDevice.js';
 
 const USER_IDS = ['maya', 'theo'];
 

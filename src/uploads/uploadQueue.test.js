@@ -1,5 +1,5 @@
 import { ErrorCode } from '../../functions/shared/errorCodes.js';
-import { createTestDevice, setUpFakeTimers } from './testSupport/testDevice.js';
+import { createTestDevice, setUpFakeTimers } from '../../tests/support/uploads/testDevice.js';
 
 setUpFakeTimers();
 

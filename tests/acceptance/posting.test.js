@@ -18,7 +18,9 @@ const EMPTY_FEED_TEXT = 'No photos yet — add friends or share your first photo
 let owner;
 let friend;
 
-const pressControl = async (label) => fireEvent.press(await screen.findByLabelText(label));
+async function pressControl(label) {
+  fireEvent.press(await screen.findByLabelText(label));
+}
 
 beforeEach(async () => {
   [owner, friend] = await createTestUsers(backend, 2);

@@ -53,10 +53,13 @@ export function PostImage({ post, rendition, contentFit = 'cover', style, ...ima
   const { colors } = useTheme();
   const { storageKey, thumbhash } = post;
   const placeholder = useMemo(() => (thumbhash ? { thumbhash } : undefined), [thumbhash]);
+  const request = useImageRequest(storageKey, rendition);
 
   return (
     <Image
-      {...useImageRequest(storageKey, rendition)}
+      // A retry needs a new view: one that has failed does not show the same source again.
+      key={request.source ? 'requested' : 'failed'}
+      {...request}
       placeholder={placeholder}
       placeholderContentFit={contentFit}
       contentFit={contentFit}

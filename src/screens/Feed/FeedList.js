@@ -1,5 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useRef } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
@@ -10,11 +11,12 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { LIVE_ENTRY_COUNT, selectFeed } from '../../store/feedSlice.js';
 import { loadOlderEntries, refreshFeed } from '../../store/feedThunks.js';
 import { useTheme } from '../../styles/theme.js';
-import { spacing } from '../../styles/tokens.js';
+import { shadows, spacing } from '../../styles/tokens.js';
 import { FeedCard } from './FeedCard.js';
+import { useDeferredEntries } from './useDeferredEntries.js';
 
-// A new post scrolls into view at the top of the list, and moves nothing farther down.
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 80 };
+// With an anchor, FlashList would insert a new post above the visible area.
+const NO_SCROLL_ANCHOR = { disabled: true };
 const DRAW_DISTANCE = 600;
 
 const getEntryKey = (entry) => entry.id;
@@ -53,37 +55,62 @@ export function FeedList({ entries, isOffline }) {
   const listRef = useRef(null);
   const [refreshEntries, isRefreshing] = useAsyncAction(() => dispatch(refreshFeed()));
   const [loadMore, isLoadingMore] = useAsyncAction(() => dispatch(loadOlderEntries()));
+  const { shownEntries, showAllEntries, trackScroll } = useDeferredEntries(entries);
   useScrollToTop(listRef);
 
+  function showNewestPost() {
+    showAllEntries();
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
   return (
-    <FlashList
-      ref={listRef}
-      testID="feed"
-      data={entries}
-      keyExtractor={getEntryKey}
-      renderItem={renderEntry}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onEndReached={isOffline ? undefined : loadMore}
-      onEndReachedThreshold={3}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshEntries}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.surface}
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        testID="feed"
+        data={shownEntries}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        keyExtractor={getEntryKey}
+        renderItem={renderEntry}
+        drawDistance={DRAW_DISTANCE}
+        onScroll={trackScroll}
+        onEndReached={isOffline ? undefined : loadMore}
+        onEndReachedThreshold={3}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshEntries}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+        ListFooterComponent={
+          <FeedFooter isOffline={isOffline} isLoading={isLoadingMore} onLoadMore={loadMore} />
+        }
+        ListFooterComponentStyle={styles.footer}
+      />
+      {shownEntries.length < entries.length && (
+        <Button
+          label="New photos"
+          icon={ArrowUp}
+          size="small"
+          style={styles.newPostsButton}
+          onPress={showNewestPost}
         />
-      }
-      ListFooterComponent={
-        <FeedFooter isOffline={isOffline} isLoading={isLoadingMore} onLoadMore={loadMore} />
-      }
-      ListFooterComponentStyle={styles.footer}
-    />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
+  newPostsButton: {
+    position: 'absolute',
+    top: spacing.md,
+    alignSelf: 'center',
+    ...shadows.floating,
+  },
   footer: { alignItems: 'center', paddingTop: spacing.lg, paddingBottom: spacing.xxl + spacing.lg },
   endNote: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

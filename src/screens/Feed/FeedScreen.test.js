@@ -59,6 +59,14 @@ describe('live updates', () => {
     expect(await screen.findByText('Caption 0')).toBeOnTheScreen();
   });
 
+  it('offers a new post to a user who has scrolled down', async () => {
+    const { backend } = await renderFeed({ postCount: 8 });
+    await scrollToRow(2);
+    backend.updateData({ posts: [createPostDocument(-1), ...backend.data.posts] });
+
+    expect(await screen.findByText('New photos')).toBeOnTheScreen();
+  });
+
   it('hides a reported post', async () => {
     const { store } = await renderFeed({ postCount: 2 });
     act(() => void store.dispatch(setGrants({ hiddenItemIds: ['post0'] })));
@@ -75,7 +83,7 @@ describe('live updates', () => {
     await screen.findByText('Caption 56');
     backend.updateData({ mutedIds: ['post56'] });
 
-    await waitFor(() => expect(screen.queryByText('Caption 56')).toBeNull());
+    await waitFor(() => expect(screen.queryAllByText('Caption 56').length).toBe(0));
   });
 
   it('keeps at most 40 listeners open while scrolling through 1,000 posts', async () => {

@@ -36,7 +36,10 @@ async function renderShare({ userId = 'maya', albumId, location = null } = {}) {
   return dependencies;
 }
 
-const pressControl = async (label) => fireEvent.press(await screen.findByLabelText(label));
+async function pressControl(label) {
+  fireEvent.press(await screen.findByLabelText(label));
+}
+
 const typeCaption = (text) => fireEvent.changeText(screen.getByLabelText('Caption'), text);
 
 async function postAndGetOptions(api) {

@@ -1,5 +1,5 @@
 import { CodedError, ErrorCode } from '../../../functions/shared/errorCodes.js';
-import { createHttpMediaStore } from '../httpMediaStore.js';
+import { createHttpMediaStore } from '../../../src/uploads/httpMediaStore.js';
 
 const MEDIA_URL = 'https://media.test';
 const REJECTIONS = {

@@ -1,7 +1,7 @@
 import { createMemoryFileStore } from '../../../dev/memoryFileStore.js';
-import { createMemoryKeyValueStore } from '../../../tests/support/memoryKeyValueStore.js';
-import { createShareOptions } from '../shareOptions.js';
-import { createUploadQueue } from '../uploadQueue.js';
+import { createMemoryKeyValueStore } from '../memoryKeyValueStore.js';
+import { createShareOptions } from '../../../src/uploads/shareOptions.js';
+import { createUploadQueue } from '../../../src/uploads/uploadQueue.js';
 import { createFakePostServer } from './fakePostServer.js';
 
 export function setUpFakeTimers() {
