@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { dragSlider, getPhotoPosition, tapPhoto } from '../support/browserEditor.js';
 import { openPhoto } from '../support/browserPhotoLibrary.js';
 import {
@@ -11,6 +12,24 @@ import {
 const BRUSHES_ASPECT_RATIO = 1365 / 1074;
 const ASTRONAUT_ASPECT_RATIO = 1;
 const WITH_SMALL = { hasSmallVariant: true };
+const EYE_POINTS = [
+  { x: 0.397, y: 0.197 },
+  { x: 0.482, y: 0.202 },
+];
+
+/** Resolves to the astronaut photo with red pupils and a slight blur. */
+async function createFlawedPhoto() {
+  const pupils = EYE_POINTS.map(
+    ({ x, y }) => `<circle cx="${x * 512}" cy="${y * 512}" r="3" fill="#f01818"/>`,
+  );
+  const input = Buffer.from(`<svg width="512" height="512">${pupils.join('')}</svg>`);
+  const redEyedPhoto = await sharp('dev/sample-photos/astronaut.jpg')
+    .composite([{ input }])
+    .png()
+    .toBuffer();
+  const buffer = await sharp(redEyedPhoto).blur(1).toBuffer();
+  return { file: { name: 'flawed.png', mimeType: 'image/png', buffer } };
+}
 
 test('Effects and the Mask tool', async ({ page }) => {
   const getPosition = (x, y) => getPhotoPosition(page, BRUSHES_ASPECT_RATIO, { x, y });
@@ -69,7 +88,7 @@ test('Effects and the Mask tool', async ({ page }) => {
   await captureScreen(page, 'editor-compare');
 });
 
-test('Fun, Red-eye and Focus', async ({ page }) => {
+test('Fun', async ({ page }) => {
   const getPosition = (x, y) => getPhotoPosition(page, ASTRONAUT_ASPECT_RATIO, { x, y });
   await page.goto('/');
   await openPhoto(page, 'astronaut');
@@ -83,9 +102,17 @@ test('Fun, Red-eye and Focus', async ({ page }) => {
   await captureScreen(page, 'editor-fun-big-eyes');
   await getControl(page, 'Mirror').tap();
   await captureScreen(page, 'editor-fun-mirror');
-  await getControl(page, 'Remove this step').tap();
+});
 
+test('Red-eye and Focus', async ({ page }) => {
+  const getPosition = (x, y) => getPhotoPosition(page, ASTRONAUT_ASPECT_RATIO, { x, y });
+  await page.goto('/');
+  await openPhoto(page, await createFlawedPhoto());
   await getControl(page, 'Red-eye', 'tab').tap();
+  await captureScreen(page, 'editor-red-eye-start');
+  await tapPhoto(page, ASTRONAUT_ASPECT_RATIO, EYE_POINTS[0]);
+  await getControl(page, '1 step').waitFor();
+  await tapPhoto(page, ASTRONAUT_ASPECT_RATIO, EYE_POINTS[1]);
   await dragTouches(page, [
     [await getPosition(0.38, 0.2), await getPosition(0.2, 0.4)],
     [await getPosition(0.5, 0.2), await getPosition(0.8, 0.4)],
@@ -97,4 +124,18 @@ test('Fun, Red-eye and Focus', async ({ page }) => {
   await tapPhoto(page, ASTRONAUT_ASPECT_RATIO, { x: 0.44, y: 0.22 });
   await getControl(page, 'Restore focus').tap();
   await captureScreen(page, 'editor-focus', WITH_SMALL);
+});
+
+test('a draft whose photo file is missing', async ({ page }) => {
+  await page.goto('/');
+  await openPhoto(page, 'astronaut');
+  await getControl(page, 'Sepia').tap();
+  await page.evaluate(() => {
+    window.indexedDB.deleteDatabase('dapple-files');
+  });
+  await page.reload();
+  await getControl(page, 'New photo').tap();
+  await getControl(page, /^Draft, /).tap();
+  await getControl(page, 'Retry').waitFor();
+  await captureScreen(page, 'editor-error');
 });
