@@ -83,6 +83,7 @@ export async function captureScreen(page, name, { hasSmallVariant = false } = {}
   await emulatePhone(page, SMALL_PHONE);
   await saveScreenshot(page, `${name}-small-light`);
   await emulatePhone(page, PHONE);
+  await waitForStablePage(page);
 }
 
 export const test = baseTest.extend({
