@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { openPhoto, readGallery } from '../support/browserPhotoLibrary.js';
-import { choosePhotoOption } from '../support/choosePhotoOption.js';
+import { choosePhotoOption } from '../support/browserMenu.js';
 import { backend } from '../support/emulatorBackend.js';
 import { createFriendship, createJpeg, createTestUser } from '../support/factories.js';
 import { dragTouches, expect, getControl, signIn, test } from '../support/playwright.js';

@@ -1,7 +1,7 @@
 import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
 import { SEED_POSTS } from '../../dev/seed/posts.js';
 import { captureWithText } from '../support/captureWithText.js';
-import { choosePhotoOption } from '../support/choosePhotoOption.js';
+import { choosePhotoOption, tapMenuAction } from '../support/browserMenu.js';
 import { backend, getServerUrl } from '../support/emulatorBackend.js';
 import { createTestUser } from '../support/factories.js';
 import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
@@ -39,7 +39,7 @@ test('feed and photo', async ({ page, context }) => {
   await captureWithText(page, redBowl.caption, 'feed-default', WITH_SMALL);
   await page.getByLabel('Photo options').first().tap();
   await captureWithText(page, 'Report photo', 'feed-menu');
-  await page.getByText('Cancel').tap();
+  await tapMenuAction(page, 'Cancel');
 
   await getControl(page, `Photo: ${brushes.caption}`).tap();
   await captureWithText(page, 'Sent to Mastodon', 'photo-owner', WITH_SMALL);
@@ -53,7 +53,7 @@ test('feed and photo', async ({ page, context }) => {
 
   await getControl(page, 'Photo options').tap();
   await captureWithText(page, 'Delete photo', 'photo-menu');
-  await page.getByText('Delete photo').tap();
+  await tapMenuAction(page, 'Delete photo');
   await captureWithText(page, 'Delete this photo?', 'photo-delete');
   await getControl(page, 'Cancel').tap();
   for (const label of ['Edit caption', 'Edit location', 'Change sharing']) {

@@ -37,7 +37,7 @@ export function ShareScreen({ navigation, route }) {
   const userId = useSelector(selectUserId);
   const draft = useSelector((state) => selectDraft(state, draftId));
   const form = useForm({
-    defaultValues: createShareOptions({ albumId, location: draft?.location ?? null }),
+    defaultValues: createShareOptions({ albumId, location: draft.location }),
   });
   const getExport = useDraftExport(draftId);
 
@@ -54,8 +54,7 @@ export function ShareScreen({ navigation, route }) {
     else navigation.popTo('Tabs', { screen: 'Feed' });
   }
 
-  // The Editor deletes an unedited draft when it closes, which can be before this screen unmounts.
-  const photoUri = draft && fileStore.getUri(draft.thumbnailPath ?? draft.sourcePath);
+  const photoUri = fileStore.getUri(draft.thumbnailPath ?? draft.sourcePath);
   const openSignIn = () => navigation.navigate('SignIn', { shouldReturn: true });
 
   return (
