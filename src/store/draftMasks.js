@@ -17,6 +17,12 @@ export function setPendingSelection(draft, mask, operationId) {
   return { ...addMask(draft, mask), pendingSelection: { maskId: mask.id, operationId } };
 }
 
+/** Has no effect after the Mask tool has closed. */
+export function updatePendingSelection(draft, mask) {
+  const { pendingSelection } = draft;
+  return pendingSelection ? setPendingSelection(draft, mask, pendingSelection.operationId) : draft;
+}
+
 export function discardPendingSelection(draft) {
   return draft.pendingSelection ? { ...draft, pendingSelection: null } : draft;
 }

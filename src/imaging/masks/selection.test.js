@@ -169,7 +169,8 @@ describe('brush strokes', () => {
     });
     [0.1, 0.9].forEach((y) => stroke.extend({ x: 0.41, y }));
     const during = showEdit(getEdit(mask), { selection: { mask, operationId: 'op0', stroke } });
-    const bitmapBytes = stroke.commit('stroke.png');
+    stroke.commit('stroke.png');
+    const bitmapBytes = preview.encodeBrushBitmap('stroke.png');
     const edit = getEdit({ ...mask, brushBitmapUri: 'stroke.png' });
     return { during, after: showEdit(edit), edit, bitmapBytes };
   }

@@ -1,4 +1,4 @@
-import { copyToRaster, encodeImage } from '../images.js';
+import { copyToRaster } from '../images.js';
 import { MAX_BRUSH_BITMAP_EDGE } from '../limits.js';
 import { drawStamp } from '../masks/brushStamp.js';
 import { sampleColor } from '../masks/sampleColor.js';
@@ -81,14 +81,11 @@ export function beginBrushStroke(session, { mask, getGuideImage, ...brush }) {
       }
     },
 
-    /** Returns the PNG bytes of the new brush bitmap, which masks can use as `uri` at once. */
+    /** Renders the brush bitmap `uri`. The stamps are retained until that bitmap is encoded. */
     commit(uri) {
-      const image = withContext(renderBitmap);
-      disposePictures();
-      const bytes = encodeImage(image, 'png');
-      images.addBrushBitmap(uri, bytes);
-      images.getBrushImage(uri, () => image);
-      return bytes;
+      const createImage = () => withContext(renderBitmap);
+      images.setBrushSource(uri, { createImage, dispose: disposePictures });
+      images.getBrushImage(uri);
     },
 
     cancel: disposePictures,

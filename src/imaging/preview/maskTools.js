@@ -59,5 +59,8 @@ export function createMaskTools(session) {
         ...options,
         getGuideImage: () => getGuideImage(edit, operationId),
       }),
+
+    /** Returns the PNG bytes of the bitmap that a stroke committed as `uri`. */
+    encodeBrushBitmap: images.encodeBrushBitmap,
   };
 }

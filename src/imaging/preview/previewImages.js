@@ -1,4 +1,4 @@
-import { copyToRaster, decodeImage } from '../images.js';
+import { copyToRaster, decodeImage, encodeImage } from '../images.js';
 import { createSelectionLayer } from '../masks/selectionLayer.js';
 import { applyStep } from '../render/applyStep.js';
 import { downsampleLayer } from '../render/filters.js';
@@ -13,8 +13,8 @@ import { createImageCache } from './imageCache.js';
  */
 export function createPreviewImages({ Skia, renderer, sourceImage }) {
   const cache = createImageCache();
-  // PNG bytes by URI. Only the bitmaps in use are decoded.
-  const brushBitmaps = new Map();
+  // `{ createImage(), dispose?() }` by URI. Only the brush bitmaps in use exist as images.
+  const brushSources = new Map();
   const skippedUris = new Set();
   const sourceEdge = getLongEdge(getImageSize(sourceImage));
 
@@ -47,20 +47,31 @@ export function createPreviewImages({ Skia, renderer, sourceImage }) {
     return getPhotoImage(toGuideSteps(pixelSteps), edge);
   }
 
-  function getBrushImage(uri, createImage = () => decodeImage(Skia, brushBitmaps.get(uri))) {
-    if (!brushBitmaps.has(uri)) {
+  function getBrushImage(uri) {
+    if (!brushSources.has(uri)) {
       skippedUris.add(uri);
       return null;
     }
-    return cache.getImage(`brush:${uri}`, createImage);
+    return cache.getImage(`brush:${uri}`, brushSources.get(uri).createImage);
   }
 
-  function addBrushBitmap(uri, bytes) {
-    brushBitmaps.set(uri, bytes);
+  function setBrushSource(uri, source) {
+    brushSources.get(uri)?.dispose?.();
+    brushSources.set(uri, source);
     // Cached images that were drawn without this bitmap are wrong.
     if (skippedUris.delete(uri)) {
       cache.clear();
     }
+  }
+
+  function addBrushBitmap(uri, bytes) {
+    setBrushSource(uri, { createImage: () => decodeImage(Skia, bytes) });
+  }
+
+  function encodeBrushBitmap(uri) {
+    const bytes = encodeImage(getBrushImage(uri), 'png');
+    addBrushBitmap(uri, bytes);
+    return bytes;
   }
 
   /** Evaluates the selection when it is drawn, for a mask that changes from frame to frame. */
@@ -112,10 +123,15 @@ export function createPreviewImages({ Skia, renderer, sourceImage }) {
     beginFrame: cache.beginFrame,
     getGuideImage,
     getBrushImage,
+    setBrushSource,
     addBrushBitmap,
-    hasBrushBitmap: (uri) => brushBitmaps.has(uri),
+    encodeBrushBitmap,
+    hasBrushBitmap: (uri) => brushSources.has(uri),
     createLiveSelection,
     createPhotoLayer,
-    dispose: cache.clear,
+    dispose() {
+      cache.clear();
+      brushSources.forEach((source) => source.dispose?.());
+    },
   };
 }

@@ -21,6 +21,7 @@ import { MaskActions } from './MaskActions.js';
 import { isEmptyMask } from './maskChanges.js';
 import { useBrush } from './useBrush.js';
 import { useColorPicking } from './useColorPicking.js';
+import { useMaskAutosave } from './useMaskAutosave.js';
 import { useMaskHistory } from './useMaskHistory.js';
 import { useSelectionDrawing } from './useSelectionDrawing.js';
 
@@ -42,25 +43,26 @@ export function MaskTool() {
   const insets = useSafeAreaInsets();
   const isNarrowScreen = useIsNarrowScreen();
   const history = useMaskHistory();
-  const { mask, commitMask } = history;
+  const { mask, getLatestMask, commitMask } = history;
+  const { saveMask, restartSaveTimer } = useMaskAutosave(mask);
   const { operationId } = draft.pendingSelection;
   const operation = findOperation(operationId);
   const [mode, setMode] = useState(mask.brushBitmapUri ? 'brush' : 'color');
   const [isOverlayVisible, setIsOverlayVisible] = useState(true);
   const drawSelection = useSelectionDrawing({ mask, operation, isOverlayVisible });
-  const brush = useBrush({ mask, operationId, commitMask, drawSelection });
-  const picking = useColorPicking({ mask, operationId, commitMask, drawSelection });
+  const modeOptions = { operationId, getLatestMask, commitMask, drawSelection };
+  const brush = useBrush({ ...modeOptions, onPaint: restartSaveTimer });
+  const picking = useColorPicking({ ...modeOptions, mask });
   const isBrushMode = mode === 'brush';
 
   async function finishSelection() {
-    if (await history.waitUntilSaved()) finishMaskTool(mask);
+    if (await saveMask()) finishMaskTool(mask);
   }
 
   const cancelSelection = useLatestCallback(async () => {
     const hasChanges =
       !isEmptyMask(mask) && mask.id !== (operation?.maskId ?? draft.selectionMaskId);
     if (hasChanges && !(await requestConfirmation(DISCARD_CONFIRMATION))) return;
-    await history.waitUntilSaved();
     cancelMaskTool();
   });
 

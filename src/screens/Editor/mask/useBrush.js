@@ -9,9 +9,9 @@ import { changeMask } from './maskChanges.js';
 const DEFAULT_SETTINGS = { size: 40, softness: 40, isEraser: false, shouldSnapToEdges: false };
 
 /** Brush mode. A stroke is drawn through `drawSelection` and becomes one undo step on release. */
-export function useBrush({ mask, operationId, commitMask, drawSelection }) {
+export function useBrush({ operationId, getLatestMask, commitMask, drawSelection, onPaint }) {
   const { draft, renderer } = useEditor();
-  const { sourceLongEdge, stageSize } = useViewport();
+  const { sourceLongEdge, visibleCenter } = useViewport();
   const [settings, setSettings] = useState(DEFAULT_SETTINGS);
   const outlines = useSharedValue([]);
   const activeStroke = useRef(null);
@@ -24,11 +24,13 @@ export function useBrush({ mask, operationId, commitMask, drawSelection }) {
     if (!activeStroke.current) return;
     activeStroke.current.extend(touch.source);
     showOutline(touch.screen);
-    drawSelection({ mask, stroke: activeStroke.current, isLive: true });
+    drawSelection({ mask: getLatestMask(), stroke: activeStroke.current, isLive: true });
+    onPaint();
   }
 
   function beginStroke(touch) {
-    // Just after an undo the bitmap may still be loading, and a stroke would start from a blank one.
+    const mask = getLatestMask();
+    // While a stored bitmap is still loading, a stroke would start from a blank one.
     if (!renderer.isLoaded(draft, [mask])) return;
     activeStroke.current = renderer.beginStroke(draft, {
       mask,
@@ -44,7 +46,7 @@ export function useBrush({ mask, operationId, commitMask, drawSelection }) {
   function endStroke() {
     const stroke = activeStroke.current;
     activeStroke.current = null;
-    drawSelection({ mask });
+    drawSelection({ mask: getLatestMask() });
     return stroke;
   }
 
@@ -52,8 +54,9 @@ export function useBrush({ mask, operationId, commitMask, drawSelection }) {
     const stroke = endStroke();
     if (!stroke) return;
     const brushBitmapUri = `${getDraftDirectory(draft.id)}/${createId()}.png`;
-    const paintedMask = changeMask(mask, { brushBitmapUri });
-    commitMask(paintedMask, stroke.commit(brushBitmapUri));
+    const paintedMask = changeMask(getLatestMask(), { brushBitmapUri });
+    stroke.commit(brushBitmapUri);
+    commitMask(paintedMask);
     drawSelection({ mask: paintedMask });
   }
 
@@ -71,7 +74,7 @@ export function useBrush({ mask, operationId, commitMask, drawSelection }) {
     settings,
     outlines,
     changeSettings,
-    previewSize: (size) => showOutline({ x: stageSize.width / 2, y: stageSize.height / 2 }, size),
+    previewSize: (size) => showOutline(visibleCenter, size),
     handlers: {
       onPress: (touch) => showOutline(touch.screen),
       onRelease: hideOutline,

@@ -10,7 +10,7 @@ import { addColors, getSwatches, removeSwatch, setSwatchTolerance } from './mask
 const DEFAULT_TOLERANCE = 30;
 
 /** Color mode. One tap or drag adds one swatch and is one undo step. */
-export function useColorPicking({ mask, operationId, commitMask, drawSelection }) {
+export function useColorPicking({ mask, operationId, getLatestMask, commitMask, drawSelection }) {
   const { draft, renderer } = useEditor();
   const { haptics } = useServices();
   const magnifier = useMagnifier(operationId);
@@ -31,7 +31,7 @@ export function useColorPicking({ mask, operationId, commitMask, drawSelection }
 
   function getNewColors(touch, pickedMask) {
     const rgb = sampleColor(touch);
-    const isFirstPoint = pickedMask === mask;
+    const isFirstPoint = pickedMask === getLatestMask();
     if (isFirstPoint && shouldPickShades) {
       return renderer.pickShades(draft, {
         point: touch.source,
@@ -56,7 +56,7 @@ export function useColorPicking({ mask, operationId, commitMask, drawSelection }
   }
 
   function beginPick(touch) {
-    activePick.current = { swatchId: createId(), pickedMask: mask };
+    activePick.current = { swatchId: createId(), pickedMask: getLatestMask() };
     extendPick(touch);
   }
 
@@ -64,7 +64,7 @@ export function useColorPicking({ mask, operationId, commitMask, drawSelection }
     const pick = activePick.current;
     activePick.current = null;
     magnifier.hidePoint();
-    if (!pick || pick.pickedMask === mask) return;
+    if (!pick || pick.pickedMask === getLatestMask()) return;
     haptics.playSelection();
     setSelectedSwatchId(pick.swatchId);
     commitMask(pick.pickedMask);
@@ -72,7 +72,7 @@ export function useColorPicking({ mask, operationId, commitMask, drawSelection }
 
   function cancelPick() {
     activePick.current = null;
-    drawSelection({ mask });
+    drawSelection({ mask: getLatestMask() });
   }
 
   function pickColor(touch) {

@@ -18,14 +18,18 @@ function toStagePoint({ x, y }) {
 function getGesture(gestureName) {
   const { testID } = screen.getByTestId(/stage$/).props;
   const { handlerTag } = getByGestureTestId(`${testID} ${gestureName}`);
-  const emitEvent = (eventName, event) =>
-    act(async () => DeviceEventEmitter.emit(eventName, { handlerTag, ...event }));
-  const changeState = (oldState, state, event) =>
-    emitEvent('onGestureHandlerStateChange', { oldState, state, ...event });
+  const emitEvents = (eventName, events, states) =>
+    act(async () => {
+      for (const event of events) {
+        DeviceEventEmitter.emit(eventName, { handlerTag, ...states, ...event });
+      }
+    });
+  const changeState = (oldState, state, events) =>
+    emitEvents('onGestureHandlerStateChange', events, { oldState, state });
   return {
-    emitStart: (event) => changeState(State.BEGAN, State.ACTIVE, event),
-    emitUpdate: (event) => emitEvent('onGestureHandlerEvent', event),
-    emitEnd: (event) => changeState(State.ACTIVE, State.END, event),
+    emitStart: (...events) => changeState(State.BEGAN, State.ACTIVE, events),
+    emitUpdate: (event) => emitEvents('onGestureHandlerEvent', [event]),
+    emitEnd: (event) => changeState(State.ACTIVE, State.END, [event]),
   };
 }
 
@@ -80,8 +84,9 @@ export async function dragOnStage(startPoint, ...points) {
   await drag.liftFingers();
 }
 
-export function tapStage(point) {
-  return getGesture('tap').emitStart(toStagePoint(point));
+/** Several `points` arrive with no render between them, as they do on a busy JS thread. */
+export function tapStage(...points) {
+  return getGesture('tap').emitStart(...points.map(toStagePoint));
 }
 
 /** Pinches about the middle of the stage. `rotation` is in radians. */
