@@ -4,8 +4,19 @@ import { filterSteps } from '../render/steps.js';
 import { BlendMode } from '../skiaEnums.js';
 import { getEarlierPixelSteps, planLiveSteps } from './framePlan.js';
 
-const OVERLAY_COLOR = '#FF1F3D';
-const OVERLAY_ALPHA = 0.55;
+const OVERLAY_ALPHA = 0.64;
+// In stripes per long edge of the source.
+const OVERLAY_STRIPE_COUNT = 44;
+
+// Red with thin light stripes, which keep the overlay visible on a red subject.
+const OVERLAY_SKSL = `
+uniform float stripePeriod;
+
+half4 main(float2 position) {
+  float stripeDistance = abs(fract((position.x + position.y) / stripePeriod) - 0.5);
+  float stripe = 1.0 - smoothstep(0.04, 0.16, stripeDistance);
+  return half4(mix(float3(1.0, 0.1, 0.2), float3(1.0, 0.72, 0.75), stripe), 1);
+}`;
 
 /** Draws the selection as alpha, with the stroke in progress added to it or erased from it. */
 function drawCoverage(canvas, context, { images, earlierSteps, step, stroke }) {
@@ -31,7 +42,8 @@ function drawPaintedStep(canvas, context, { images, earlierSteps, step, stroke }
 function drawMaskOverlay(canvas, context, coverage) {
   drawGroup(canvas, context, { alpha: OVERLAY_ALPHA }, () => {
     drawCoverage(canvas, context, coverage);
-    canvas.drawColor(context.Skia.Color(OVERLAY_COLOR), BlendMode.SrcIn);
+    const stripePeriod = context.longEdge / OVERLAY_STRIPE_COUNT;
+    context.drawLayer(canvas, context.createLayer(OVERLAY_SKSL, { stripePeriod }), BlendMode.SrcIn);
   });
 }
 
