@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { dragSlider, getPhotoPosition, tapPhoto } from '../support/browserEditor.js';
-import { openPhoto } from '../support/browserPhotoLibrary.js';
+import { chooseSamplePhoto, openPhoto } from '../support/browserPhotoLibrary.js';
 import {
   captureScreen,
   dispatchTouch,
@@ -124,6 +124,17 @@ test('Red-eye and Focus', async ({ page }) => {
   await tapPhoto(page, ASTRONAUT_ASPECT_RATIO, { x: 0.44, y: 0.22 });
   await getControl(page, 'Restore focus').tap();
   await captureScreen(page, 'editor-focus', WITH_SMALL);
+});
+
+test('a photo that is still opening', async ({ page }) => {
+  // The Editor waits for the sticker sheet, and this request never completes.
+  await page.route(/stickers.*\.tsv/, () => {});
+  await page.goto('/');
+  await getControl(page, 'New photo').tap();
+  await getControl(page, 'Library').tap();
+  await chooseSamplePhoto(page, 'astronaut');
+  await getControl(page, 'Opening photo', 'progressbar').waitFor();
+  await captureScreen(page, 'editor-loading');
 });
 
 test('a draft whose photo file is missing', async ({ page }) => {

@@ -1,4 +1,5 @@
 // Playwright helpers for the Editor.
+import { getFitRect } from '../../src/screens/Editor/canvas/fitRect.js';
 import { dragTouches } from './playwright.js';
 
 /**
@@ -10,10 +11,10 @@ export async function getPhotoPosition(page, aspectRatio, point) {
     .getByTestId(/stage$/)
     .last()
     .boundingBox();
-  const width = Math.min(stage.width, stage.height * aspectRatio);
+  const photo = getFitRect({ width: aspectRatio, height: 1 }, { ...stage, padding: 0 });
   return {
-    x: stage.x + stage.width / 2 + (point.x - 0.5) * width,
-    y: stage.y + stage.height / 2 + ((point.y - 0.5) * width) / aspectRatio,
+    x: stage.x + photo.x + point.x * photo.width,
+    y: stage.y + photo.y + point.y * photo.height,
   };
 }
 

@@ -1,7 +1,7 @@
 // Playwright helpers for text, stickers and the crop box.
 import { dragTouches, getControl } from './playwright.js';
 
-export async function getCenter(page, testId) {
+async function getCenter(page, testId) {
   const { x, y, width, height } = await page.getByTestId(testId).boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { clamp } from '../../imaging/sizes.js';
 import { encodePng } from '../../imaging/testSupport/testImages.js';
 import { TOOL_NAMES } from '../../imaging/tools/registry.js';
 import { RAILS } from './rails.js';
@@ -85,6 +86,17 @@ describe('Effects', () => {
     await pressControl('Tint color');
     await pressControl('White');
     expect(editor.getOperations()[0].params.color).toBe('#FFFFFF');
+  });
+
+  it('sets the tint color from the custom color sheet', async () => {
+    await pressControl('Tint');
+    await pressControl('Tint color');
+    await pressControl('Custom color');
+    await moveSlider('Hue', 120);
+    await moveSlider('Saturation', 100);
+    await moveSlider('Lightness', 50);
+    await pressControl('Use this color');
+    expect(editor.getOperations()[0].params.color).toBe('#00FF00');
   });
 
   it('keeps the undo history across a restart', async () => {
@@ -211,6 +223,30 @@ describe('Red-eye', () => {
   it('shows a message when the tap finds no red', async () => {
     await tapStage({ x: 0.1, y: 0.1 });
     expect(await screen.findByText(/No red eye there/)).toBeOnTheScreen();
+  });
+});
+
+describe('Focus', () => {
+  const darkSidePoint = { x: 30.5 / 64, y: 0.5 };
+  let editor;
+  beforeEach(async () => {
+    // A ramp from 64 to 192 between columns 29 and 34.
+    const levels = [64, 87, 115, 141, 169, 192];
+    const getColor = (x) => Array(3).fill(levels[clamp(x - 29, 0, levels.length - 1)]);
+    editor = await renderEditor({ photoBytes: encodePng(64, 64, getColor) });
+    await openStage('Focus');
+  });
+
+  it('steepens a blurred edge', async () => {
+    await waitFor(() => expect(getCanvasColor(darkSidePoint)[0]).toBeGreaterThan(85));
+    await pressControl('Restore focus');
+    await moveSlider('Blur size', 20);
+    await waitFor(() => expect(getCanvasColor(darkSidePoint)[0]).toBeLessThan(80));
+  });
+
+  it('reads the blur size slider in tenths of a pixel', async () => {
+    await moveSlider('Blur size', 25);
+    expect(editor.getOperations()).toMatchObject([{ params: { blurSigma: 2.5, strength: 100 } }]);
   });
 });
 

@@ -150,6 +150,15 @@ describe('Stickers', () => {
     expect(getOperations()).toEqual([]);
   });
 
+  it('deletes the sticker when the stage receives the tap on its button', async () => {
+    const { getOperations } = await renderRail('Stickers');
+    await addHeart();
+
+    await tapStage({ x: 0.7, y: 0.3 });
+
+    expect(getOperations()).toEqual([]);
+  });
+
   it('adds a sticker upright on a rotated and flipped photo', async () => {
     await renderRail('Crop');
     await pressControl('Rotate');

@@ -5,14 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../styles/tokens.js';
 import { formatCount } from '../../../utilities/formatCount.js';
 import { useEditor } from '../editorContext.js';
+import { BUTTON_ROW_HEIGHT, useButtonRowOverlap } from './buttonRow.js';
 import { GestureArea } from './GestureArea.js';
 import { StageButton } from './StageButton.js';
 import { StageLabel } from './StageLabel.js';
 
-/** A tool's GestureArea, with `actions` between the steps button and the compare button. */
+/** A tool's GestureArea, above a row with the steps button, `actions` and the compare button. */
 export function Stage({ padding, hasButtons = true, actions, children, ...handlers }) {
   const { operations, canvas, isMaskToolOpen, openSteps } = useEditor();
   const [isComparing, setIsComparing] = useState(false);
+  const buttonRowOverlap = useButtonRowOverlap();
 
   useLayoutEffect(() => {
     if (!isComparing) return undefined;
@@ -26,7 +28,7 @@ export function Stage({ padding, hasButtons = true, actions, children, ...handle
         {isComparing ? <StageLabel>Original</StageLabel> : children}
       </GestureArea>
       {hasButtons && (
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, { marginTop: -buttonRowOverlap }]}>
           <StageButton
             icon={Layers}
             label={formatCount(operations.length, 'step')}
@@ -49,13 +51,12 @@ export function Stage({ padding, hasButtons = true, actions, children, ...handle
 const styles = StyleSheet.create({
   stage: { flex: 1 },
   buttons: {
-    position: 'absolute',
-    right: spacing.md,
-    bottom: spacing.md,
-    left: spacing.md,
     flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'space-between',
+    height: BUTTON_ROW_HEIGHT,
+    paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actions: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.xs },
 });

@@ -5,12 +5,12 @@ import { darkColors } from '../../../styles/palette.js';
 import { radii, spacing } from '../../../styles/tokens.js';
 import { STAGE_FILL_COLOR } from './StageLabel.js';
 
-/** A pill that floats over the photo. `label` is for screen readers; `text` is shown. */
+/** A pill that stays legible over a zoomed photo. `label` is for screen readers; `text` is shown. */
 export function StageButton({ icon: Icon, text, isAccented = false, ...touchableProps }) {
   const color = isAccented ? 'onAccent' : 'text';
   return (
     <Touchable
-      hitSlop={2}
+      hitSlop={spacing.xs}
       style={[styles.button, text && styles.withText, isAccented && styles.accented]}
       {...touchableProps}
     >
@@ -30,8 +30,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    minWidth: 40,
-    height: 40,
+    minWidth: 44,
+    height: 36,
     borderRadius: radii.pill,
     backgroundColor: STAGE_FILL_COLOR,
   },

@@ -11,20 +11,24 @@ export function createCanvasController({ renderer, requestPicture, onFitRectChan
   let isOriginal = false;
   let recordedFitRect = null;
 
-  function recordPicture() {
-    const { getEdit, fitRect, pixelRatio } = scene;
-    const { operation, ...view } = override;
+  function recordPicture({ getEdit, fitRect, pixelRatio }) {
+    const { operation, ...overrideView } = override;
+    const { width, height } = fitRect;
+    const view = { ...overrideView, width, height, pixelRatio, isOriginal };
+    const picture = renderer.record(getEdit(operation), view);
+    // Reported after the recording, so that the UI thread does not refit the previous picture.
     if (fitRect !== recordedFitRect) onFitRectChange(fitRect, recordedFitRect);
     recordedFitRect = fitRect;
-    const { width, height } = fitRect;
-    return renderer.record(getEdit(operation), { ...view, width, height, pixelRatio, isOriginal });
+    return picture;
   }
 
   function requestDraw() {
     if (!scene) return;
+    // The request runs on the next frame, by which time `scene` may be null.
+    const requestedScene = scene;
     const edit = scene.getEdit(override.operation);
     const extraMasks = override.selection ? [override.selection.mask] : [];
-    if (renderer.isLoaded(edit, extraMasks)) requestPicture(recordPicture);
+    if (renderer.isLoaded(edit, extraMasks)) requestPicture(() => recordPicture(requestedScene));
     else renderer.load(edit, extraMasks).then(requestDraw, showErrorToast);
   }
 

@@ -4,6 +4,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { clampZoom, scaleZoom } from './zoom.js';
 
 const DRAG_THRESHOLD = 5;
+// Where a drag only pans, a finger may slip this far and still tap.
+const PAN_THRESHOLD = 10;
 const DOUBLE_TAP_SCALE = 3;
 const DOUBLE_TAP_DURATION_MS = 300;
 // A finger may rest on the photo to read the magnifier before it lifts.
@@ -82,7 +84,7 @@ export function createStageGesture({
   // maxPointers(1) would not do here: on iOS a pan that has begun ignores further fingers.
   const pan = Gesture.Pan()
     .withTestId(`${testID} pan`)
-    .minDistance(DRAG_THRESHOLD)
+    .minDistance(hasDragHandler ? DRAG_THRESHOLD : PAN_THRESHOLD)
     .averageTouches(true)
     .onTouchesDown(({ numberOfTouches, changedTouches }) => {
       const startPoint = { x: changedTouches[0].x, y: changedTouches[0].y };
@@ -118,7 +120,7 @@ export function createStageGesture({
     .withTestId(`${testID} pinch`)
     .onChange(({ scaleChange, focalX, focalY }) => {
       if (hasPinchHandler) changePinch(scaleChange, 0);
-      else changeZoom(scaleZoom(liveZoom.get(), scaleChange, { x: focalX, y: focalY }, stageSize));
+      else changeZoom(scaleZoom(liveZoom.get(), scaleChange, { x: focalX, y: focalY }, fitRect));
     })
     .onEnd(endTransform);
 
@@ -139,7 +141,7 @@ export function createStageGesture({
       }
       const zoom = liveZoom.get();
       const factor = zoom.scale > 1 ? 0 : DOUBLE_TAP_SCALE;
-      settleZoom(scaleZoom(zoom, factor, { x, y }, stageSize));
+      settleZoom(scaleZoom(zoom, factor, { x, y }, fitRect));
     });
 
   return Gesture.Race(Gesture.Simultaneous(pan, pinch, rotation), tap);

@@ -1,4 +1,4 @@
-import { clamp } from 'react-native-reanimated';
+import { clamp } from '../../../imaging/sizes.js';
 
 export function getDistance(firstPoint, secondPoint) {
   return Math.hypot(firstPoint.x - secondPoint.x, firstPoint.y - secondPoint.y);
@@ -8,7 +8,7 @@ export function clampToSource({ x, y }) {
   return { x: clamp(x, 0, 1), y: clamp(y, 0, 1) };
 }
 
-/** Returns the source point in the middle of the stage, which a crop or a zoom moves. */
-export function getVisibleCenter({ stageSize, toSourcePoint }) {
-  return clampToSource(toSourcePoint({ x: stageSize.width / 2, y: stageSize.height / 2 }));
+/** Returns the source point in the middle of the visible photo, which a crop or a zoom moves. */
+export function getCenterSourcePoint({ visibleCenter, toSourcePoint }) {
+  return clampToSource(toSourcePoint(visibleCenter));
 }

@@ -1,14 +1,5 @@
 import { toOutputLength, toOutputPoint, toSourcePoint } from '../../../imaging/outputGeometry.js';
-
-function getFitRect(outputSize, { width: stageWidth, height: stageHeight, padding }) {
-  const scale = Math.min(
-    Math.max(1, stageWidth - 2 * padding) / outputSize.width,
-    Math.max(1, stageHeight - 2 * padding) / outputSize.height,
-  );
-  const width = outputSize.width * scale;
-  const height = outputSize.height * scale;
-  return { x: (stageWidth - width) / 2, y: (stageHeight - height) / 2, width, height };
-}
+import { getFitRect } from './fitRect.js';
 
 function getZoomedRect({ x, y, width, height }, zoom) {
   return {
@@ -19,9 +10,17 @@ function getZoomedRect({ x, y, width, height }, zoom) {
   };
 }
 
+function getVisibleCenter({ x, y, width, height }, stageSize) {
+  return {
+    x: (Math.max(x, 0) + Math.min(x + width, stageSize.width)) / 2,
+    y: (Math.max(y, 0) + Math.min(y + height, stageSize.height)) / 2,
+  };
+}
+
 /**
  * Maps between screen points, measured from the stage's top left corner, and source points, which
  * are fractions of the source photo. `fitRect` is the output before the zoom, `imageRect` after it.
+ * `visibleCenter` is the screen point in the middle of the part of `imageRect` on the stage.
  */
 export function createViewport(geometry, stageLayout, zoom) {
   const fitRect = getFitRect(geometry, stageLayout);
@@ -35,6 +34,7 @@ export function createViewport(geometry, stageLayout, zoom) {
     stageSize: { width: stageLayout.width, height: stageLayout.height },
     fitRect,
     imageRect,
+    visibleCenter: getVisibleCenter(imageRect, stageLayout),
     sourceLongEdge: toOutputLength(geometry, 1) * imageRect.width,
     toSourcePoint: (screenPoint) => toSourcePoint(geometry, toOutputFractions(screenPoint)),
     toScreenPoint(sourcePoint) {

@@ -1,18 +1,19 @@
 import Focus from 'lucide-react-native/icons/focus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { clamp, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
+import { clamp } from '../../../imaging/sizes.js';
 import { withParams } from '../../../store/editSession.js';
 import { spacing } from '../../../styles/tokens.js';
 import { CircleOutlines } from '../canvas/CircleOutlines.js';
-import { clampToSource, getVisibleCenter } from '../canvas/points.js';
+import { clampToSource, getCenterSourcePoint } from '../canvas/points.js';
 import { Stage } from '../canvas/Stage.js';
 import { StageButton } from '../canvas/StageButton.js';
 import { StageLabel } from '../canvas/StageLabel.js';
 import { ApplyToRow } from '../controls/ApplyToRow.js';
 import { PanelRow } from '../controls/PanelRow.js';
 import { ParamSlider } from '../controls/ParamSlider.js';
+import { RemoveStepButton } from '../controls/RemoveStepButton.js';
 import { ToolPanel } from '../controls/ToolPanel.js';
 import { useEditor, useViewport } from '../editorContext.js';
 import { DetailView } from './DetailView.js';
@@ -38,7 +39,7 @@ function getInitialBlurSigma({ width, height }) {
 }
 
 export function FocusTool() {
-  const { draft, activeOperation, createOperation, commitOperation, removeOperation } = useEditor();
+  const { draft, activeOperation, createOperation, commitOperation } = useEditor();
   const viewport = useViewport();
   const windowSize = useWindowDimensions();
   const [chosenPoint, setChosenPoint] = useState(null);
@@ -46,7 +47,7 @@ export function FocusTool() {
   const beforeView = useRef(null);
   const afterView = useRef(null);
 
-  const point = chosenPoint ?? getVisibleCenter(viewport);
+  const point = chosenPoint ?? getCenterSourcePoint(viewport);
   const defaultOperation =
     activeOperation ?? createOperation('focus', { blurSigma: getInitialBlurSigma(draft) });
   const neutralOperation = withParams(defaultOperation, { strength: 0 });
@@ -70,11 +71,7 @@ export function FocusTool() {
   const choosePoint = (touch) => setChosenPoint(clampToSource(touch.source));
   const previewDetail = (liveOperation) => afterView.current.drawDetail(liveOperation, point);
   const action = activeOperation ? (
-    <StageButton
-      icon={Trash2}
-      label="Remove this step"
-      onPress={() => removeOperation(operation.id)}
-    />
+    <RemoveStepButton />
   ) : (
     <StageButton
       icon={Focus}

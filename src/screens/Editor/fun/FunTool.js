@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { getDefaultParams } from '../../../imaging/tools/registry.js';
 import { CircleOutlines } from '../canvas/CircleOutlines.js';
-import { getVisibleCenter } from '../canvas/points.js';
+import { getCenterSourcePoint } from '../canvas/points.js';
 import { Stage } from '../canvas/Stage.js';
 import { StageLabel } from '../canvas/StageLabel.js';
 import { ApplyToRow } from '../controls/ApplyToRow.js';
@@ -30,7 +30,7 @@ const RADIUS_SLIDER = {
 function getInitialParams(tool, viewport) {
   // Big eyes waits for the user to mark the eyes, as default positions would rarely be on them.
   if (tool === 'bigEyes') return { centers: [] };
-  return getDefaultParams(tool).center ? { center: getVisibleCenter(viewport) } : {};
+  return getDefaultParams(tool).center ? { center: getCenterSourcePoint(viewport) } : {};
 }
 
 export function FunTool() {

@@ -1,4 +1,4 @@
-import { clamp } from 'react-native-reanimated';
+import { clamp } from '../../../imaging/sizes.js';
 import { clampToSource, getDistance } from '../canvas/points.js';
 
 // Radii are fractions of the source's long edge.

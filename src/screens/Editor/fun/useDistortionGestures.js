@@ -28,8 +28,7 @@ export function useDistortionGestures(pushSize) {
   }
 
   function showPushSize(radius) {
-    const { width, height } = viewport.stageSize;
-    circles.set([{ x: width / 2, y: height / 2, radius }]);
+    circles.set([{ ...viewport.visibleCenter, radius }]);
   }
 
   function getDraggedOperation(end) {

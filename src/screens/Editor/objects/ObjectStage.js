@@ -38,8 +38,13 @@ export function ObjectStage({
   }
 
   function selectAtTouch({ screen: point, isOnPhoto }) {
-    if (Object.values(activeLayout?.handles ?? {}).some((handle) => isOnHandle(handle, point)))
+    const handles = activeLayout?.handles ?? {};
+    const handleName = Object.keys(handles).find((name) => isOnHandle(handles[name], point));
+    if (handleName) {
+      // On Android the stage receives the taps on a button's transparent margin.
+      getCornerButtons(activeOperation)[handleName]?.onPress();
       return;
+    }
     const operation = findLayoutAt(point)?.operation ?? null;
     if (operation !== activeOperation) activateOperation(operation?.id ?? null);
     else if (operation?.tool === 'text') onEditText(operation);

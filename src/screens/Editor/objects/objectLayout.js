@@ -42,15 +42,18 @@ export function getStageMatrix(viewport, sourceSize) {
   );
 }
 
-function clampToStage({ x, y }, { width, height }) {
+function clampToArea({ x, y }, { width, height }) {
   return {
     x: clamp(x, HANDLE_RADIUS, width - HANDLE_RADIUS),
     y: clamp(y, HANDLE_RADIUS, height - HANDLE_RADIUS),
   };
 }
 
-/** `matrix` maps object units, which `box` and `body` are in, to stage points. */
-export function getObjectLayout(operation, { runtime, viewport, sourceSize }) {
+/**
+ * `matrix` maps object units, which `box` and `body` are in, to stage points. The `handles` stay
+ * within `handleArea`, the size of the uncovered part of the stage.
+ */
+export function getObjectLayout(operation, { runtime, viewport, sourceSize, handleArea }) {
   const { tool, params } = operation;
   const { width, height, body } = withScope((own) =>
     getTool(tool).measure(params, { Skia: runtime.Skia, ...runtime.getAssets(), own }),
@@ -64,14 +67,11 @@ export function getObjectLayout(operation, { runtime, viewport, sourceSize }) {
   const box = getCenteredRect({ width: padEdge(width), height: padEdge(height) });
   const corners = getRectCorners(box).map((corner) => transformPoint(matrix, corner));
   const [topLeft, topRight, bottomRight, bottomLeft] = corners.map((corner) =>
-    clampToStage(corner, viewport.stageSize),
+    clampToArea(corner, handleArea),
   );
   const handles = { topLeft, topRight, bottomRight, bottomLeft };
   if (tool === 'text' && BUBBLE_STYLES[params.style].createTailPath) {
-    handles.tail = clampToStage(
-      transformPoint(matrix, getTailTip(body, params.tail)),
-      viewport.stageSize,
-    );
+    handles.tail = clampToArea(transformPoint(matrix, getTailTip(body, params.tail)), handleArea);
   }
   return { operation, matrix, box, body, corners, handles, center: transformPoint(matrix, ORIGIN) };
 }

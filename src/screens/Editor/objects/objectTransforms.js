@@ -44,12 +44,12 @@ function translatePoint(point, { from, to }) {
   return { x: point.x + to.x - from.x, y: point.y + to.y - from.y };
 }
 
-/** Returns the stage's center, offset so that a new object does not hide an earlier one there. */
-export function findVacantPoint(operations, { stageSize, toScreenPoint }) {
+/** Returns the photo's center, offset so that a new object does not hide an earlier one there. */
+export function findVacantPoint(operations, { visibleCenter, toScreenPoint }) {
   const centers = operations
     .filter(({ tool }) => tool in MAX_SIZES)
     .map(({ params }) => toScreenPoint(params.center));
-  const point = { x: stageSize.width / 2, y: stageSize.height / 2 };
+  const point = { ...visibleCenter };
   while (centers.some((center) => getDistance(center, point) < CASCADE_OFFSET / 2)) {
     point.x += CASCADE_OFFSET;
     point.y += CASCADE_OFFSET;
