@@ -21,7 +21,7 @@ function renderDisc({ lat, lng }, radius, style) {
   );
 }
 
-/** The preview's stand-in for src/services/MapView.js, with the same props. */
+/** The preview's stand-in for src/services/map/MapView.js, with the same props. */
 export function MapView({
   tileUrlTemplate,
   camera,

@@ -6,7 +6,7 @@ import { gazetteer } from './gazetteer.js';
 import { haptics } from './haptics.js';
 import { createDeviceImagingRuntime } from './imagingRuntime.js';
 import { location } from './location.js';
-import { MapView } from './MapView.js';
+import { MapView } from './map/MapView.js';
 import { createMediaStore } from './mediaStore.js';
 import { networkMonitor } from './networkMonitor.js';
 import { photoLibrary } from './photoLibrary.js';

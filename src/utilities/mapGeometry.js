@@ -18,6 +18,13 @@ export function getZoomForDistance(distanceKm, lat, lengthPoints) {
   return getZoomForLongitudeSpan((360 * distanceKm) / parallelKm, lengthPoints);
 }
 
+/** Returns the latitude that a Mercator map draws halfway between `southLat` and `northLat`. */
+export function getCenterLatitude(southLat, northLat) {
+  const getMercatorY = (lat) => Math.asinh(Math.tan((lat * Math.PI) / 180));
+  const centerY = (getMercatorY(southLat) + getMercatorY(northLat)) / 2;
+  return (Math.atan(Math.sinh(centerY)) * 180) / Math.PI;
+}
+
 export function getDistanceKm(first, second) {
   return distanceBetween([first.lat, first.lng], [second.lat, second.lng]);
 }

@@ -1,7 +1,8 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState } from 'react';
-import { ActivityIndicator, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { usePlaces } from '../../hooks/usePlaces.js';
 import { useTheme } from '../../styles/theme.js';
 import { radii, shadows, spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens.js';
@@ -60,7 +61,7 @@ export function PlaceSearch({ ref, isLocating, onLocate, onSelect, children }) {
       />
       {!hasText && children}
       {hasText && suggestions && (
-        <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+        <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
           <RowGroup>
             {suggestions.map((place) => (
               <Row
@@ -79,7 +80,7 @@ export function PlaceSearch({ ref, isLocating, onLocate, onSelect, children }) {
               />
             )}
           </RowGroup>
-        </ScrollView>
+        </KeyboardAwareScrollView>
       )}
     </View>
   );

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useTheme } from '../../styles/theme.js';
 import { radii, spacing } from '../../styles/tokens.js';
@@ -12,6 +13,7 @@ const ATTRIBUTION_URL = 'https://www.openstreetmap.org/copyright';
 export function TileMap({ onViewportChange, children, ...mapProps }) {
   const { MapView, config, system } = useServices();
   const { colors, isDark } = useTheme();
+  const isActive = useIsScreenActive();
   const tileUrlTemplate = `${config.functionsUrl}/tiles/${isDark ? 'dark' : 'light'}/{z}/{x}/{y}.jpg`;
 
   function reportViewport({ center, zoom }) {
@@ -20,7 +22,12 @@ export function TileMap({ onViewportChange, children, ...mapProps }) {
 
   return (
     <View style={[styles.container, { backgroundColor: colors.fill }]}>
-      <MapView tileUrlTemplate={tileUrlTemplate} onViewportChange={reportViewport} {...mapProps} />
+      <MapView
+        isActive={isActive}
+        tileUrlTemplate={tileUrlTemplate}
+        onViewportChange={reportViewport}
+        {...mapProps}
+      />
       <Touchable
         role="link"
         label="Map data from OpenStreetMap, Natural Earth and GeoNames"
