@@ -1,7 +1,7 @@
 import { CodedError, ErrorCode } from '../functions/shared/errorCodes.js';
 
 // Among the seeded photos in San Francisco.
-export const STAND_IN_POSITION = { lat: 37.7645, lng: -122.4329 };
+const STAND_IN_POSITION = { lat: 37.7645, lng: -122.4329 };
 
 /**
  * The location service at a fixed position. `state.permission` is 'undetermined', 'granted',

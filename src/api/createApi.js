@@ -10,6 +10,7 @@ import { createLikesApi } from './likes.js';
 import { createMailApi } from './mail.js';
 import { createMapApi } from './map.js';
 import { createNetworksApi } from './networks.js';
+import { observeActions } from './observeActions.js';
 import { createPostsApi } from './posts.js';
 import { createReportsApi } from './reports.js';
 import { createUsersApi } from './users.js';
@@ -19,7 +20,7 @@ export function createApi({ firebase, authStorage, config }) {
     auth: firebase.auth,
     authStorage,
     firestore: firebase.firestore,
-    callAction: createActionCaller(firebase, config.functionsUrl),
+    ...observeActions(createActionCaller(firebase, config.functionsUrl)),
   };
   return {
     access: createAccessApi(client),

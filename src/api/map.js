@@ -1,10 +1,18 @@
 import { CodedError, ErrorCode } from '../../functions/shared/errorCodes.js';
 import { getIdToken } from './auth.js';
 
-export function createMapApi({ auth, callAction }) {
+const PIN_ACTIONS = ['posts.create', 'posts.delete', 'posts.updateLocation', 'posts.updateSharing'];
+
+export function createMapApi({ auth, callAction, subscribeToActions }) {
   return {
     /** Resolves to `{ posts, isTruncated }`, nearest first. */
     searchNearby: ({ lat, lng }, radiusKm) => callAction('map.search', { lat, lng, radiusKm }),
+
+    /** Calls `onChange` after a request from this device may have added, moved or removed a pin. */
+    subscribeToOwnChanges: (onChange) =>
+      subscribeToActions((action) => {
+        if (PIN_ACTIONS.includes(action)) onChange();
+      }),
 
     async downloadThumbnail(url) {
       const idToken = await getIdToken(auth);

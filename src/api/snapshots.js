@@ -20,7 +20,7 @@ function rethrowFirestoreError(error) {
 }
 
 /** Returns `{ id, ...fields }` with timestamps in milliseconds, or null for an absent document. */
-export function readDocument(snapshot) {
+function readDocument(snapshot) {
   if (!snapshot.exists()) return null;
   const fields = Object.entries(snapshot.data()).map(([name, value]) => [
     name,

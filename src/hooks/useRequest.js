@@ -1,8 +1,11 @@
 import { useCallback } from 'react';
 import { useSubscription } from './useSubscription.js';
 
-/** Like useSubscription, for a memoized async function `load`. `retry` runs it again. */
-export function useRequest(load) {
+/**
+ * Like useSubscription, for a memoized async function `load`. `retry` runs it again. While
+ * `isPaused`, the last result stays and nothing runs; `load` runs again afterwards.
+ */
+export function useRequest(load, { isPaused = false } = {}) {
   const subscribe = useCallback(
     (onChange, onError) => {
       let isActive = true;
@@ -16,5 +19,5 @@ export function useRequest(load) {
     },
     [load],
   );
-  return useSubscription(load ? subscribe : null);
+  return useSubscription(load && !isPaused ? subscribe : null, subscribe);
 }

@@ -2,6 +2,20 @@ import * as Location from 'expo-location';
 import { CodedError, ErrorCode } from '../../functions/shared/errorCodes.js';
 
 const MAX_POSITION_AGE_MS = 60_000;
+const POSITION_TIMEOUT_MS = 30_000;
+
+/** The library has no timeout, and indoors a position may never arrive. */
+function requestPosition() {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`no position arrived within ${POSITION_TIMEOUT_MS} ms`)),
+      POSITION_TIMEOUT_MS,
+    );
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
 
 export const location = {
   /** Does not prompt. */
@@ -20,7 +34,7 @@ export const location = {
     try {
       const { coords } =
         (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
-        (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+        (await requestPosition());
       return { lat: coords.latitude, lng: coords.longitude };
     } catch (cause) {
       throw new CodedError(ErrorCode.LOCATION_UNAVAILABLE, 'no position is available', { cause });

@@ -9,6 +9,8 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 
+jest.useFakeTimers();
+
 beforeEach(() => {
   jest.clearAllMocks();
   Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
@@ -46,4 +48,13 @@ it('throws locationUnavailable when location services are off', async () => {
   await expect(location.getCurrentPosition()).rejects.toMatchObject({
     errorCode: 'locationUnavailable',
   });
+});
+
+it('throws locationUnavailable when no position arrives within 30 seconds', async () => {
+  Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  const errorCode = location.getCurrentPosition().catch((error) => error.errorCode);
+
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(await errorCode).toBe('locationUnavailable');
 });

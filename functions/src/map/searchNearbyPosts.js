@@ -1,5 +1,6 @@
 import { distanceBetween, geohashQueryBounds } from 'geofire-common';
 import { getAccessGrants } from '../access/accessGrants.js';
+import { splitIntoChunks } from '../framework/chunks.js';
 import { getDocuments } from '../framework/documents.js';
 
 // Firestore's limit for array-contains-any.
@@ -10,12 +11,6 @@ const MAX_RESULT_COUNT = 200;
 // post. The search then repeats with these fractions of the radius.
 const RADIUS_FRACTIONS = [1, 1 / 3, 1 / 9];
 const PIN_FIELDS = ['ownerId', 'storageKey', 'thumbhash', 'lat', 'lng', 'placeName'];
-
-function splitIntoGroups(items, groupSize) {
-  return Array.from({ length: Math.ceil(items.length / groupSize) }, (_, index) =>
-    items.slice(index * groupSize, (index + 1) * groupSize),
-  );
-}
 
 function queryGeohashRange(firestore, audienceKeys, [startHash, endHash]) {
   return getDocuments(
@@ -56,7 +51,7 @@ export async function searchNearbyPosts(context, viewerId, { lat, lng, radiusKm 
   const { audienceKeys, hiddenUserIds, hiddenItemIds } = await getAccessGrants(context, viewerId);
   const center = [lat, lng];
   const results = await Promise.all(
-    splitIntoGroups(audienceKeys, MAX_KEYS_PER_QUERY).map((keyGroup) =>
+    splitIntoChunks(audienceKeys, MAX_KEYS_PER_QUERY).map((keyGroup) =>
       searchKeyGroup(context.firestore, keyGroup, center, radiusKm),
     ),
   );

@@ -1,5 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
+import { createMapApi } from '../../api/map.js';
+import { observeActions } from '../../api/observeActions.js';
+import { setGrants, setIsOnline } from '../../store/sessionSlice.js';
 import { MapScreen } from './MapScreen.js';
 
 const POSITION = { lat: 50, lng: 10 };
@@ -10,16 +13,34 @@ function createPost(id, lngOffset = 0) {
 
 function renderMap({ permission = 'granted', posts = [], isTruncated = false, params } = {}) {
   const searchNearby = jest.fn(async () => ({ posts, isTruncated }));
+  const client = observeActions(async () => {});
+  const locationState = { permission, position: POSITION };
   const dependencies = createTestDependencies({
-    locationState: { permission, position: POSITION },
-    api: { map: { searchNearby, downloadThumbnail: async () => null } },
+    locationState,
+    api: { map: { ...createMapApi(client), searchNearby, downloadThumbnail: async () => null } },
   });
-  renderScreen({ Map: MapScreen }, { dependencies, params });
-  return searchNearby;
+  const { navigation, store } = renderScreen(
+    { Map: MapScreen, Other: () => null },
+    { dependencies, params },
+  );
+  return { searchNearby, callAction: client.callAction, locationState, navigation, store };
+}
+
+/** Shows the pin of post "a". Later searches stay pending. */
+async function renderMapWithPin() {
+  const context = renderMap({ posts: [createPost('a')] });
+  await screen.findByTestId('map pin');
+  context.searchNearby.mockReturnValue(new Promise(() => {}));
+  return context;
+}
+
+function reopenMap(navigation) {
+  act(() => navigation.navigate('Other'));
+  act(() => navigation.goBack());
 }
 
 it('searches around the position only after the user asks for it', async () => {
-  const searchNearby = renderMap({ permission: 'undetermined' });
+  const { searchNearby } = renderMap({ permission: 'undetermined' });
   const locateButton = await screen.findByText('Use my location');
   expect(searchNearby).not.toHaveBeenCalled();
 
@@ -36,7 +57,7 @@ it('asks for a typed place when location services are off', async () => {
 
 it('searches around the center that another screen passes', async () => {
   const center = { lat: -20, lng: 30 };
-  const searchNearby = renderMap({ params: { center } });
+  const { searchNearby } = renderMap({ params: { center } });
 
   await screen.findByText('No photos within 5 km');
 
@@ -44,7 +65,7 @@ it('searches around the center that another screen passes', async () => {
 });
 
 it('searches again with a new radius', async () => {
-  const searchNearby = renderMap();
+  const { searchNearby } = renderMap();
 
   fireEvent.press(await screen.findByRole('radio', { name: '25 km' }));
 
@@ -61,7 +82,7 @@ it('does not offer "Search this area" before a pan', async () => {
 });
 
 it('searches the panned area on request', async () => {
-  const searchNearby = renderMap();
+  const { searchNearby } = renderMap();
   const center = { lat: 51, lng: 11 };
   fireEvent(await screen.findByTestId('map'), 'viewportChange', { center, zoom: 12 });
 
@@ -92,4 +113,53 @@ it('lists the photos of a cluster that no zoom can split', async () => {
   fireEvent.press(await screen.findByLabelText('Group of 2 photos'));
 
   expect(screen.getByText('2 photos at this spot')).toBeOnTheScreen();
+});
+
+it('uses a permission that was given while the map was not shown', async () => {
+  const { locationState, navigation } = renderMap({ permission: 'denied' });
+  fireEvent.press(await screen.findByText('Use my location'));
+  await screen.findByText('Open settings');
+
+  locationState.permission = 'granted';
+  reopenMap(navigation);
+
+  expect(await screen.findByText('No photos within 5 km')).toBeOnTheScreen();
+});
+
+it.each(['posts.delete', 'posts.updateLocation', 'posts.updateSharing'])(
+  'removes the pins as soon as %s succeeds',
+  async (action) => {
+    const { callAction } = await renderMapWithPin();
+
+    await act(() => callAction(action, { postId: 'a' }));
+
+    expect(screen.queryByTestId('map pin')).toBeNull();
+  },
+);
+
+it('removes the pin of a reported post before the next result', async () => {
+  const { store } = await renderMapWithPin();
+
+  act(() => store.dispatch(setGrants({ hiddenItemIds: ['a'] })));
+
+  expect(screen.queryByTestId('map pin')).toBeNull();
+});
+
+it('searches again when the map is reopened', async () => {
+  const { searchNearby, navigation } = await renderMapWithPin();
+  searchNearby.mockResolvedValue({ posts: [] });
+
+  reopenMap(navigation);
+
+  expect(await screen.findByText('No photos within 5 km')).toBeOnTheScreen();
+});
+
+it('runs a search requested offline when the network returns', async () => {
+  const { store } = renderMap();
+  act(() => store.dispatch(setIsOnline(false)));
+  await screen.findByText('Waiting for a connection');
+
+  act(() => store.dispatch(setIsOnline(true)));
+
+  expect(await screen.findByText('No photos within 5 km')).toBeOnTheScreen();
 });

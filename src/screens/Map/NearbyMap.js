@@ -20,7 +20,6 @@ const DEFAULT_RADIUS_KM = 5;
 const MIN_PAN_FRACTION = 0.2;
 // Keeps a zoom that the map rounds down inside the requested integer level.
 const ZOOM_MARGIN = 0.2;
-const NO_POSTS = [];
 
 export function NearbyMap({ origin, userPosition, searchProps, onOriginChange }) {
   const navigation = useNavigation();
@@ -44,7 +43,7 @@ export function NearbyMap({ origin, userPosition, searchProps, onOriginChange })
   const updateView = (changes) => setLastView({ ...view, ...changes });
 
   const { center, zoom } = view.viewport;
-  const pins = usePins(search.data?.posts ?? NO_POSTS, Math.floor(zoom));
+  const pins = usePins(search.posts, Math.floor(zoom));
   const panDistanceKm = getDistanceKm(center, searchCamera.center);
 
   function searchVisibleArea() {

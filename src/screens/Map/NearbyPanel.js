@@ -71,18 +71,26 @@ export function NearbyPanel({
   onRadiusChange,
   onPostPress,
 }) {
-  if (search.isLoading) return <LoadingPanel />;
-  if (search.error) {
+  const { posts, isTruncated, hasResult, isOnline, error, retry } = search;
+  if (!hasResult && !isOnline) {
     return (
       <MessagePanel
-        title="Couldn’t search here"
-        message={getErrorMessage(search.error)}
-        action={{ label: 'Retry', onPress: search.retry }}
+        title="Waiting for a connection"
+        message="Photos taken here will show up when you’re back online."
       />
     );
   }
+  if (error) {
+    return (
+      <MessagePanel
+        title="Couldn’t search here"
+        message={getErrorMessage(error)}
+        action={{ label: 'Retry', onPress: retry }}
+      />
+    );
+  }
+  if (!hasResult) return <LoadingPanel />;
 
-  const { posts, isTruncated } = search.data;
   const area = placeName ? `within ${radiusKm} km of ${placeName}` : `within ${radiusKm} km`;
   if (posts.length === 0 && !isTruncated) {
     const widerRadiusKm = MAP_RADII_KM.find((candidateKm) => candidateKm > radiusKm);

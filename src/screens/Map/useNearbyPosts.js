@@ -1,25 +1,36 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive.js';
 import { useRequest } from '../../hooks/useRequest.js';
 import { useApi } from '../../hooks/useServices.js';
+import { useVisibleItems } from '../../hooks/useVisibleItems.js';
 import { selectIsOnline } from '../../store/sessionSlice.js';
 
-/** The search is not live, so it repeats when the map is shown again and when the network returns. */
+/**
+ * The search is not live. It repeats when the map is shown again and when the network returns, and
+ * its result is discarded as soon as the user changes one of their own posts.
+ */
 export function useNearbyPosts(origin, radiusKm) {
   const api = useApi();
   const isOnline = useSelector(selectIsOnline);
-  const isActive = useIsFocused() && isOnline;
-  const wasActive = useRef(isActive);
-  const search = useRequest(
-    useCallback(() => api.map.searchNearby(origin, radiusKm), [api, origin, radiusKm]),
+  const isScreenActive = useIsScreenActive();
+  const [changeCount, setChangeCount] = useState(0);
+
+  useEffect(() => api.map.subscribeToOwnChanges(() => setChangeCount((count) => count + 1)), [api]);
+
+  const query = useMemo(() => ({ origin, radiusKm, changeCount }), [origin, radiusKm, changeCount]);
+  const { data, error, retry } = useRequest(
+    useCallback(() => api.map.searchNearby(query.origin, query.radiusKm), [api, query]),
+    { isPaused: !isScreenActive || !isOnline },
   );
-  const { retry } = search;
+  const posts = useVisibleItems(data?.posts, 'ownerId');
 
-  useEffect(() => {
-    if (isActive && !wasActive.current) retry();
-    wasActive.current = isActive;
-  }, [isActive, retry]);
-
-  return search;
+  return {
+    posts,
+    isTruncated: data?.isTruncated,
+    hasResult: Boolean(data),
+    isOnline,
+    error,
+    retry,
+  };
 }

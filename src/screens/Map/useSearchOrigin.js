@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { showErrorToast } from '../../components/Toasts.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive.js';
 import { useServices } from '../../hooks/useServices.js';
 
 /**
@@ -9,6 +11,7 @@ import { useServices } from '../../hooks/useServices.js';
  */
 export function useSearchOrigin(linkedCenter) {
   const { location } = useServices();
+  const isScreenActive = useIsScreenActive();
   const [choice, setChoice] = useState(null);
   const [userPosition, setUserPosition] = useState(null);
   const [locationError, setLocationError] = useState(null);
@@ -31,12 +34,16 @@ export function useSearchOrigin(linkedCenter) {
 
   const locateIfPermitted = useEffectEvent((hasPermission) => {
     setHasCheckedPermission(true);
-    if (hasPermission && !origin) locateUser();
+    // Android asks to turn location services on at each attempt, so only the user repeats one.
+    const isUnavailable = locationError?.errorCode === ErrorCode.LOCATION_UNAVAILABLE;
+    if (hasPermission && !origin && !isUnavailable) locateUser();
   });
 
+  // The user may have given the permission in Settings or on another screen.
   useEffect(() => {
+    if (!isScreenActive) return;
     location.hasPermission().then((hasPermission) => locateIfPermitted(hasPermission));
-  }, [location]);
+  }, [location, isScreenActive]);
 
   return {
     origin,
