@@ -6,6 +6,9 @@ import { areOptionsValid } from '../../uploads/shareOptions.js';
 import { FormScrollView } from '../FormScrollView.js';
 import { SubmitBar } from './SubmitBar.js';
 
+// Keeps the caret, the counter and the error message above the SubmitBar.
+const KEYBOARD_OFFSET = 128;
+
 /**
  * The frame of a form whose values are some of a post's share options. After `onSubmit(values)`
  * succeeds it calls `onDone`, which by default goes back. After a failure the values stay.
@@ -32,7 +35,9 @@ export function OptionsForm({
 
   return (
     <>
-      <FormScrollView keyboardDismissMode="interactive">{children}</FormScrollView>
+      <FormScrollView bottomOffset={KEYBOARD_OFFSET} keyboardDismissMode="interactive">
+        {children}
+      </FormScrollView>
       {submitBar ?? (
         <SubmitBar
           label={submitLabel}

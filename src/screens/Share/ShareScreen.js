@@ -11,6 +11,7 @@ import { CaptionField } from '../../components/sharing/CaptionField.js';
 import { OptionsForm } from '../../components/sharing/OptionsForm.js';
 import { SubmitBar } from '../../components/sharing/SubmitBar.js';
 import { useServices } from '../../hooks/useServices.js';
+import { selectUnsavedAlbum } from '../../store/albumChoices.js';
 import { selectDraft } from '../../store/draftsSlice.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import { enqueueUpload } from '../../store/uploadsSlice.js';
@@ -36,8 +37,9 @@ export function ShareScreen({ navigation, route }) {
   const { fileStore, gazetteer, haptics } = useServices();
   const userId = useSelector(selectUserId);
   const draft = useSelector((state) => selectDraft(state, draftId));
+  const newAlbum = useSelector((state) => selectUnsavedAlbum(state, albumId)?.newAlbum ?? null);
   const form = useForm({
-    defaultValues: createShareOptions({ albumId, location: draft.location }),
+    defaultValues: createShareOptions({ albumId, newAlbum, location: draft.location }),
   });
   const getExport = useDraftExport(draftId);
 
