@@ -39,7 +39,7 @@ function LoadedCard({ post }) {
         onPressComments={() => openPost({ shouldShowComments: true })}
       />
       {Boolean(post.caption) && (
-        <AppText numberOfLines={3} style={styles.caption} onPress={() => openPost()}>
+        <AppText numberOfLines={3} style={styles.caption}>
           {post.caption}
         </AppText>
       )}
