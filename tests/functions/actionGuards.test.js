@@ -1,6 +1,6 @@
 import { before, describe, it } from 'node:test';
 import { expect } from 'expect';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 import { dispatchAction } from '../../functions/src/framework/dispatchAction.js';
 import { actions } from '../../functions/src/registry.js';
 import {
@@ -17,7 +17,7 @@ import { ACTION_CASES } from './testSupport/actionCases.js';
 // No field of any action accepts this value.
 const INVALID_VALUE = [[]];
 
-const backend = useBackend();
+const backend = setUpBackend();
 
 describe('actions', () => {
   const users = {};

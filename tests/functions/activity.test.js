@@ -9,9 +9,9 @@ import {
   createTestUser,
   createTestUsers,
 } from '../support/factories.js';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 
-const backend = useBackend();
+const backend = setUpBackend();
 
 async function readNotifications(user, type) {
   await backend.runTasks();

@@ -7,10 +7,10 @@ import {
   createTestPost,
   createTestUsers,
 } from '../support/factories.js';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 import { expectErrorCode, findStoredReferences, getImageStatus } from '../support/observations.js';
 
-const backend = useBackend();
+const backend = setUpBackend();
 const readAlbum = (albumId) => backend.readDocument(`albums/${albumId}`);
 const readPost = (postId) => backend.readDocument(`posts/${postId}`);
 

@@ -14,12 +14,12 @@ import {
   createTestPost,
   createTestUsers,
 } from '../support/factories.js';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 
 const page = { postId: 'post', maxCount: 20 };
 
 // When it stops, the backend also checks these queries against firestore.indexes.json.
-const backend = useBackend();
+const backend = setUpBackend();
 
 describe("the app's queries that need a composite index", () => {
   let owner, member;

@@ -3,9 +3,9 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { it } from 'node:test';
 import { createFeedApi } from '../../src/api/feed.js';
 import { createTestUser } from '../support/factories.js';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 
-const backend = useBackend();
+const backend = setUpBackend();
 
 it('pages once through entries whose times are equal or 1 µs apart', async () => {
   const user = await createTestUser(backend);

@@ -11,7 +11,7 @@ import {
   createTestUser,
   createTestUsers,
 } from '../support/factories.js';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 import {
   canReadDocument,
   expectErrorCode,
@@ -19,7 +19,7 @@ import {
   readFeedPostIds,
 } from '../support/observations.js';
 
-const backend = useBackend();
+const backend = setUpBackend();
 
 const callFriendships = (user, verb, otherUser, input) =>
   user.call(`friendships.${verb}`, { userId: otherUser.id, ...input });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { expect } from 'expect';
 import { FieldValue } from 'firebase-admin/firestore';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 import { COMMENT_RATE_LIMIT } from '../../functions/src/comments/comments.js';
 import { consumeRateLimit } from '../../functions/src/framework/rateLimiter.js';
 import { FRIEND_REQUEST_RATE_LIMIT } from '../../functions/src/friendships/friendRequests.js';
@@ -17,7 +17,7 @@ import {
 } from '../support/factories.js';
 import { expectErrorCode } from '../support/observations.js';
 
-const backend = useBackend();
+const backend = setUpBackend();
 
 describe('consumeRateLimit', () => {
   const LIMIT = { name: 'test', maxCount: 5, windowMs: 60_000, errorCode: 'limitReached' };

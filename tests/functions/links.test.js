@@ -2,12 +2,12 @@ import { before, describe, it } from 'node:test';
 import { expect } from 'expect';
 import sharp from 'sharp';
 import { createTestAlbum, createTestPost, createTestUser } from '../support/factories.js';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 
 const MARKUP = `"'><script>alert(1)</script>`;
 const ESCAPED_MARKUP = '&quot;&#x27;&gt;&lt;script&gt;alert(1)&lt;/script&gt;';
 
-const backend = useBackend();
+const backend = setUpBackend();
 
 function requestPath(path) {
   return backend.signedOutUser.sendRequest(`/web/${path}`);

@@ -10,12 +10,12 @@ import {
   createTestPost,
   createTestUser,
 } from '../support/factories.js';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 
 const inbox = await startInbox({ host: '127.0.0.1', smtpPort: 0, httpPort: 0 });
 const smtpMailer = createSmtpMailer({ url: inbox.smtpUrl, from: 'Dapple <mail@dapple.example>' });
 const refusedAddresses = new Set();
-const backend = useBackend({
+const backend = setUpBackend({
   mailer: {
     async sendMail(message) {
       if (refusedAddresses.has(message.to)) throw new Error(`SMTP refused ${message.to}`);
@@ -199,13 +199,38 @@ describe('e-mail', () => {
     await expect(result).rejects.toMatchObject({ errorCode: 'invalidArgument' });
   });
 
-  it('accepts 50 recipients in a day and refuses the next', async () => {
-    const input = await createAlbumLinkInput();
-    for (let messageIndex = 0; messageIndex < 5; messageIndex += 1) {
-      await sendMail(owner, { ...input, recipients: createAddresses(10) });
-    }
+  describe('after 50 recipients in a day', () => {
+    let input;
 
-    await expect(sendMail(owner, input)).rejects.toMatchObject({ errorCode: 'mailRateLimit' });
+    beforeEach(async () => {
+      input = await createAlbumLinkInput();
+      for (let messageIndex = 0; messageIndex < 5; messageIndex += 1) {
+        // A refused address counts too, and needs no SMTP connection.
+        const recipients = createAddresses(10);
+        recipients.forEach((recipient) => refusedAddresses.add(recipient));
+        await sendMail(owner, { ...input, recipients });
+      }
+    });
+
+    it('refuses the next mail', async () => {
+      await expect(sendMail(owner, input)).rejects.toMatchObject({ errorCode: 'mailRateLimit' });
+    });
+
+    it('keeps no record of the refused mail', async () => {
+      await expect(sendMail(owner, { ...input, mailId: 'refused' })).rejects.toThrow();
+
+      expect(await backend.readDocument(`mails/${owner.id}_refused`)).toBeNull();
+    });
+
+    it('records the limit as the cause when the mail of a new post is refused', async () => {
+      const postId = await createTestPost(owner, { emailRecipients: [address] });
+      await backend.runTasks();
+
+      expect(await backend.readDocument(`mails/${owner.id}_${postId}`)).toMatchObject({
+        status: 'failed',
+        errorCode: 'mailRateLimit',
+      });
+    });
   });
 
   it('mails a new post once when posts.create is repeated', async () => {

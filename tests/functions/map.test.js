@@ -8,10 +8,10 @@ import {
   createTestUser,
   createTestUsers,
 } from '../support/factories.js';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 import { getDestination, writeGeotaggedPosts } from '../support/geotaggedPosts.js';
 
-const backend = useBackend();
+const backend = setUpBackend();
 
 let locationCount = 0;
 
@@ -77,6 +77,26 @@ it('does not match a removed location', async () => {
   expect(await searchPostIds(owner, location)).toEqual([]);
 });
 
+it('does not match a location that was hidden after it was shown', async () => {
+  const location = createIsolatedLocation();
+  const owner = await createTestUser(backend);
+  const postId = await createPinnedPost(owner, location, 'public');
+
+  await owner.call('posts.updateLocation', { postId, location, hideLocation: true });
+
+  expect(await searchPostIds(backend.signedOutUser, location)).toEqual([]);
+});
+
+it('does not match a deleted post before its cleanup task runs', async () => {
+  const location = createIsolatedLocation();
+  const owner = await createTestUser(backend);
+  const postId = await createPinnedPost(owner, location, 'public');
+
+  await owner.call('posts.delete', { postId });
+
+  expect(await searchPostIds(owner, location)).toEqual([]);
+});
+
 it('omits the public posts of a user who blocked the viewer', async () => {
   const location = createIsolatedLocation();
   const [owner, blockedUser] = await createTestUsers(backend, 2);
@@ -106,10 +126,12 @@ it('reports a truncated result when there are more posts than it returns', async
   expect(result.isTruncated).toBe(true);
 });
 
-it('finds a post at the center beside a crowd outside the radius', async () => {
+it('finds a post at the center when 720 posts are just outside the radius', async () => {
   const center = createIsolatedLocation();
-  const crowd = Array.from({ length: 720 }, (_, index) => getDestination(center, 6, index / 2));
-  await writeGeotaggedPosts(backend.firestore, crowd);
+  const outerLocations = Array.from({ length: 720 }, (_, index) =>
+    getDestination(center, 6, index / 2),
+  );
+  await writeGeotaggedPosts(backend.firestore, outerLocations);
   const postIds = await writeGeotaggedPosts(backend.firestore, [center]);
 
   expect(await searchPostIds(backend.signedOutUser, center)).toEqual(postIds);

@@ -12,7 +12,7 @@ import {
   createTestUsers,
   uploadTestPhoto,
 } from '../support/factories.js';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 import {
   downloadImage,
   expectErrorCode,
@@ -22,7 +22,7 @@ import {
 
 const RENDITIONS = ['original', 'feed', 'thumbnail'];
 
-const backend = useBackend();
+const backend = setUpBackend();
 
 describe('media', () => {
   let owner, friend, otherUser;

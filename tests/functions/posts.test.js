@@ -10,13 +10,13 @@ import {
   createTestUsers,
   uploadTestPhoto,
 } from '../support/factories.js';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 import { expectErrorCode, findStoredReferences } from '../support/observations.js';
 
 const LOCATION = { lat: 57.64911, lng: 10.40744, placeName: 'Råbjerg Mile' };
 const NO_LOCATION = { lat: null, lng: null, geohash: null, placeName: null };
 
-const backend = useBackend();
+const backend = setUpBackend();
 const readPost = (postId) => backend.readDocument(`posts/${postId}`);
 
 describe('posts', () => {

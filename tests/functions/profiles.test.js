@@ -8,9 +8,9 @@ import {
   createTestUser,
   createTestUsers,
 } from '../support/factories.js';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 
-const backend = useBackend();
+const backend = setUpBackend();
 
 const getProfile = (viewer, owner) => viewer.call('accounts.getProfile', { userId: owner.id });
 

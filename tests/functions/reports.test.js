@@ -2,7 +2,7 @@ import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, it } from 'node:test';
 import { expect } from 'expect';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 import { runModerationCommand } from '../../functions/src/reports/moderation.js';
 import {
   createTestAlbum,
@@ -13,7 +13,7 @@ import {
   signInWithPassword,
 } from '../support/factories.js';
 
-const backend = useBackend();
+const backend = setUpBackend();
 
 const sendReport = (reporter, targetType, targetId) =>
   reporter.call('reports.create', { targetType, targetId, reason: 'spam' });

@@ -5,10 +5,10 @@ import { startInbox } from '../../dev/inbox/inbox.js';
 import { createSmtpMailer } from '../../functions/src/mail/smtpMailer.js';
 import { createEarlierLogin, signInWithCustomToken } from '../support/authTokens.js';
 import { createTestUser, signInWithPassword } from '../support/factories.js';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 
 const inbox = await startInbox({ host: '127.0.0.1', smtpPort: 0, httpPort: 0 });
-const backend = useBackend({
+const backend = setUpBackend({
   mailer: createSmtpMailer({ url: inbox.smtpUrl, from: 'hello@example.com' }),
 });
 after(() => inbox.stop());

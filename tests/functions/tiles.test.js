@@ -2,13 +2,13 @@ import { expect } from 'expect';
 import { it } from 'node:test';
 import sharp from 'sharp';
 import { createNaturalEarthSource } from '../../dev/functions/naturalEarthSource.js';
-import { useBackend } from '../support/functionsHarness.js';
+import { setUpBackend } from '../support/functionsHarness.js';
 
 const PACIFIC_TILE = '6/6/32';
 const SAHARA_TILE = '9/290/220';
 const PARIS_TILE = '9/259/176';
 
-const backend = useBackend({ tileSource: createNaturalEarthSource() });
+const backend = setUpBackend({ tileSource: createNaturalEarthSource() });
 
 function fetchTile(path) {
   return fetch(`${backend.url}/tiles/${path}.jpg`);

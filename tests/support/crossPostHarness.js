@@ -1,14 +1,14 @@
 import { after } from 'node:test';
-import { useBackend } from './functionsHarness.js';
+import { setUpBackend } from './functionsHarness.js';
 import { startFakeNetworks } from '../../dev/networks/fakeNetworks.js';
 import { createLoopbackNetworkAccess } from '../../dev/networks/loopbackNetworkAccess.js';
 import { createTestUser } from './factories.js';
 import { createNetworkAccount } from './networkAccounts.js';
 
-/** Like useBackend, with the real adapters connected to fake networks of the file's own. */
-export function useBackendWithNetworks() {
+/** Like setUpBackend, with the real adapters connected to fake networks of the file's own. */
+export function setUpBackendWithNetworks() {
   const fakeNetworks = {};
-  const backend = useBackend(async () => {
+  const backend = setUpBackend(async () => {
     Object.assign(fakeNetworks, await startFakeNetworks());
     return { networkAccess: createLoopbackNetworkAccess({ ports: fakeNetworks.ports }) };
   });

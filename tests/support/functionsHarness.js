@@ -5,7 +5,7 @@ import { startTestBackend } from './testBackend.js';
  * Starts a backend before the tests of the file and stops it after them. `services` replaces the
  * default stand-ins, and may be an async function that returns them.
  */
-export function useBackend(services = {}) {
+export function setUpBackend(services = {}) {
   const backend = {};
   before(async () => {
     const resolvedServices = typeof services === 'function' ? await services() : services;
