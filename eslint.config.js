@@ -32,6 +32,17 @@ const REACT = {
   message: 'This directory runs without React and without a device.',
 };
 
+const HERMES_MESSAGE = 'Hermes lacks this, although Node and the browser have it.';
+const GLOBALS_MISSING_IN_HERMES = [
+  'Buffer',
+  'crypto',
+  'document',
+  'Intl',
+  'Iterator',
+  'WebAssembly',
+];
+const METHODS_MISSING_IN_HERMES = ['fromAsync', 'groupBy', 'throwIfAborted', 'toSorted'];
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -86,6 +97,20 @@ export default defineConfig([
             ...layerZones,
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ['App.js', 'index.js', 'src/**', 'functions/shared/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...GLOBALS_MISSING_IN_HERMES.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...METHODS_MISSING_IN_HERMES.map((property) => ({ property, message: HERMES_MESSAGE })),
       ],
     },
   },
