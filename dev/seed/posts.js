@@ -40,7 +40,7 @@ export const SEED_POSTS = definePosts({
     album: 'recipes',
     visibility: 'album',
     ageHours: 240,
-    caption: 'Figs, honey, black pepper.',
+    caption: 'Halve the figs, then add honey and black pepper.',
   },
   astronaut: {
     ownerId: 'ines',

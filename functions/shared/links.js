@@ -1,4 +1,4 @@
-export const APP_SCHEME = 'dapple';
+const APP_SCHEME = 'dapple';
 
 // The navigator and the web function both match these patterns.
 export const PHOTO_PATH_PATTERN = 'photos/:postId';

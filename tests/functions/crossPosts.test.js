@@ -1,10 +1,10 @@
 import { describe, it } from 'node:test';
 import { expect } from 'expect';
 import sharp from 'sharp';
-import { useBackendWithNetworks } from '../support/crossPostHarness.js';
+import { setUpBackendWithNetworks } from '../support/crossPostHarness.js';
 import { createJpeg, createTestPost, createTestUser } from '../support/factories.js';
 
-const { backend, fakeNetworks, createLinkedUser, linkNewAccount } = useBackendWithNetworks();
+const { backend, fakeNetworks, createLinkedUser, linkNewAccount } = setUpBackendWithNetworks();
 
 const getPendingTasks = () => backend.context.taskQueue.pendingTasks;
 const readCrossPost = (postId, network) => backend.readDocument(`crossPosts/${postId}_${network}`);

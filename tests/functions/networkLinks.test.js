@@ -2,10 +2,10 @@ import { describe, it } from 'node:test';
 import { expect } from 'expect';
 import { collection, doc, getDoc, getDocs, query, setDoc, where } from 'firebase/firestore';
 import { FAKE_APP_PASSWORD } from '../../dev/networks/hosts.js';
-import { useBackendWithNetworks } from '../support/crossPostHarness.js';
+import { setUpBackendWithNetworks } from '../support/crossPostHarness.js';
 import { createTestPost, createTestUser, createTestUsers } from '../support/factories.js';
 
-const { backend, createAccount, createLinkedUser, linkNewAccount } = useBackendWithNetworks();
+const { backend, createAccount, createLinkedUser, linkNewAccount } = setUpBackendWithNetworks();
 
 const readLink = (user, network) => backend.readDocument(`linkedNetworks/${user.id}_${network}`);
 

@@ -7,21 +7,32 @@ export function getNotificationReference(context, userId, keyParts) {
 }
 
 /** A notification holds only ids. The app reads what they refer to with the reader's own access. */
-export function getNotificationFields(fields) {
+function getNotificationFields(fields) {
   return { isRead: false, ...fields, createdAt: FieldValue.serverTimestamp() };
 }
 
-/** Notifies each user but the actor. A notification that already exists keeps its read state. */
-export async function createNotifications(context, userIds, keyParts, fields) {
+/** Awaits `writeDocument(writer, reference)` for the notification of each user. */
+async function writeNotifications(context, userIds, keyParts, writeDocument) {
   const writer = context.firestore.bulkWriter();
-  const writes = userIds
-    .filter((userId) => userId !== fields.actorId)
-    .map((userId) =>
-      writer
-        .create(getNotificationReference(context, userId, keyParts), getNotificationFields(fields))
-        .catch((error) => {
-          if (!hasStatus(error, GrpcStatus.ALREADY_EXISTS)) throw error;
-        }),
-    );
+  const writes = userIds.map((userId) =>
+    writeDocument(writer, getNotificationReference(context, userId, keyParts)),
+  );
   await Promise.all([...writes, writer.close()]);
+}
+
+/** Notifies each user but the actor. A notification that already exists keeps its read state. */
+export function createNotifications(context, userIds, keyParts, fields) {
+  const recipientIds = userIds.filter((userId) => userId !== fields.actorId);
+  return writeNotifications(context, recipientIds, keyParts, (writer, reference) =>
+    writer.create(reference, getNotificationFields(fields)).catch((error) => {
+      if (!hasStatus(error, GrpcStatus.ALREADY_EXISTS)) throw error;
+    }),
+  );
+}
+
+/** Merges `fields` into each user's notification, which becomes the newest and unread. */
+export function mergeNotifications(context, userIds, keyParts, fields) {
+  return writeNotifications(context, userIds, keyParts, (writer, reference) =>
+    writer.set(reference, getNotificationFields(fields), { merge: true }),
+  );
 }

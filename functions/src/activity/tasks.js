@@ -1,15 +1,16 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { NotificationType } from '../../shared/activity.js';
-import { canRead } from '../../shared/audience.js';
-import { getFriendshipId, isFeedDelivered } from '../../shared/friendships.js';
+import {
+  canRead,
+  getAlbumKey,
+  getFriendsKey,
+  getUserKey,
+  PUBLIC_KEY,
+} from '../../shared/audience.js';
 import { getAccessGrants } from '../access/accessGrants.js';
 import { getFeedRecipientIds } from '../feed/feedRecipients.js';
 import { getDocument, getDocuments } from '../framework/documents.js';
-import {
-  createNotifications,
-  getNotificationReference,
-  getNotificationFields,
-} from './notificationDocuments.js';
+import { createNotifications, mergeNotifications } from './notificationDocuments.js';
 
 const { ALBUM_CREATED, PHOTOS_ADDED } = NotificationType;
 
@@ -22,19 +23,22 @@ async function fanOutAlbum(context, { albumId }) {
   await createNotifications(context, userIds, [ALBUM_CREATED, albumId], fields);
 }
 
-async function shouldNotifyMember(context, post, memberId) {
-  if (memberId === post.ownerId) return false;
-  const [accessGrants, friendship] = await Promise.all([
-    getAccessGrants(context, memberId),
-    getDocument(context.firestore.doc(`friendships/${getFriendshipId(post.ownerId, memberId)}`)),
+/** Blocks and friendships are symmetric, so only the grants of the post's owner are read. */
+async function getPhotoRecipientIds(context, post) {
+  const [members, feedRecipientIds, { audienceKeys, hiddenUserIds }] = await Promise.all([
+    getDocuments(context.firestore.collection(`albums/${post.albumId}/members`).select()),
+    getFeedRecipientIds(context, post),
+    getAccessGrants(context, post.ownerId),
   ]);
-  const isStoppedByFeedRule =
-    friendship?.status === 'accepted' && !isFeedDelivered(friendship, post.ownerId);
-  return (
-    canRead(post, accessGrants.audienceKeys) &&
-    !accessGrants.hiddenUserIds.includes(post.ownerId) &&
-    !isStoppedByFeedRule
-  );
+
+  function shouldNotifyMember(userId) {
+    if (userId === post.ownerId || hiddenUserIds.includes(userId)) return false;
+    const isFriend = audienceKeys.includes(getFriendsKey(userId));
+    if (isFriend) return feedRecipientIds.includes(userId);
+    return canRead(post, [PUBLIC_KEY, getUserKey(userId), getAlbumKey(post.albumId)]);
+  }
+
+  return members.map((member) => member.id).filter(shouldNotifyMember);
 }
 
 async function getNotifiedUserIds(context, { albumId, postId }) {
@@ -47,28 +51,21 @@ async function getNotifiedUserIds(context, { albumId, postId }) {
 
 /** Groups the photos that one user adds to one album on one UTC day into one notification. */
 async function fanOutPhoto(context, { albumId, postId }) {
-  const [post, members, notifiedUserIds] = await Promise.all([
-    getDocument(context.firestore.doc(`posts/${postId}`)),
-    getDocuments(context.firestore.collection(`albums/${albumId}/members`)),
+  const post = await getDocument(context.firestore.doc(`posts/${postId}`));
+  if (post?.albumId !== albumId) return;
+  const [recipientIds, notifiedUserIds] = await Promise.all([
+    getPhotoRecipientIds(context, post),
     getNotifiedUserIds(context, { albumId, postId }),
   ]);
-  if (post?.albumId !== albumId) return;
 
+  const userIds = recipientIds.filter((userId) => !notifiedUserIds.includes(userId));
   const day = post.updatedAt.toDate().toISOString().slice(0, 'YYYY-MM-DD'.length);
-  const keyParts = [PHOTOS_ADDED, albumId, post.ownerId, day];
-  const fields = getNotificationFields({
+  await mergeNotifications(context, userIds, [PHOTOS_ADDED, albumId, post.ownerId, day], {
     type: PHOTOS_ADDED,
     actorId: post.ownerId,
     albumId,
     postIds: FieldValue.arrayUnion(postId),
   });
-  await Promise.all(
-    members.map(async ({ userId }) => {
-      if (!notifiedUserIds.includes(userId) && (await shouldNotifyMember(context, post, userId))) {
-        await getNotificationReference(context, userId, keyParts).set(fields, { merge: true });
-      }
-    }),
-  );
 }
 
 export const tasks = {

@@ -14,25 +14,32 @@ export function isPublicAddress(address) {
   return parsedAddress.range() === 'unicast';
 }
 
-// The socket connects to the addresses checked here, so a second DNS answer cannot replace them.
-function lookUpPublicAddress(hostname, options, callback) {
-  lookup(hostname, options, (error, result, family) => {
-    if (error) return callback(error);
-    const addresses = options.all ? result.map(({ address }) => address) : [result];
-    if (addresses.every(isPublicAddress)) return callback(null, result, family);
-    return callback(new Error(`${hostname} is not a public address`));
-  });
-}
-
-const connect = buildConnector({ lookup: lookUpPublicAddress });
-
-/** An undici connector that opens only HTTPS connections to public addresses. */
-export function connectToPublicAddress(options, callback) {
-  const { protocol, hostname } = options;
-  if (protocol !== 'https:') return callback(new Error(`protocol ${protocol} is not https:`));
-  // Node does not call `lookup` for an IP literal.
-  if (isIP(hostname) && !isPublicAddress(hostname)) {
-    return callback(new Error(`${hostname} is not a public address`));
+/**
+ * Creates an undici connector that opens only HTTPS connections, to addresses for which
+ * `isAllowedAddress` is true. `tlsOptions` go to `tls.connect`.
+ */
+export function createHttpsConnector(isAllowedAddress, tlsOptions) {
+  // The socket connects to the addresses checked here, so a second DNS answer cannot replace them.
+  function lookUpAllowedAddress(hostname, options, callback) {
+    lookup(hostname, options, (error, result, family) => {
+      if (error) return callback(error);
+      const addresses = options.all ? result.map(({ address }) => address) : [result];
+      if (addresses.every(isAllowedAddress)) return callback(null, result, family);
+      return callback(new Error(`${hostname} is not a public address`));
+    });
   }
-  return connect(options, callback);
+
+  const openSocket = buildConnector({ ...tlsOptions, lookup: lookUpAllowedAddress });
+
+  return function connect(options, callback) {
+    const { protocol, hostname } = options;
+    if (protocol !== 'https:') return callback(new Error(`protocol ${protocol} is not https:`));
+    // Node does not call `lookup` for an IP literal.
+    if (isIP(hostname) && !isAllowedAddress(hostname)) {
+      return callback(new Error(`${hostname} is not a public address`));
+    }
+    return openSocket(options, callback);
+  };
 }
+
+export const connectToPublicAddress = createHttpsConnector(isPublicAddress);

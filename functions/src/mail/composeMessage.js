@@ -7,13 +7,11 @@ import { renderMail } from './renderMail.js';
 
 const PREVIEW_CONTENT_ID = 'preview@dapple';
 // Base64 adds a third, and common mail servers refuse a message over 20 MB.
-const MAX_ATTACHMENT_BYTES = 14_000_000;
+const ATTACHMENT_LIMITS = { maxByteCount: 14_000_000, maxPixelCount: Infinity };
 
 async function readAttachment(context, post) {
-  const original = await readPostImage(context, post);
-  if (original.length <= MAX_ATTACHMENT_BYTES) return original;
-  const { default: sharp } = await import('sharp');
-  return sharp(original).jpeg({ quality: 80 }).toBuffer();
+  const { fitImage } = await import('../crossPosts/fitImage.js');
+  return (await fitImage(await readPostImage(context, post), ATTACHMENT_LIMITS)).bytes;
 }
 
 async function getPhotoContent(context, post) {

@@ -2,6 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { ErrorCode } from '../../shared/errorCodes.js';
 import { MAX_RECIPIENTS_PER_DAY } from '../../shared/limits.js';
+import { splitIntoChunks } from '../framework/chunks.js';
 import { getDocument } from '../framework/documents.js';
 import { consumeRateLimit, DAY_MS } from '../framework/rateLimiter.js';
 import { composeMessage } from './composeMessage.js';
@@ -15,6 +16,8 @@ const RECIPIENT_RATE_LIMIT = {
 const RETENTION_MS = 30 * DAY_MS;
 // Longer than a function can run, so an expired lease means that its holder has stopped.
 const LEASE_MS = 10 * 60 * 1000;
+// Each message in progress holds its own Base64 copy of the attachment.
+const MAX_CONCURRENT_MESSAGES = 3;
 
 export function getMailReference(context, { ownerId, mailId }) {
   return context.firestore.doc(`mails/${ownerId}_${mailId}`);
@@ -69,17 +72,23 @@ async function trySendMessage(context, message) {
 
 /** Sends one message per recipient, so that none sees another's address. Returns the failed ones. */
 async function sendToUnsentRecipients(context, reference, mail) {
-  const message = await composeMessage(context, mail);
   if (!mail.isRateLimitConsumed) {
     await consumeRateLimit(context, RECIPIENT_RATE_LIMIT, mail.ownerId, mail.recipientCount);
     await reference.update({ isRateLimitConsumed: true });
   }
-  const sentFlags = await Promise.all(
-    mail.unsentRecipients.map((address) => trySendMessage(context, { ...message, to: address })),
-  );
-  const failedRecipients = mail.unsentRecipients.filter((address, index) => !sentFlags[index]);
-  await reference.update({ unsentRecipients: failedRecipients });
-  return failedRecipients;
+  const message = await composeMessage(context, mail);
+  const unsentRecipients = new Set(mail.unsentRecipients);
+
+  async function sendToRecipient(address) {
+    const isSent = await trySendMessage(context, { ...message, to: address });
+    if (isSent) unsentRecipients.delete(address);
+  }
+
+  for (const addresses of splitIntoChunks(mail.unsentRecipients, MAX_CONCURRENT_MESSAGES)) {
+    await Promise.all(addresses.map(sendToRecipient));
+    await reference.update({ unsentRecipients: [...unsentRecipients] });
+  }
+  return [...unsentRecipients];
 }
 
 /**
