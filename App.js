@@ -2,10 +2,11 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { createApi } from './src/api/createApi.js';
 import { AppProviders } from './src/components/AppProviders.js';
 import { CrashState } from './src/components/CrashState.js';
+import { LaunchErrorState } from './src/components/LaunchErrorState.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { createStore, startStore } from './src/store/createStore.js';
 import { fontSources } from './src/styles/fonts.js';
@@ -17,19 +18,22 @@ function createDependencies(services) {
   return { services, api, store: createStore({ services, api }) };
 }
 
-export default function App({ services }) {
+function Root({ services }) {
+  const { showBoundary } = useErrorBoundary();
   const [dependencies] = useState(() => createDependencies(services));
   const [isStoreStarted, setIsStoreStarted] = useState(false);
   const [hasLoadedFonts, fontError] = useFonts(fontSources);
   const isReady = isStoreStarted && (hasLoadedFonts || Boolean(fontError));
 
   useEffect(() => {
-    const startup = startStore(dependencies);
-    startup.then(() => setIsStoreStarted(true));
+    const startup = startStore(dependencies).then((stopStore) => {
+      setIsStoreStarted(true);
+      return stopStore;
+    }, showBoundary);
     return () => {
-      startup.then((stopStore) => stopStore());
+      startup.then((stopStore) => stopStore?.());
     };
-  }, [dependencies]);
+  }, [dependencies, showBoundary]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -43,5 +47,14 @@ export default function App({ services }) {
         <RootNavigator />
       </ErrorBoundary>
     </AppProviders>
+  );
+}
+
+/** This boundary repeats a failed launch. The one in Root resets the screens, and uploads continue. */
+export default function App({ services }) {
+  return (
+    <ErrorBoundary FallbackComponent={LaunchErrorState} onError={() => SplashScreen.hide()}>
+      <Root services={services} />
+    </ErrorBoundary>
   );
 }

@@ -11,7 +11,8 @@ function getSecureKey(key) {
 /** Stores the login in the iOS Keychain or the Android Keystore, with AsyncStorage's interface. */
 export function createAuthPersistence() {
   return {
-    getItem: (key) => SecureStore.getItemAsync(getSecureKey(key), OPTIONS),
+    // After a rejected read Firebase never reports a user, so an unreadable login counts as none.
+    getItem: (key) => SecureStore.getItemAsync(getSecureKey(key), OPTIONS).catch(() => null),
     setItem: (key, value) => SecureStore.setItemAsync(getSecureKey(key), value, OPTIONS),
     removeItem: (key) => SecureStore.deleteItemAsync(getSecureKey(key), OPTIONS),
   };

@@ -23,3 +23,11 @@ it('returns null for a removed key', async () => {
   await storage.removeItem(FIREBASE_KEY);
   expect(await storage.getItem(FIREBASE_KEY)).toBeNull();
 });
+
+it('returns null for a value that cannot be decrypted', async () => {
+  const nativeModule = jest.requireMock('expo-secure-store/build/ExpoSecureStore');
+  jest
+    .spyOn(nativeModule, 'getValueWithKeyAsync')
+    .mockRejectedValueOnce(new Error('cannot decrypt'));
+  expect(await createAuthPersistence().getItem(FIREBASE_KEY)).toBeNull();
+});

@@ -8,6 +8,12 @@ import { sessionReducer, startSession } from './sessionSlice.js';
 import { startUploads, uploadsReducer } from './uploadsSlice.js';
 import { startUserSummaries, userSummariesReducer } from './userSummariesSlice.js';
 
+// The second group reads the signed-in user and the Wi-Fi preference.
+const START_GROUPS = [
+  [startSession, startPreferences],
+  [startUserSummaries, startDrafts, startUploads, startFeed, startAlbums],
+];
+
 export function createStore({ services, api }) {
   const uploadQueue = createUploadQueue({ ...services, postsApi: api.posts });
   return configureStore({
@@ -30,15 +36,24 @@ export function createStore({ services, api }) {
   });
 }
 
-/** Loads the stored state and opens the app-wide listeners. Resolves to a stop function. */
+/**
+ * Loads the stored state and opens the app-wide listeners. Resolves to a stop function. If a slice
+ * fails to start, it stops the others and rejects.
+ */
 export async function startStore(dependencies) {
-  const startSlices = (...startFunctions) =>
-    Promise.all(startFunctions.map((startSlice) => startSlice(dependencies)));
+  const stopFunctions = [];
+  const stopStore = () => stopFunctions.forEach((stopSlice) => stopSlice?.());
 
-  // The second group reads the signed-in user and the Wi-Fi preference.
-  const stopFunctions = [
-    ...(await startSlices(startSession, startPreferences)),
-    ...(await startSlices(startUserSummaries, startDrafts, startUploads, startFeed, startAlbums)),
-  ];
-  return () => stopFunctions.forEach((stopSlice) => stopSlice?.());
+  for (const startFunctions of START_GROUPS) {
+    const results = await Promise.allSettled(
+      startFunctions.map((startSlice) => startSlice(dependencies)),
+    );
+    stopFunctions.push(...results.map((result) => result.value));
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) {
+      stopStore();
+      throw failure.reason;
+    }
+  }
+  return stopStore;
 }
