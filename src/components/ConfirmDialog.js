@@ -1,5 +1,12 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useImperativeHandle, useState } from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useTheme } from '../styles/theme.js';
 import { radii, shadows, spacing } from '../styles/tokens.js';
@@ -15,12 +22,15 @@ const hostSetters = [];
  */
 export function requestConfirmation(options) {
   Keyboard.dismiss();
+  AccessibilityInfo.announceForAccessibility(`${options.title} ${options.message}`);
   return new Promise((resolve) => hostSetters.at(-1)({ ...options, resolve }));
 }
 
-function ConfirmDialog({ request, onAnswer }) {
+function ConfirmDialog({ ref, request, onAnswer }) {
   const { colors } = useTheme();
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = request;
+
+  useImperativeHandle(ref, () => ({ cancel: () => onAnswer(false) }));
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -33,13 +43,13 @@ function ConfirmDialog({ request, onAnswer }) {
   return (
     <Animated.View
       aria-modal
+      onAccessibilityEscape={() => onAnswer(false)}
       entering={FadeIn.duration(150)}
       style={[StyleSheet.absoluteFill, styles.backdrop, { backgroundColor: colors.scrim }]}
     >
       <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={() => onAnswer(false)} />
       <View
         role="alertdialog"
-        aria-live="assertive"
         testID="confirm dialog"
         style={[styles.dialog, { backgroundColor: colors.surface }]}
       >
@@ -60,7 +70,8 @@ function ConfirmDialog({ request, onAnswer }) {
   );
 }
 
-export function ConfirmDialogHost() {
+/** `dialogRef` holds `{ cancel }` while a dialog is open. */
+export function ConfirmDialogHost({ dialogRef }) {
   const [request, setRequest] = useState(null);
 
   useEffect(() => {
@@ -76,7 +87,7 @@ export function ConfirmDialogHost() {
     setRequest(null);
   }
 
-  return request && <ConfirmDialog request={request} onAnswer={answerRequest} />;
+  return request && <ConfirmDialog ref={dialogRef} request={request} onAnswer={answerRequest} />;
 }
 
 const styles = StyleSheet.create({

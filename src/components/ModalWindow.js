@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ConfirmDialogHost } from './ConfirmDialog.js';
@@ -5,6 +6,14 @@ import { ToastHost } from './Toasts.js';
 
 /** A modal is a separate native window, so it needs its own gesture root, dialogs and toasts. */
 export function ModalWindow({ isVisible, isClosing = false, animationType, onClose, children }) {
+  const dialogRef = useRef(null);
+
+  // Android sends its back button to the open modal, and not to BackHandler.
+  function closeTopLayer() {
+    if (dialogRef.current) dialogRef.current.cancel();
+    else onClose();
+  }
+
   return (
     <Modal
       visible={isVisible || isClosing}
@@ -12,11 +21,11 @@ export function ModalWindow({ isVisible, isClosing = false, animationType, onClo
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={closeTopLayer}
     >
       <GestureHandlerRootView style={styles.root}>
         {children}
-        {isVisible && <ConfirmDialogHost />}
+        {isVisible && <ConfirmDialogHost dialogRef={dialogRef} />}
         {isVisible && <ToastHost />}
       </GestureHandlerRootView>
     </Modal>

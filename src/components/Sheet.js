@@ -64,9 +64,16 @@ export function Sheet({ isVisible, title, onClose, children }) {
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, backdropStyle]}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}
+      >
         <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={onClose} />
-        <Animated.View style={[styles.panel, panelStyle, slideStyle]}>
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, panelStyle, slideStyle]}
+        >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
               <View style={[styles.handle, { backgroundColor: colors.track }]} />
@@ -81,6 +88,8 @@ export function Sheet({ isVisible, title, onClose, children }) {
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
+      {/* Keeps the second tap of a double tap from choosing again while the sheet slides out. */}
+      {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </ModalWindow>
   );
 }
