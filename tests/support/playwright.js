@@ -68,7 +68,7 @@ function waitForStablePage(page) {
   });
 }
 
-async function saveScreenshot(page, fileName) {
+export async function saveScreenshot(page, fileName) {
   await waitForStablePage(page);
   await page.screenshot({ path: `screenshots/${fileName}.png`, animations: 'disabled' });
 }
