@@ -29,6 +29,11 @@ export function createWebGlSurfaceFactory(Skia, CanvasKit) {
     const surface = Skia.Surface.Make(1, 1);
     surface.dispose();
     surface.ref = renderTarget;
+    surface.dispose = () => {
+      // getCanvas makes this WebGL context current; the editor's canvas may have drawn since.
+      renderTarget.getCanvas();
+      renderTarget.dispose();
+    };
     return surface;
   };
 }

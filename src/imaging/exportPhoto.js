@@ -8,8 +8,7 @@ import { getImageSize } from './sizes.js';
 const DECODE_SHARE = 0.15;
 const RENDER_SHARE = 0.6;
 
-// A GPU that has lost its context, or is refusing work from a background app, draws nothing and
-// reports no error. A finished photo is opaque.
+// A GPU that has lost its context draws nothing and reports no error. A finished photo is opaque.
 function assertDrawn(image) {
   const center = { x: Math.floor(image.width() / 2), y: Math.floor(image.height() / 2) };
   if (readPixels(image, { ...center, width: 1, height: 1 }).data[3] !== 255) {
@@ -17,11 +16,7 @@ function assertDrawn(image) {
   }
 }
 
-/**
- * Applies `edit` to an imported photo and resolves to `{ bytes, width, height }`. Other options:
- * `readBrushBitmap(uri)`, `maxEdge`, `format` ('jpeg' or 'png'), `onProgress(fraction)`, `signal`.
- */
-export async function exportPhoto(runtime, options) {
+async function renderFile(runtime, options) {
   const { photoBytes, format = 'jpeg', onProgress, signal, ...renderOptions } = options;
 
   async function reportProgress(fraction) {
@@ -50,4 +45,12 @@ export async function exportPhoto(runtime, options) {
   } finally {
     image.dispose();
   }
+}
+
+/**
+ * Applies `edit` to an imported photo and resolves to `{ bytes, width, height }`. Other options:
+ * `readBrushBitmap(uri)`, `maxEdge`, `format` ('jpeg' or 'png'), `onProgress(fraction)`, `signal`.
+ */
+export function exportPhoto(runtime, options) {
+  return runtime.runGpuTask(() => renderFile(runtime, options));
 }

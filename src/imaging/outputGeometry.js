@@ -2,8 +2,7 @@ import { resolveOperations } from './edit.js';
 import { getLongEdge } from './sizes.js';
 import { getDefaultParams, getTool } from './tools/registry.js';
 
-/** The geometry of an edit without a crop. */
-export function getUncroppedGeometry({ width, height }) {
+function getUncroppedGeometry({ width, height }) {
   return { sourceSize: { width, height }, width, height, matrix: [1, 0, 0, 0, 1, 0, 0, 0, 1] };
 }
 
@@ -52,9 +51,4 @@ export function toSourcePoint({ sourceSize, width, height, matrix }, point) {
 /** Maps a fraction of the source's long edge to a fraction of the output's width. */
 export function toOutputLength(geometry, length) {
   return (length * getLongEdge(geometry.sourceSize) * getOutputScale(geometry)) / geometry.width;
-}
-
-/** Maps a fraction of the output's width to a fraction of the source's long edge. */
-export function toSourceLength(geometry, length) {
-  return length / toOutputLength(geometry, 1);
 }

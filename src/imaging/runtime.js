@@ -34,14 +34,20 @@ function createFonts(Skia, fontFiles) {
 /**
  * Binds the engine to a platform, and holds what lives as long as the app: compiled shaders, fonts
  * and the sticker sheet. `readAssets` resolves to `{ fontFiles: [{ family, bytes }], stickerSheet }`,
- * with the fonts in fallback order.
+ * with the fonts in fallback order. `runGpuTask(task)` lets a platform repeat an interrupted export.
  */
-export function createImagingRuntime({ Skia, createSurface, readAssets }) {
+export function createImagingRuntime({
+  Skia,
+  createSurface,
+  readAssets,
+  runGpuTask = (task) => task(),
+}) {
   const programsBySource = new Map();
   let assets = null;
 
   return {
     Skia,
+    runGpuTask,
     createSurface: (width, height) =>
       requireResult(createSurface(width, height), `create a ${width}x${height} surface`),
     getProgram(sksl) {

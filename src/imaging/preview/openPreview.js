@@ -1,5 +1,5 @@
 import { copyToRaster, decodeImage, encodeImage } from '../images.js';
-import { getGeometry, getUncroppedGeometry, toOutputLength } from '../outputGeometry.js';
+import { getGeometry, toOutputLength } from '../outputGeometry.js';
 import { fitOutput } from '../render/drawOutput.js';
 import { recordPicture } from '../render/recordPicture.js';
 import { createRenderer } from '../render/renderer.js';
@@ -13,18 +13,11 @@ import { createMaskTools } from './maskTools.js';
 import { createOverlayPictures } from './overlayPictures.js';
 import { createPreviewImages } from './previewImages.js';
 
-function getVisibleSteps(edit, { isOriginal, isUncropped }) {
-  const steps = isOriginal ? [] : resolveSteps(edit);
-  return isUncropped ? steps.filter(({ tool }) => tool.kind === 'pixel') : steps;
-}
-
 function recordFrame(session, edit, view) {
   const { renderer, images, overlays, sourceSize } = session;
   const { width, pixelRatio = 1, liveOperationId, selection } = view;
-  const geometry = view.isUncropped
-    ? getUncroppedGeometry(sourceSize)
-    : getGeometry(edit, sourceSize);
-  const steps = getVisibleSteps(edit, view).map(overlays.toCachedStep);
+  const geometry = getGeometry(edit, sourceSize);
+  const steps = view.isOriginal ? [] : resolveSteps(edit).map(overlays.toCachedStep);
   session.workingEdge = getWorkingEdge(
     sourceSize,
     toOutputLength(geometry, 1) * width * pixelRatio,

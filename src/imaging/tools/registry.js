@@ -39,7 +39,6 @@ import { text } from './objects/text.js';
 import { focus } from './repair/focus.js';
 import { redEye } from './repair/redEye.js';
 
-// Each group is in the order of its rail.
 const EFFECT_TOOLS = {
   blackAndWhite,
   sepia,
@@ -75,8 +74,6 @@ const OBJECT_TOOLS = { text, sticker, frame, crop };
 const TOOLS = { ...EFFECT_TOOLS, ...ADJUST_TOOLS, ...FUN_TOOLS, ...REPAIR_TOOLS, ...OBJECT_TOOLS };
 
 export const EFFECT_TOOL_NAMES = Object.keys(EFFECT_TOOLS);
-export const ADJUST_TOOL_NAMES = Object.keys(ADJUST_TOOLS);
-export const FUN_TOOL_NAMES = Object.keys(FUN_TOOLS);
 export const TOOL_NAMES = Object.keys(TOOLS);
 
 const DEFAULT_PARAMS = Object.fromEntries(

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { getMean, getPsnr, isGray } from '../testSupport/pixelMath.js';
+import { getMean, getMeanError, getPsnr, isGray } from '../testSupport/pixelMath.js';
 import { loadSamplePhoto } from '../testSupport/samplePhotos.js';
 import { createEdit, decodePixels, encodePng, renderPixels } from '../testSupport/testImages.js';
 import { openTestPreview } from '../testSupport/testPreview.js';
@@ -157,4 +157,19 @@ describe('focus', () => {
     const gain = getPsnr(restored, original) - getPsnr(decodePixels(blurredBytes), original);
     expect(gain).toBeGreaterThanOrEqual(1.5);
   });
+});
+
+it('pixelate has the same cells in a preview that is not a power of two smaller', async () => {
+  const photoBytes = await loadSamplePhoto('paint-brushes', 1600, 160);
+  const edit = createEdit({ tool: 'pixelate', params: { strength: 100 } });
+  const getCells = ({ width, getPixel }) => ({
+    width: 20,
+    height: 2,
+    getPixel: (x, y) => getPixel(((x + 0.5) * width) / 20, ((y + 0.5) * width) / 20),
+  });
+
+  const previewed = await renderPixels(photoBytes, edit, { maxEdge: 1000 });
+  const exported = await renderPixels(photoBytes, edit);
+
+  expect(getMeanError(getCells(previewed), getCells(exported))).toBeLessThan(1.5);
 });

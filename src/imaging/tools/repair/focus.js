@@ -36,14 +36,27 @@ half4 main(float2 position) {
   return half4(saturate(sum), 1);
 }`;
 
+// The zoomed view asks for the same kernels on every strength tick.
+let latestSolution = null;
+
+function getKernels(blurSigma) {
+  if (latestSolution?.blurSigma !== blurSigma) {
+    const kernels = [GRAY_REGULARIZATION, COLOR_REGULARIZATION].map((regularization) =>
+      computeWienerKernel(blurSigma, regularization),
+    );
+    latestSolution = { blurSigma, kernels };
+  }
+  return latestSolution.kernels;
+}
+
 export const focus = {
   kind: 'pixel',
   // blurSigma is the standard deviation of the blur to undo, in source pixels.
   params: { strength: strength(100), blurSigma: number(1.5, 0.5, 4) },
   prepare(context, photo, { blurSigma }) {
     const scale = context.workingEdge / context.longEdge;
-    const [grayKernel, colorKernel] = [GRAY_REGULARIZATION, COLOR_REGULARIZATION].map(
-      (regularization) => scaleKernel(computeWienerKernel(blurSigma, regularization), scale),
+    const [grayKernel, colorKernel] = getKernels(blurSigma).map((kernel) =>
+      scaleKernel(kernel, scale),
     );
     const tapGroups = grayKernel
       .flatMap((row, y) => row.map((weight, x) => ({ x, y, weights: [weight, colorKernel[y][x]] })))
