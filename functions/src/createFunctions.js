@@ -35,7 +35,7 @@ async function runCleanup(context) {
 export function createFunctions(services) {
   const context = createContext(services);
   return {
-    api: onCall({ memory: '512MiB', timeoutSeconds: 540 }, (request) =>
+    api: onCall({ memory: '1GiB', timeoutSeconds: 540 }, (request) =>
       dispatchAction(context, actions, request).catch((error) => {
         throw toHttpsError(error);
       }),
@@ -50,8 +50,9 @@ export function createFunctions(services) {
       { memory: '1GiB', concurrency: 20, timeoutSeconds: 540, retryConfig: TASK_RETRY_CONFIG },
       ({ data }) => tasks[data.name](context, data.payload),
     ),
-    cleanup: onSchedule({ schedule: 'every day 03:00', timeoutSeconds: 1800 }, () =>
-      runCleanup(context),
+    cleanup: onSchedule(
+      { schedule: 'every day 03:00', memory: '512MiB', timeoutSeconds: 1800 },
+      () => runCleanup(context),
     ),
   };
 }

@@ -126,6 +126,18 @@ describe('albums', () => {
       expect(await readAlbum(albumId)).toMatchObject({ photoCount: 0, cover: null });
     });
 
+    it('stays hidden when the album became public while its upload was queued', async () => {
+      const albumId = await createSharedAlbum({ visibility: 'public' });
+      const postId = await createTestPost(member, { albumId, maxAlbumVisibility: 'members' });
+      expect(await getImageStatus(nonMemberUser, member, postId)).toBe(404);
+    });
+
+    it('stores the visibility of an album that was narrowed while its upload was queued', async () => {
+      const albumId = await createSharedAlbum({ visibility: 'members' });
+      const postId = await createTestPost(member, { albumId, maxAlbumVisibility: 'public' });
+      expect(await readPost(postId)).toMatchObject({ maxAlbumVisibility: 'members' });
+    });
+
     it('narrows with the album before the call returns', async () => {
       const { albumId, postId } = await createContribution({ visibility: 'public' });
       await owner.call('albums.update', { albumId, visibility: 'members' });

@@ -109,6 +109,18 @@ describe('feed', () => {
     expect(await readFeedPostIds(backend, reader)).toEqual([postId, ...earlierIds.slice(0, 49)]);
   });
 
+  it("backfills a mutual friend's photo from the album of a new friend with many posts", async () => {
+    const [reader, albumOwner, contributor] = await createTestUsers(backend, 3);
+    await createFriendship(reader, contributor);
+    const albumId = await createTestAlbum(albumOwner, { visibility: 'friends' });
+    await addAlbumMember(albumOwner, albumId, contributor);
+    const postId = await createTestPost(contributor, { albumId });
+    await backend.firestore.doc(`posts/${postId}`).update({ createdAt: new Date(0) });
+    await insertCopies(backend, `posts/${await createTestPost(albumOwner)}`, 50);
+    await createFriendship(reader, albumOwner);
+    expect(await readFeedPostIds(backend, reader)).toContain(postId);
+  });
+
   it('delivers new posts in one direction with sendOnly', async () => {
     const [user, friend] = await createFriends();
     await callFriendships(user, 'setFeedRule', friend, { rule: 'sendOnly' });

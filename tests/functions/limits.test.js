@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { expect } from 'expect';
-import { FieldValue } from 'firebase-admin/firestore';
 import { setUpBackend } from '../support/functionsHarness.js';
 import { COMMENT_RATE_LIMIT } from '../../functions/src/comments/comments.js';
 import { consumeRateLimit } from '../../functions/src/framework/rateLimiter.js';
@@ -15,7 +14,7 @@ import {
   createTestUsers,
   uploadTestPhoto,
 } from '../support/factories.js';
-import { expectErrorCode } from '../support/observations.js';
+import { expectErrorCode, getErrorCodes } from '../support/observations.js';
 
 const backend = setUpBackend();
 
@@ -76,18 +75,18 @@ describe('limits', () => {
     );
   });
 
-  it('accepts friend 5,000 and refuses the next', async () => {
+  it('accepts only one of two concurrent requests as friend 5,000', async () => {
     const [user, ...requesters] = await createTestUsers(backend, 3);
     const keys = Array.from({ length: 4999 }, (_, index) => `friends:user${index}`);
     await backend.firestore
       .doc(`accessGrants/${user.id}`)
-      .update({ audienceKeys: FieldValue.arrayUnion(...keys) });
-    for (const requester of requesters)
+      .update({ audienceKeys: ['public', `user:${user.id}`, ...keys] });
+    for (const requester of requesters) {
       await requester.call('friendships.sendRequest', { userId: user.id });
-    await user.call('friendships.acceptRequest', { userId: requesters[0].id });
-    await expectErrorCode(
-      user.call('friendships.acceptRequest', { userId: requesters[1].id }),
-      'friendLimit',
+    }
+    const requests = requesters.map(({ id }) =>
+      user.call('friendships.acceptRequest', { userId: id }),
     );
+    expect(await getErrorCodes(requests)).toEqual(['friendLimit']);
   });
 });

@@ -1,6 +1,7 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 
 const INDEXES_URL = new URL('../../firestore.indexes.json', import.meta.url);
+const { indexes, fieldOverrides } = JSON.parse(readFileSync(INDEXES_URL, 'utf8'));
 
 /** Ignores field order, because the emulator reports equality filters alphabetically. */
 function describeIndex({ collectionGroup, queryScope, fields }) {
@@ -10,8 +11,7 @@ function describeIndex({ collectionGroup, queryScope, fields }) {
   return `${collectionGroup} ${queryScope} (${descriptions.sort().join(', ')})`;
 }
 
-async function readDeclaredIndexes() {
-  const { indexes, fieldOverrides } = JSON.parse(await readFile(INDEXES_URL, 'utf8'));
+function getDeclaredIndexes() {
   const singleFieldIndexes = fieldOverrides.flatMap(
     ({ collectionGroup, fieldPath, indexes: modes }) =>
       modes.map(({ queryScope, ...mode }) => ({
@@ -36,15 +36,24 @@ async function fetchUsedIndexes(projectId) {
   }));
 }
 
+/** An override replaces the automatic indexes of its field. */
+function hasOverride(collectionGroup, { fieldPath }) {
+  return fieldOverrides.some(
+    (override) =>
+      override.collectionGroup === collectionGroup && [fieldPath, '*'].includes(override.fieldPath),
+  );
+}
+
 /** User search has only equality filters, for which Firestore merges single-field indexes. */
-function isAutomaticIndex({ queryScope, fields }) {
+function isAutomaticIndex({ collectionGroup, queryScope, fields }) {
   const isUserSearch = fields.some(({ fieldPath }) => fieldPath.startsWith('searchTerms.'));
-  return isUserSearch || (queryScope === 'COLLECTION' && fields.length === 1);
+  const isSingleField = queryScope === 'COLLECTION' && fields.length === 1;
+  return isUserSearch || (isSingleField && !hasOverride(collectionGroup, fields[0]));
 }
 
 /** Production refuses a query without its index, while the emulator only records it. */
 export async function assertIndexesDeclared(projectId) {
-  const declaredIndexes = (await readDeclaredIndexes()).map(describeIndex);
+  const declaredIndexes = getDeclaredIndexes().map(describeIndex);
   const missingIndexes = (await fetchUsedIndexes(projectId))
     .filter((index) => !isAutomaticIndex(index))
     .map(describeIndex)

@@ -6,6 +6,14 @@ export async function expectErrorCode(request, errorCode) {
   await expect(request).rejects.toMatchObject({ errorCode });
 }
 
+/** Returns the error code of each of the concurrent `requests` that fails. */
+export async function getErrorCodes(requests) {
+  const results = await Promise.allSettled(requests);
+  return results
+    .filter(({ status }) => status === 'rejected')
+    .map(({ reason }) => reason.errorCode);
+}
+
 /** Uses Firestore's REST API, which applies the rules without keeping a stream open. */
 export async function canReadDocument(backend, client, path) {
   const documentsUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/projects/${backend.projectId}/databases/(default)/documents`;

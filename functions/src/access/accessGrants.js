@@ -1,5 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { getUserKey, PUBLIC_KEY } from '../../shared/audience.js';
+import { getFriendIds, getUserKey, PUBLIC_KEY } from '../../shared/audience.js';
 import { getDocument } from '../framework/documents.js';
 
 // `writer` is a batch or a transaction. Grants change by array transforms, which need no read, so
@@ -19,6 +19,10 @@ export async function getAccessGrants(context, userId, transaction) {
     hiddenItemIds: grants?.hiddenItemIds ?? [],
     feedExcludedIds: grants?.feedExcludedIds ?? [],
   };
+}
+
+export async function readFriendIds(context, userId) {
+  return getFriendIds((await getAccessGrants(context, userId)).audienceKeys);
 }
 
 function mergeGrants(context, writer, userId, fields) {

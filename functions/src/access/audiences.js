@@ -11,12 +11,15 @@ export function getAlbumAudience({ id, ownerId, visibility }) {
   return [getUserKey(ownerId), ...keysByVisibility[visibility]];
 }
 
+/** `maxVisibility` is null if there is no maximum. */
+export function limitAlbumVisibility(visibility, maxVisibility) {
+  return ALBUM_VISIBILITIES.findLast((value) => value === visibility || value === maxVisibility);
+}
+
 /** Widening an album never exposes a contribution beyond `post.maxAlbumVisibility`. */
 function getInheritedAudience(post, album) {
-  const narrowerVisibility = ALBUM_VISIBILITIES.findLast(
-    (visibility) => visibility === album.visibility || visibility === post.maxAlbumVisibility,
-  );
-  return getAlbumAudience({ ...album, visibility: narrowerVisibility });
+  const visibility = limitAlbumVisibility(album.visibility, post.maxAlbumVisibility);
+  return getAlbumAudience({ ...album, visibility });
 }
 
 /** `album` is the post's album, or null. */

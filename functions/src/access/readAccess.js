@@ -52,8 +52,9 @@ export function getReadableAlbum(context, viewerId, albumId) {
 export async function getOwnedItem(context, callerId, reference, transaction) {
   const item = await getDocument(reference, transaction);
   if (item?.ownerId === callerId) return item;
-  if (!(await canViewItem(context, callerId, item, transaction)))
+  if (!(await canViewItem(context, callerId, item, transaction))) {
     throw createNotFoundError(reference.path);
+  }
   throw new CodedError(ErrorCode.NOT_OWNER, `${reference.path} is not owned by ${callerId}`);
 }
 

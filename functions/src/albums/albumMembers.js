@@ -7,7 +7,7 @@ import { createNotFoundError } from '../access/readAccess.js';
 import { deleteInvitationNotification, notifyAlbumInvitation } from '../activity/notifications.js';
 import { forEachConcurrently } from '../framework/chunks.js';
 import { getDocument, getExistingDocuments } from '../framework/documents.js';
-import { scheduleRepair } from '../framework/scheduleRepair.js';
+import { commitWithFollowUp } from '../framework/followUps.js';
 import { createNotFriendsError } from '../friendships/friendships.js';
 import {
   getAlbumReference,
@@ -36,7 +36,7 @@ function assertCanInvite(album, ownerAudienceKeys, inviteeIds) {
 
 /** Users who are already members keep their role. */
 export async function inviteMembers(context, callerId, { albumId, userIds, role }) {
-  const invitation = await context.firestore.runTransaction(async (transaction) => {
+  const newMemberIds = await context.firestore.runTransaction(async (transaction) => {
     const album = await getEditableAlbum(context, callerId, albumId, transaction);
     const { audienceKeys } = await getAccessGrants(context, callerId, transaction);
     const references = userIds.map((userId) => getMemberReference(context, albumId, userId));
@@ -50,14 +50,21 @@ export async function inviteMembers(context, callerId, { albumId, userIds, role 
     transaction.update(getAlbumReference(context, albumId), {
       memberCount: FieldValue.increment(inviteeIds.length),
     });
-    return { album, inviteeIds };
+    return inviteeIds;
   });
+  await context.runTask('albums.completeInvitation', { albumId, userIds: newMemberIds });
+}
 
-  const { album, inviteeIds } = invitation;
-  await context.runTask('feed.syncMemberships', { albumId, userIds: inviteeIds });
-  await forEachConcurrently(inviteeIds, (userId) =>
-    notifyAlbumInvitation(context, { album, actorId: callerId, userId }),
+/** Notifies those of `userIds` who are still members, and updates their feeds. */
+export async function completeInvitation(context, { albumId, userIds }) {
+  const album = await getDocument(getAlbumReference(context, albumId));
+  if (!album) return;
+  const references = userIds.map((userId) => getMemberReference(context, albumId, userId));
+  const members = await getExistingDocuments(context.firestore, references);
+  await forEachConcurrently(members, ({ userId }) =>
+    notifyAlbumInvitation(context, { album, actorId: album.ownerId, userId }),
   );
+  await context.runTask('feed.syncMemberships', { albumId, userIds });
 }
 
 /** Throws unless `userId` is a member other than the owner. `transaction` is optional. */
@@ -81,8 +88,8 @@ export async function setMemberRole(context, callerId, { albumId, userId, role }
 /** The member's photos stay in the album. */
 export async function deleteMembership(context, { albumId, userId }) {
   await deleteInvitationNotification(context, { albumId, userId });
-  await scheduleRepair(context, 'feed.syncMemberships', { albumId, userIds: [userId] });
-  await context.firestore.runTransaction(async (transaction) => {
+  const payload = { albumId, userIds: [userId] };
+  await commitWithFollowUp(context, 'feed.syncMemberships', payload, async (transaction) => {
     const member = await getDocument(getMemberReference(context, albumId, userId), transaction);
     if (!member) return;
     writeMembershipDeletion(context, transaction, member);
@@ -90,7 +97,6 @@ export async function deleteMembership(context, { albumId, userId }) {
       memberCount: FieldValue.increment(-1),
     });
   });
-  await context.runTask('feed.syncMemberships', { albumId, userIds: [userId] });
 }
 
 export async function removeMember(context, callerId, { albumId, userId }) {

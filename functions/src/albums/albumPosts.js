@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { Timestamp } from 'firebase-admin/firestore';
 import { getPostAudience } from '../access/audiences.js';
 import { forEachPage, getDocument, getExistingDocuments } from '../framework/documents.js';
-import { scheduleRepair } from '../framework/scheduleRepair.js';
+import { commitWithFollowUp } from '../framework/followUps.js';
 import { getAlbumReference, getEditableAlbum } from './albumDocuments.js';
 import { refreshAlbumSummary } from './albumSummary.js';
 
@@ -48,15 +48,14 @@ function getDetachedFields(post) {
 
 /** Takes the posts out of the album. They stay with their owners. */
 async function detachPosts(context, albumId, postIds) {
-  await scheduleRepair(context, 'albums.completePostRemoval', { albumId, postIds });
   const getReference = (postId) => context.firestore.doc(`posts/${postId}`);
-  await context.firestore.runTransaction(async (transaction) => {
+  const payload = { albumId, postIds };
+  await commitWithFollowUp(context, 'albums.completePostRemoval', payload, async (transaction) => {
     for (const post of await getExistingDocuments(transaction, postIds.map(getReference))) {
-      if (post.albumId === albumId)
-        transaction.update(getReference(post.id), getDetachedFields(post));
+      if (post.albumId !== albumId) continue;
+      transaction.update(getReference(post.id), getDetachedFields(post));
     }
   });
-  await context.runTask('albums.completePostRemoval', { albumId, postIds });
 }
 
 /** Takes every post out of the album, or only those of `ownerId`. */

@@ -2,21 +2,20 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { MAX_ALBUM_COUNT } from '../../shared/limits.js';
 import { getAlbumAudience } from '../access/audiences.js';
+import { hasReachedLimit } from '../access/grantLimits.js';
 import { notifyAlbumCreated } from '../activity/notifications.js';
 import { GrpcStatus, hasStatus } from '../framework/documents.js';
-import { scheduleRepair } from '../framework/scheduleRepair.js';
+import { scheduleRepair } from '../framework/followUps.js';
 import { NO_LOCATION } from '../framework/schemas.js';
 import { getAlbumReference, getEditableAlbum, writeMembership } from './albumDocuments.js';
 import { syncAlbumPosts } from './albumPosts.js';
 import { EMPTY_SUMMARY } from './albumSummary.js';
 
-async function assertBelowAlbumLimit({ firestore }, ownerId) {
-  const snapshot = await firestore
-    .collection('albums')
-    .where('ownerId', '==', ownerId)
-    .count()
-    .get();
-  if (snapshot.data().count >= MAX_ALBUM_COUNT) {
+async function assertBelowAlbumLimit(context, transaction, ownerId) {
+  const albums = context.firestore.collection('albums').where('ownerId', '==', ownerId);
+  const readCount = async () => (await albums.count().get()).data().count;
+  const limit = { userId: ownerId, maxCount: MAX_ALBUM_COUNT, readCount };
+  if (await hasReachedLimit(context, transaction, limit)) {
     throw new CodedError(
       ErrorCode.ALBUM_LIMIT,
       `user ${ownerId} has the maximum of ${MAX_ALBUM_COUNT} albums`,
@@ -28,11 +27,10 @@ async function announceAlbum(context, album) {
   if (['public', 'friends'].includes(album.visibility)) await notifyAlbumCreated(context, album);
 }
 
-async function insertAlbum(context, ownerId, input) {
+function writeAlbum(context, transaction, ownerId, input) {
   const { albumId, title, description, visibility, contributorMode, location } = input;
   const createdAt = Timestamp.now();
-  const batch = context.firestore.batch();
-  batch.create(getAlbumReference(context, albumId), {
+  transaction.create(getAlbumReference(context, albumId), {
     ownerId,
     title,
     description,
@@ -45,9 +43,15 @@ async function insertAlbum(context, ownerId, input) {
     createdAt,
     updatedAt: createdAt,
   });
-  writeMembership(context, batch, { albumId, userId: ownerId, role: 'owner' });
+  writeMembership(context, transaction, { albumId, userId: ownerId, role: 'owner' });
+}
+
+async function insertAlbum(context, ownerId, input) {
   try {
-    await batch.commit();
+    await context.firestore.runTransaction(async (transaction) => {
+      await assertBelowAlbumLimit(context, transaction, ownerId);
+      writeAlbum(context, transaction, ownerId, input);
+    });
   } catch (error) {
     // Concurrent uploads can name the same new album.
     if (!hasStatus(error, GrpcStatus.ALREADY_EXISTS)) throw error;
@@ -57,10 +61,7 @@ async function insertAlbum(context, ownerId, input) {
 /** Leaves an existing album of `ownerId` unchanged, so that a retry is safe. */
 export async function createAlbum(context, ownerId, input) {
   const snapshot = await getAlbumReference(context, input.albumId).get();
-  if (!snapshot.exists) {
-    await assertBelowAlbumLimit(context, ownerId);
-    await insertAlbum(context, ownerId, input);
-  }
+  if (!snapshot.exists) await insertAlbum(context, ownerId, input);
   await announceAlbum(context, await getEditableAlbum(context, ownerId, input.albumId));
 }
 
@@ -74,6 +75,11 @@ function getVisibilityFields(album, visibility = album.visibility) {
 }
 
 export async function updateAlbum(context, callerId, { albumId, visibility, location, ...fields }) {
+  if (visibility) {
+    await getEditableAlbum(context, callerId, albumId);
+    // The task updates the feeds, and also the audiences if this process is killed.
+    await scheduleRepair(context, 'albums.completeVisibilityChange', { albumId });
+  }
   const updatedAlbum = await context.firestore.runTransaction(async (transaction) => {
     const album = await getEditableAlbum(context, callerId, albumId, transaction);
     const changes = {
@@ -86,9 +92,6 @@ export async function updateAlbum(context, callerId, { albumId, visibility, loca
     return { ...album, ...changes };
   });
   if (!visibility) return;
-
-  // The task updates the feeds, and also the audiences if this process is killed.
-  await scheduleRepair(context, 'albums.completeVisibilityChange', { albumId });
   await syncAlbumPosts(context, albumId);
   await announceAlbum(context, updatedAlbum);
 }

@@ -1,6 +1,7 @@
 import { getAlbumAudience } from '../access/audiences.js';
 import { deleteNotifications } from '../activity/notifications.js';
 import { getDocument, getDocuments, getExistingDocuments } from '../framework/documents.js';
+import { commitWithFollowUp } from '../framework/followUps.js';
 import {
   getAlbumReference,
   getMemberReference,
@@ -11,13 +12,12 @@ import { detachAlbumPosts } from './albumPosts.js';
 /** Closes the album to readers, photos and members first, so that nothing is added meanwhile. */
 export async function deleteAlbum(context, albumId) {
   const reference = getAlbumReference(context, albumId);
-  await context.firestore.runTransaction(async (transaction) => {
+  await commitWithFollowUp(context, 'albums.purge', { albumId }, async (transaction) => {
     const album = await getDocument(reference, transaction);
     if (!album) return;
     const audience = getAlbumAudience({ ...album, visibility: 'private' });
     transaction.update(reference, { isDeleting: true, visibility: 'private', audience });
   });
-  await context.runTask('albums.purge', { albumId });
 }
 
 /** Deletes the album document last, so that an interrupted deletion can be repeated. */

@@ -1,5 +1,6 @@
 import { syncFeedsByPostIds } from '../feed/syncPostFeeds.js';
 import { forEachPage } from '../framework/documents.js';
+import { completeInvitation } from './albumMembers.js';
 import { queryAlbumPosts, syncAlbumPosts } from './albumPosts.js';
 import { refreshAlbumSummary } from './albumSummary.js';
 import { purgeAlbum } from './deleteAlbum.js';
@@ -17,6 +18,8 @@ export const tasks = {
     await refreshAlbumSummary(context, albumId);
     await syncFeedsByPostIds(context, postIds);
   },
+
+  'albums.completeInvitation': completeInvitation,
 
   'albums.purge': purgeAlbum,
 };

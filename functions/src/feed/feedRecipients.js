@@ -6,12 +6,8 @@ import {
   getUserIds,
   PUBLIC_KEY,
 } from '../../shared/audience.js';
-import { getAccessGrants } from '../access/accessGrants.js';
+import { getAccessGrants, readFriendIds } from '../access/accessGrants.js';
 import { getDocuments } from '../framework/documents.js';
-
-async function readFriendIds(context, userId) {
-  return getFriendIds((await getAccessGrants(context, userId)).audienceKeys);
-}
 
 async function readMemberIds({ firestore }, albumId) {
   const members = await getDocuments(firestore.collection(`albums/${albumId}/members`).select());

@@ -84,18 +84,18 @@ async function syncFeedWithSender(context, readerId, senderId) {
   await syncPage(await findBackfillPosts(context, readerId, earlierPosts));
 }
 
-/** Adds the latest posts that `key` lets the reader see, or removes all that depended on it. */
+/** Adds the latest `album` posts that `key` lets the reader see, or removes all that depended on it. */
 export async function syncFeedWithAudienceKey(context, readerId, key) {
   const syncPage = (snapshots) => syncEntries(context, readerId, snapshots);
   const posts = context.firestore
     .collection('posts')
     .where('audience', 'array-contains', key)
-    .select();
+    .where('visibility', '==', 'album')
+    .orderBy('createdAt', 'desc')
+    .select('createdAt');
   const { audienceKeys } = await getAccessGrants(context, readerId);
   if (audienceKeys.includes(key)) {
-    await syncPage(
-      (await posts.orderBy('createdAt', 'desc').limit(BACKFILL_POST_COUNT).get()).docs,
-    );
+    await syncPage((await posts.limit(BACKFILL_POST_COUNT).get()).docs);
   } else {
     await forEachPage(posts, syncPage);
   }

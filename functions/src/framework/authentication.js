@@ -1,4 +1,5 @@
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
+import { findLogin } from '../accounts/logins.js';
 
 const INVALID_TOKEN_CODES = [
   'auth/argument-error',
@@ -20,21 +21,16 @@ export async function readIdToken({ auth }, request) {
   }
 }
 
-async function findUser(auth, userId) {
-  const { users } = await auth.getUsers([{ uid: userId }]);
-  return users[0] ?? null;
-}
-
 /**
  * Returns the account of a decoded `token`, or null if it is revoked, disabled, deleted or being
  * deleted. A token's signature stays valid for up to an hour after any of these. An account
  * without a profile has not accepted the terms, and is not active either.
  */
-export async function findActiveAccount({ auth, firestore }, token, options = {}) {
+export async function findActiveAccount(context, token, options = {}) {
   if (!token) return null;
   const [user, profile] = await Promise.all([
-    findUser(auth, token.uid),
-    firestore.doc(`users/${token.uid}`).get(),
+    findLogin(context, { uid: token.uid }),
+    context.firestore.doc(`users/${token.uid}`).get(),
   ]);
   if (!user || user.disabled) return null;
   const authTimeMs = token.auth_time * 1000;

@@ -1,6 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { hideUser, unhideUser } from '../access/accessGrants.js';
 import { getDocument } from '../framework/documents.js';
+import { commitWithFollowUp } from '../framework/followUps.js';
 import { getFriendshipReference, writeFriendshipDeletion } from './friendshipDocuments.js';
 import { getOtherUser } from './otherUser.js';
 
@@ -9,7 +10,9 @@ function getBlockReference({ firestore }, blockerId, blockedUserId) {
 }
 
 export async function blockUser(context, blockerId, blockedUserId) {
-  await context.firestore.runTransaction(async (transaction) => {
+  await getOtherUser(context, blockerId, blockedUserId);
+  const payload = { blockerId, blockedUserId };
+  await commitWithFollowUp(context, 'friendships.completeBlock', payload, async (transaction) => {
     await getOtherUser(context, blockerId, blockedUserId, transaction);
     const friendship = await getDocument(
       getFriendshipReference(context, blockerId, blockedUserId),
@@ -23,7 +26,6 @@ export async function blockUser(context, blockerId, blockedUserId) {
     hideUser(context, transaction, blockerId, blockedUserId);
     hideUser(context, transaction, blockedUserId, blockerId);
   });
-  await context.runTask('friendships.completeBlock', { blockerId, blockedUserId });
 }
 
 /** The users stay hidden from each other if the other user has a block of their own. */

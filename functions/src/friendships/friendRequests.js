@@ -1,7 +1,7 @@
-import { getFriendIds } from '../../shared/audience.js';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { MAX_FRIEND_COUNT, MAX_FRIEND_REQUESTS_PER_HOUR } from '../../shared/limits.js';
-import { getAccessGrants } from '../access/accessGrants.js';
+import { readFriendIds } from '../access/accessGrants.js';
+import { hasReachedLimit } from '../access/grantLimits.js';
 import { assertNotBlocked } from '../access/readAccess.js';
 import {
   deleteFriendNotifications,
@@ -24,10 +24,11 @@ export const FRIEND_REQUEST_RATE_LIMIT = {
   errorCode: ErrorCode.FRIEND_REQUEST_RATE_LIMIT,
 };
 
-async function assertBelowFriendLimit(context, { requesterId, addresseeId }) {
+async function assertBelowFriendLimit(context, transaction, { requesterId, addresseeId }) {
   for (const userId of [requesterId, addresseeId]) {
-    const { audienceKeys } = await getAccessGrants(context, userId);
-    if (getFriendIds(audienceKeys).length >= MAX_FRIEND_COUNT) {
+    const readCount = async () => (await readFriendIds(context, userId)).length;
+    const limit = { userId, maxCount: MAX_FRIEND_COUNT, readCount };
+    if (await hasReachedLimit(context, transaction, limit)) {
       throw new CodedError(
         ErrorCode.FRIEND_LIMIT,
         `user ${userId} has the maximum of ${MAX_FRIEND_COUNT} friends`,
@@ -61,6 +62,7 @@ function storeRequest(context, request) {
       transaction,
     );
     if (friendship?.status === 'accepted') return friendship;
+    await assertBelowFriendLimit(context, transaction, request);
 
     const isCrossed = friendship?.status === 'pending' && friendship.requesterId === addresseeId;
     if (isCrossed) {
@@ -82,7 +84,6 @@ export async function sendRequest(context, requesterId, addresseeId) {
   const previous = await getDocument(getFriendshipReference(context, requesterId, addresseeId));
   const isRepeat = previous?.status === 'pending' && previous.requesterId === requesterId;
   if (isRepeat || previous?.status === 'accepted') return { status: previous.status };
-  await assertBelowFriendLimit(context, request);
   await consumeRateLimit(context, FRIEND_REQUEST_RATE_LIMIT, requesterId);
 
   const friendship = await storeRequest(context, request);
@@ -91,12 +92,12 @@ export async function sendRequest(context, requesterId, addresseeId) {
   return { status: friendship.status };
 }
 
-/** Runs `write(transaction, reference)` if `request` is still pending, and throws otherwise. */
+/** Awaits `write(transaction, reference)` if `request` is still pending, and throws otherwise. */
 function resolveRequest(context, request, write) {
   const reference = getFriendshipReference(context, request.requesterId, request.addresseeId);
   return context.firestore.runTransaction(async (transaction) => {
     assertPendingRequest(await getDocument(reference, transaction), request);
-    write(transaction, reference);
+    await write(transaction, reference);
   });
 }
 
@@ -104,11 +105,10 @@ export async function acceptRequest(context, addresseeId, requesterId) {
   const request = { requesterId, addresseeId };
   const friendship = await getDocument(getFriendshipReference(context, requesterId, addresseeId));
   if (friendship?.status === 'accepted') return;
-  assertPendingRequest(friendship, request);
-  await assertBelowFriendLimit(context, request);
-  await resolveRequest(context, request, (transaction) =>
-    writeFriendshipAcceptance(context, transaction, request),
-  );
+  await resolveRequest(context, request, async (transaction) => {
+    await assertBelowFriendLimit(context, transaction, request);
+    writeFriendshipAcceptance(context, transaction, request);
+  });
   await completeAcceptance(context, request);
 }
 

@@ -2,7 +2,7 @@ import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { getFeedRuleFields } from '../../shared/friendships.js';
 import { deleteFriendNotifications } from '../activity/notifications.js';
 import { getDocument } from '../framework/documents.js';
-import { scheduleRepair } from '../framework/scheduleRepair.js';
+import { commitWithFollowUp } from '../framework/followUps.js';
 import {
   getFriendshipReference,
   writeFeedRules,
@@ -17,26 +17,31 @@ export function createNotFriendsError(userId, otherUserId) {
 export async function deleteFriendship(context, userId, otherUserId) {
   const reference = getFriendshipReference(context, userId, otherUserId);
   await deleteFriendNotifications(context, { requesterId: userId, addresseeId: otherUserId });
-  await scheduleRepair(context, 'feed.syncFriendship', { userId, otherUserId });
-  await context.firestore.runTransaction(async (transaction) => {
+  const payload = { userId, otherUserId };
+  await commitWithFollowUp(context, 'feed.syncFriendship', payload, async (transaction) => {
     const friendship = await getDocument(reference, transaction);
     if (friendship) writeFriendshipDeletion(context, transaction, friendship);
   });
-  await context.runTask('feed.syncFriendship', { userId, otherUserId });
+}
+
+/** `transaction` is optional. */
+async function getAcceptedFriendship(context, userId, friendId, transaction) {
+  const reference = getFriendshipReference(context, userId, friendId);
+  const friendship = await getDocument(reference, transaction);
+  if (friendship?.status !== 'accepted') throw createNotFriendsError(userId, friendId);
+  return friendship;
 }
 
 export async function unfriendUser(context, callerId, friendId) {
-  const friendship = await getDocument(getFriendshipReference(context, callerId, friendId));
-  if (friendship?.status !== 'accepted') throw createNotFriendsError(callerId, friendId);
+  await getAcceptedFriendship(context, callerId, friendId);
   await deleteFriendship(context, callerId, friendId);
 }
 
 export async function setFeedRule(context, callerId, { userId, rule }) {
-  const reference = getFriendshipReference(context, callerId, userId);
-  await context.firestore.runTransaction(async (transaction) => {
-    const friendship = await getDocument(reference, transaction);
-    if (friendship?.status !== 'accepted') throw createNotFriendsError(callerId, userId);
+  await getAcceptedFriendship(context, callerId, userId);
+  const payload = { userId: callerId, otherUserId: userId };
+  await commitWithFollowUp(context, 'feed.syncFriendship', payload, async (transaction) => {
+    const friendship = await getAcceptedFriendship(context, callerId, userId, transaction);
     writeFeedRules(context, transaction, friendship, getFeedRuleFields(friendship, callerId, rule));
   });
-  await context.runTask('feed.syncFriendship', { userId: callerId, otherUserId: userId });
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { POST_VISIBILITIES } from '../../shared/enums.js';
+import { ALBUM_VISIBILITIES, POST_VISIBILITIES } from '../../shared/enums.js';
 import { MAX_CAPTION_LENGTH } from '../../shared/limits.js';
 import { NETWORK_IDS } from '../../shared/networks.js';
 import { newAlbumSchema } from '../albums/albumSchemas.js';
@@ -17,6 +17,7 @@ function createSharingSchema(fields) {
   return postSchema
     .extend({
       newAlbum: newAlbumSchema.nullable().default(null),
+      maxAlbumVisibility: z.enum(ALBUM_VISIBILITIES).nullable().default(null),
       networks: z.array(z.enum(NETWORK_IDS)).max(NETWORK_IDS.length).default([]),
       ...fields,
     })

@@ -5,6 +5,7 @@ import { refreshAlbumSummary } from '../albums/albumSummary.js';
 import { deleteCrossPosts } from '../crossPosts/crossPosts.js';
 import { syncPostFeeds } from '../feed/syncPostFeeds.js';
 import { deleteDocuments, getDocument } from '../framework/documents.js';
+import { commitWithFollowUp } from '../framework/followUps.js';
 import { DAY_MS } from '../framework/rateLimiter.js';
 import { deletePostMail } from '../mail/postMail.js';
 import { deletePostImages, getStorageKey } from '../media/postImages.js';
@@ -29,11 +30,10 @@ function writeTombstone(context, transaction, { id, ownerId, albumId = null, cre
 
 /** Deletes a post of any owner. A repeat completes an interrupted deletion. */
 export async function deletePost(context, postId) {
-  await context.firestore.runTransaction(async (transaction) => {
+  await commitWithFollowUp(context, 'posts.purge', { postId }, async (transaction) => {
     const post = await getDocument(context.firestore.doc(`posts/${postId}`), transaction);
     if (post) writeTombstone(context, transaction, post);
   });
-  await context.runTask('posts.purge', { postId });
 }
 
 export async function deleteOwnPost(context, callerId, { postId }) {

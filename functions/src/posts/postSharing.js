@@ -1,12 +1,13 @@
 import { canContribute } from '../../shared/audience.js';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
-import { getPostAudience } from '../access/audiences.js';
+import { getPostAudience, limitAlbumVisibility } from '../access/audiences.js';
 import { assertNotBlocked, canViewItem, createNotFoundError } from '../access/readAccess.js';
 import { getAlbumReference, getMemberReference } from '../albums/albumDocuments.js';
 import { getDocument } from '../framework/documents.js';
 
 /** The visibilities that a post can have in another user's album. */
 const CONTRIBUTION_VISIBILITIES = ['album', 'public'];
+const NO_ALBUM = Object.freeze({ album: null, maxAlbumVisibility: null });
 
 async function assertCanContribute(context, transaction, album, userId) {
   if (!(await canViewItem(context, userId, album, transaction))) {
@@ -23,18 +24,20 @@ async function assertCanContribute(context, transaction, album, userId) {
 }
 
 /** Returns `{ album, maxAlbumVisibility }` for the album that the post ends up in. */
-async function resolveAlbum(context, transaction, post, { albumId, visibility }) {
-  if (!albumId) return { album: null, maxAlbumVisibility: null };
+async function resolveAlbum(context, transaction, post, sharing) {
+  const { albumId, visibility } = sharing;
+  if (!albumId) return NO_ALBUM;
   const album = await getDocument(getAlbumReference(context, albumId), transaction);
   if (!album || album.isDeleting) throw createNotFoundError(`albums/${albumId}`);
 
   if (album.ownerId === post.ownerId) return { album, maxAlbumVisibility: null };
-  if (!CONTRIBUTION_VISIBILITIES.includes(visibility))
-    return { album: null, maxAlbumVisibility: null };
+  if (!CONTRIBUTION_VISIBILITIES.includes(visibility)) return NO_ALBUM;
   // A photo stays in the album after its owner has lost the right to add more.
   if (post.albumId === albumId) return { album, maxAlbumVisibility: post.maxAlbumVisibility };
   await assertCanContribute(context, transaction, album, post.ownerId);
-  return { album, maxAlbumVisibility: album.visibility };
+  // The album may have been widened while the upload waited in the app's queue.
+  const maxAlbumVisibility = limitAlbumVisibility(album.visibility, sharing.maxAlbumVisibility);
+  return { album, maxAlbumVisibility };
 }
 
 /**

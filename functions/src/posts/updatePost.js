@@ -2,7 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { getOwnedItem } from '../access/readAccess.js';
 import { createAlbum } from '../albums/albums.js';
 import { getDocument } from '../framework/documents.js';
-import { scheduleRepair } from '../framework/scheduleRepair.js';
+import { scheduleRepair } from '../framework/followUps.js';
 import { getLocationFields, getLocationReference, writePostLocation } from './postLocations.js';
 import { resolveSharingFields } from './postSharing.js';
 

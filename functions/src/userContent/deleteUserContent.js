@@ -28,13 +28,15 @@ async function deletePosts(context, userId) {
   );
 }
 
-async function deleteAlbumsAndMemberships(context, userId) {
-  const { firestore } = context;
+async function deleteAlbums(context, userId) {
   await forEachDocument(queryByUser(context, 'albums', 'ownerId', userId), (album) =>
     deleteAlbum(context, album.id),
   );
+}
+
+async function deleteMemberships(context, userId) {
   await forEachDocument(
-    firestore.collectionGroup('members').where('userId', '==', userId),
+    context.firestore.collectionGroup('members').where('userId', '==', userId),
     (member) => deleteMembership(context, member),
   );
 }
@@ -76,9 +78,11 @@ async function deleteBlobs(context, userId) {
  */
 export async function deleteUserContent(context, userId) {
   await deletePosts(context, userId);
-  await deleteAlbumsAndMemberships(context, userId);
+  await deleteAlbums(context, userId);
   await deleteCommentsAndLikes(context, userId);
   await deleteFriendshipsAndBlocks(context, userId);
+  // Until the friendships end, a friend can still add memberships and feed entries.
+  await deleteMemberships(context, userId);
   await deleteDocuments(context.firestore.collection(`users/${userId}/feed`));
   await deleteBlobs(context, userId);
   await deleteRateLimits(context, userId);
