@@ -96,6 +96,13 @@ describe('record', () => {
     expect(getMeanError(showEdit(edit), await renderPixels(PHOTO_BYTES, edit))).toBeLessThan(0.5);
   });
 
+  it('runs one pass per operation on the first frame of a long history', async () => {
+    const edit = createEdit(...new Array(40).fill({ tool: 'bulge', mask: COLOR_MASK }));
+    const { preview } = await openTestPreview(PHOTO_BYTES);
+
+    expect(countSkiaCalls(() => preview.record(edit, VIEW).dispose()).passCount).toBe(40);
+  });
+
   it('returns to the earlier pixels when the cursor moves back', async () => {
     const edit = createEdit(...createHistory(4));
     const { showEdit } = await openTestPreview(PHOTO_BYTES);

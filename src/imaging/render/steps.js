@@ -24,18 +24,20 @@ export function filterSteps(steps, kind) {
   );
 }
 
+// A step that only distorts is returned as it is, so that equal images have equal cache keys.
+function toDistortionStep(step) {
+  const { toolName, tool } = step;
+  return tool.apply === tool.distort
+    ? step
+    : { ...step, toolName: `${toolName}.distort`, tool: { ...tool, apply: tool.distort } };
+}
+
 /**
  * Returns the steps that produce the guide: the source colors, moved by the distortions alone.
  * Color masks read the guide, so that a color effect does not change a later selection.
  */
 export function toGuideSteps(pixelSteps) {
-  return pixelSteps
-    .filter(({ tool }) => tool.distort)
-    .map((step) => ({
-      ...step,
-      toolName: `${step.toolName}.distort`,
-      tool: { ...step.tool, apply: step.tool.distort },
-    }));
+  return pixelSteps.filter(({ tool }) => tool.distort).map(toDistortionStep);
 }
 
 /**
