@@ -45,11 +45,13 @@ export function Button({
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
-      {Icon && !isLoading && <Icon size={isLarge ? 20 : 18} color={colors[color]} />}
+      {Icon && !isLoading && (
+        <Icon size={isLarge ? 20 : 18} color={colors[color]} style={styles.icon} />
+      )}
       <AppText
         variant="bodyBold"
         color={color}
-        numberOfLines={1}
+        numberOfLines={isLarge ? 2 : 1}
         style={isLarge ? styles.largeLabel : styles.smallLabel}
       >
         {label}
@@ -69,6 +71,7 @@ const styles = StyleSheet.create({
   small: { minHeight: 36, paddingHorizontal: 14, gap: 6 },
   unfilled: { paddingHorizontal: spacing.xs },
   loading: { opacity: 0.8 },
-  largeLabel: { flexShrink: 1, fontSize: 16 },
+  icon: { flexShrink: 0 },
+  largeLabel: { flexShrink: 1, paddingVertical: spacing.xs, fontSize: 16, textAlign: 'center' },
   smallLabel: { flexShrink: 1, fontSize: 14 },
 });

@@ -22,7 +22,7 @@ export function Chip({
       style={[styles.chip, { backgroundColor: isSelected ? colors.accent : colors.fill }, style]}
       {...touchableProps}
     >
-      {Icon && <Icon size={16} color={colors[color]} />}
+      {Icon && <Icon size={16} color={colors[color]} style={styles.icon} />}
       <AppText variant="captionBold" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

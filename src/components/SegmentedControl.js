@@ -51,7 +51,8 @@ export function SegmentedControl({ label, options, value, onChange, trackColor =
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: 3, borderRadius: radii.pill },
+  // With large text on a narrow screen, segments wrap to a second row and keep their whole labels.
+  track: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, borderRadius: 20 },
   equalSegment: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
@@ -59,7 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 34,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
 });

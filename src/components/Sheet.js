@@ -20,7 +20,10 @@ import { SectionTitle } from './SectionTitle.js';
 const TRANSITION = { duration: 240, easing: Easing.out(Easing.cubic) };
 const DISMISS_DRAG_DISTANCE = 80;
 
-/** A bottom sheet as tall as its content. Long content supplies its own scroll view. */
+/**
+ * A bottom sheet as tall as its content. Long content supplies its own scroll view with
+ * `flexGrow: 0`: on a phone, a child that can grow makes the sheet as tall as the screen.
+ */
 export function Sheet({ isVisible, title, onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();

@@ -35,7 +35,9 @@ export function TileMap({ onViewportChange, children, ...mapProps }) {
         onPress={() => system.openUrl(ATTRIBUTION_URL)}
         style={[styles.attribution, { backgroundColor: colors.surface }]}
       >
-        <AppText variant="tab">© OpenStreetMap · Natural Earth · GeoNames</AppText>
+        <AppText variant="tab" allowFontScaling={false}>
+          © OpenStreetMap · Natural Earth · GeoNames
+        </AppText>
       </Touchable>
       {children}
     </View>
