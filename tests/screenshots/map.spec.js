@@ -31,8 +31,10 @@ test('map without a position', async ({ page }) => {
   await expect(page.getByText('Oregon, United States')).toBeVisible();
   await captureScreen(page, 'map-suggestions');
 
-  await page.getByText('Oregon, United States').tap();
-  await expect(page.getByText('No photos within 5 km of Portland')).toBeVisible();
+  await page.getByLabel('Search a place').fill('daly city');
+  await page.getByText('California, United States').tap();
+  await getControl(page, '1 km', 'radio').tap();
+  await expect(page.getByText('No photos within 1 km of Daly City')).toBeVisible();
   await captureScreen(page, 'map-empty');
 });
 
@@ -53,8 +55,13 @@ test('map with photos', async ({ page, context }) => {
 
   await context.setOffline(true);
   await getControl(page, 'Search this area').tap();
-  await expect(getControl(page, 'Retry')).toBeVisible();
+  await expect(page.getByText('Waiting for a connection')).toBeVisible();
   await captureScreen(page, 'map-offline');
+
+  await page.route('**/api', (route) => route.abort());
+  await context.setOffline(false);
+  await expect(getControl(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'map-error');
 });
 
 test('location picker', async ({ page }) => {

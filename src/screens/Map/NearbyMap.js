@@ -7,6 +7,7 @@ import { Button } from '../../components/Button.js';
 import { PlaceSearch } from '../../components/location/PlaceSearch.js';
 import { TileMap } from '../../components/location/TileMap.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { useTheme } from '../../styles/theme.js';
 import { shadows } from '../../styles/tokens.js';
 import { getDistanceKm } from '../../utilities/mapGeometry.js';
 import { getSearchCamera } from './getSearchCamera.js';
@@ -23,6 +24,7 @@ const ZOOM_MARGIN = 0.2;
 
 export function NearbyMap({ origin, userPosition, searchProps, onOriginChange }) {
   const navigation = useNavigation();
+  const { isDark } = useTheme();
   const { width, height } = useWindowDimensions();
   const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
   const search = useNearbyPosts(origin, radiusKm);
@@ -78,6 +80,7 @@ export function NearbyMap({ origin, userPosition, searchProps, onOriginChange })
             options={RADIUS_OPTIONS}
             value={radiusKm}
             onChange={setRadiusKm}
+            trackColor={isDark ? 'surface' : 'fill'}
             style={styles.radius}
           />
           {panDistanceKm > radiusKm * MIN_PAN_FRACTION && (

@@ -4,8 +4,8 @@ const CIRCLE_WIDTH_FRACTION = 0.92;
 // The app bar, the search controls, the photo strip and the tab bar.
 const COVERED_HEIGHT_POINTS = 400;
 const MIN_CIRCLE_POINTS = 160;
-// Half the height of the search controls, which cover the top of the map.
-const CIRCLE_OFFSET_POINTS = 48;
+// Centers the circle between the search controls and the attribution.
+const CIRCLE_OFFSET_POINTS = 36;
 
 /** Returns the camera that fits the search circle into the uncovered part of the map. */
 export function getSearchCamera({ lat, lng }, radiusKm, windowSize) {
