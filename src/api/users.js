@@ -11,6 +11,7 @@ export function createUsersApi({ firestore, callAction }) {
       subscribeToDocument(getSummaryRef(userId), onChange, onError),
 
     getProfile: (userId) => callAction('accounts.getProfile', { userId }),
+    listFriends: (userId) => callAction('accounts.listFriends', { userId }),
     createProfile: (displayName) => callAction('accounts.createProfile', { displayName }),
     updateProfile: (changes) => callAction('accounts.updateProfile', changes),
     searchProfiles: (text) => callAction('accounts.search', { text }),

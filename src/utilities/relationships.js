@@ -7,6 +7,15 @@ export function getRelationship(friendship, userId) {
   return friendship.requesterId === userId ? 'outgoing' : 'incoming';
 }
 
+/** Gives `friends` the names and the order of `summaries`. A friend who is not in it comes first. */
+export function sortFriends(friends, summaries) {
+  const indexesById = new Map(summaries.map(({ id }, index) => [id, index]));
+  const getIndex = (friend) => indexesById.get(friend.userId) ?? -1;
+  return friends
+    .map((friend) => ({ ...friend, displayName: summaries[getIndex(friend)]?.displayName }))
+    .sort((first, second) => getIndex(first) - getIndex(second));
+}
+
 /** Sorts friendship documents into lists of `{ userId, rule, createdAt }`, newest first. */
 export function groupFriendships(friendships, userId) {
   const listPeople = (relationship) =>

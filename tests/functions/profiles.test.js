@@ -14,6 +14,10 @@ const backend = setUpBackend();
 
 const getProfile = (viewer, owner) => viewer.call('accounts.getProfile', { userId: owner.id });
 
+async function listFriendIds(viewer, owner) {
+  return (await viewer.call('accounts.listFriends', { userId: owner.id })).map(({ id }) => id);
+}
+
 async function searchNames(viewer, text) {
   return (await viewer.call('accounts.search', { text })).map((user) => user.displayName);
 }
@@ -90,6 +94,15 @@ describe('own profile', () => {
     await expect(user.call('accounts.updateProfile', { avatarKey })).rejects.toMatchObject({
       errorCode: 'notOwner',
     });
+  });
+
+  it('lists friends by name, ignoring case and accents', async () => {
+    const user = await createTestUser(backend);
+    for (const displayName of ['Zara', 'Émile', 'dev']) {
+      await createFriendship(user, await createTestUser(backend, { displayName }));
+    }
+    const friends = await user.call('accounts.listFriends', { userId: user.id });
+    expect(friends.map(({ displayName }) => displayName)).toEqual(['dev', 'Émile', 'Zara']);
   });
 
   it('counts only public albums', async () => {
@@ -187,18 +200,31 @@ describe('privacy settings', () => {
 
     it(`limits the friend list when friendListVisibility is ${visibility}`, async () => {
       const canList = async (viewer) =>
-        (await getProfile(viewer, owner)).friendIds?.includes(viewers.friend.id);
+        (await listFriendIds(viewer, owner)).includes(viewers.friend.id);
       expect(await listAllowedViewers({ friendListVisibility: visibility }, canList)).toEqual(
         expectedViewers,
       );
     });
+
+    it(`limits the friend count when friendListVisibility is ${visibility}`, async () => {
+      const canCount = async (viewer) => (await getProfile(viewer, owner)).friendCount === 1;
+      expect(await listAllowedViewers({ friendListVisibility: visibility }, canCount)).toEqual(
+        expectedViewers,
+      );
+    });
   }
+
+  it('hides the friend list of a hidden profile', async () => {
+    const settings = { profileVisibility: 'me', friendListVisibility: 'everyone' };
+    const canList = (viewer) => listFriendIds(viewer, owner);
+    expect(await listAllowedViewers(settings, canList)).toEqual(['owner']);
+  });
 
   it("omits a user who blocked the viewer from a third user's friend list", async () => {
     const [user, blocker, viewer] = await createTestUsers(backend, 3);
     await createFriendship(user, blocker);
     await createFriendship(user, viewer);
     await blocker.call('friendships.block', { userId: viewer.id });
-    expect((await getProfile(viewer, user)).friendIds).toEqual([viewer.id]);
+    expect(await listFriendIds(viewer, user)).toEqual([viewer.id]);
   });
 });

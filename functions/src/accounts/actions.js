@@ -4,7 +4,7 @@ import { MAX_DISPLAY_NAME_LENGTH } from '../../shared/limits.js';
 import { isEmailAddress } from '../../shared/recipients.js';
 import { createTextSchema, idSchema } from '../framework/schemas.js';
 import { deleteOwnAccount } from './accountDeletion.js';
-import { getProfile, searchProfiles } from './directory.js';
+import { getProfile, listFriends, searchProfiles } from './directory.js';
 import { createProfile, updateProfile } from './profiles.js';
 import { redeemSignInLink, requestSignInLink } from './signInLinks.js';
 import { requestVerification, verifyEmail } from './verification.js';
@@ -35,6 +35,11 @@ export const actions = {
     schema: z.strictObject({ userId: idSchema }),
     allowsSignedOut: true,
     run: getProfile,
+  },
+  'accounts.listFriends': {
+    schema: z.strictObject({ userId: idSchema }),
+    allowsSignedOut: true,
+    run: listFriends,
   },
   'accounts.search': {
     schema: z.strictObject({ text: shortTextSchema }),

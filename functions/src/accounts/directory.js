@@ -9,7 +9,7 @@ import {
 } from '../../shared/audience.js';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { getAccessGrants } from '../access/accessGrants.js';
-import { getDocument, getDocuments } from '../framework/documents.js';
+import { getDocument, getDocuments, getExistingDocuments } from '../framework/documents.js';
 import { getQueryTerms } from './searchTerms.js';
 
 // Most friends-only profiles that match a search belong to other people's friends.
@@ -51,7 +51,7 @@ async function countPublicAlbums({ firestore }, ownerId) {
   return snapshot.data().count;
 }
 
-/** `friendIds` is null when the friend list is hidden from the viewer. */
+/** `friendCount` is null when the friend list is hidden from the viewer. */
 export async function getProfile(context, viewerId, { userId }) {
   const viewerGrants = await getAccessGrants(context, viewerId);
   const user = await getVisibleUser(context, viewerGrants, userId);
@@ -59,11 +59,27 @@ export async function getProfile(context, viewerId, { userId }) {
     getVisibleFriendIds(context, viewerGrants, user),
     countPublicAlbums(context, userId),
   ]);
-  return { ...toSummary(user), friendIds, publicAlbumCount };
+  return { ...toSummary(user), friendCount: friendIds?.length ?? null, publicAlbumCount };
 }
 
 function toSummary({ id, displayName, avatarUrl }) {
   return { id, displayName, avatarUrl };
+}
+
+const { compare: compareText } = new Intl.Collator('en');
+const compareNames = (first, second) => compareText(first.displayName, second.displayName);
+
+/** Returns the summaries of a user's friends, sorted by name. */
+export async function listFriends(context, viewerId, { userId }) {
+  const { firestore } = context;
+  const viewerGrants = await getAccessGrants(context, viewerId);
+  const user = await getVisibleUser(context, viewerGrants, userId);
+  const friendIds = await getVisibleFriendIds(context, viewerGrants, user);
+  if (!friendIds) {
+    throw new CodedError(ErrorCode.NOT_FOUND, `friend list of ${userId} is not readable`);
+  }
+  const references = friendIds.map((friendId) => firestore.doc(`userSummaries/${friendId}`));
+  return (await getExistingDocuments(firestore, references)).sort(compareNames);
 }
 
 /** Finds the profiles in which each word of `text` starts a word of the name. Friends come first. */
@@ -85,8 +101,7 @@ export async function searchProfiles(context, viewerId, { text }) {
 
   const friendIds = new Set(getFriendIds(viewerGrants.audienceKeys));
   const compareUsers = (first, second) =>
-    friendIds.has(second.id) - friendIds.has(first.id) ||
-    first.displayName.localeCompare(second.displayName);
+    friendIds.has(second.id) - friendIds.has(first.id) || compareNames(first, second);
   return [...friendsOnlyUsers, ...publicUsers]
     .filter((user) => user.id !== viewerId && isAllowed(user, 'profileVisibility', viewerGrants))
     .sort(compareUsers)

@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { AppBar } from '../../components/AppBar.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ErrorState } from '../../components/ErrorState.js';
@@ -7,16 +8,15 @@ import { UserList } from '../../components/people/UserList.js';
 import { UserListSkeleton } from '../../components/people/UserListSkeleton.js';
 import { UserRow } from '../../components/people/UserRow.js';
 import { Screen } from '../../components/Screen.js';
+import { useFriendSummaries } from '../../hooks/useFriendSummaries.js';
 import { useUserSummary } from '../../hooks/useUserSummary.js';
-import { useProfile } from './useProfile.js';
 
 function FriendList({ userId, onBack }) {
-  const { profile, error, isLoading, retry } = useProfile(userId);
+  const { data: friends, error, isLoading, retry } = useFriendSummaries(userId);
   const actions = [{ label: 'Back to profile', onPress: onBack }];
 
   if (isLoading) return <UserListSkeleton isPadded />;
-  if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (!profile.friendIds) {
+  if (error?.errorCode === ErrorCode.NOT_FOUND) {
     return (
       <EmptyState
         icon={Lock}
@@ -26,7 +26,8 @@ function FriendList({ userId, onBack }) {
       />
     );
   }
-  if (profile.friendIds.length === 0) {
+  if (error) return <ErrorState error={error} onRetry={retry} />;
+  if (friends.length === 0) {
     return (
       <EmptyState
         icon={UsersRound}
@@ -38,9 +39,9 @@ function FriendList({ userId, onBack }) {
   }
   return (
     <UserList
-      data={profile.friendIds}
-      keyExtractor={(friendId) => friendId}
-      renderItem={({ item }) => <UserRow userId={item} />}
+      data={friends}
+      keyExtractor={(friend) => friend.id}
+      renderItem={({ item }) => <UserRow userId={item.id} user={item} />}
     />
   );
 }

@@ -11,15 +11,16 @@ import { ProfileAvatar } from './ProfileAvatar.js';
 
 function ProfileCounts({ profile }) {
   const navigation = useNavigation();
+  const isFriendListVisible = profile.friendCount !== null;
   return (
     <View style={styles.counts}>
       <AppText color="textSecondary">
         {formatCount(profile.publicAlbumCount, 'public album')}
-        {profile.friendIds && ' ·'}
+        {isFriendListVisible && ' ·'}
       </AppText>
-      {profile.friendIds && (
+      {isFriendListVisible && (
         <Button
-          label={formatCount(profile.friendIds.length, 'friend')}
+          label={formatCount(profile.friendCount, 'friend')}
           variant="link"
           size="small"
           onPress={() => navigation.push('FriendList', { userId: profile.id })}
