@@ -27,9 +27,10 @@ export function DeleteAccountScreen({ navigation }) {
   const account = useSelector(selectAccount);
 
   function handleFailure(error) {
-    showErrorToast(error);
     if (error.errorCode === ErrorCode.RECENT_SIGN_IN_REQUIRED) {
       navigation.navigate('SignIn', { shouldReturn: true, confirmEmail: account.email });
+    } else {
+      showErrorToast(error);
     }
   }
 

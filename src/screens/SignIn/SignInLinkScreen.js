@@ -14,10 +14,12 @@ export function SignInLinkScreen({ navigation, route }) {
   const account = useSelector(selectAccount);
   const { finishSignIn } = useSignInFlow();
   // A link that someone else sent must not silently move a signed-in user to the sender's account.
-  const [needsConfirmation] = useState(
+  const [isUnsolicited] = useState(
     () =>
       account !== null && !navigation.getState().routes.some(({ name }) => name === 'CheckInbox'),
   );
+  // A login restored at launch ends a moment later if it was revoked.
+  const needsConfirmation = isUnsolicited && account !== null;
 
   async function redeemLink() {
     const result = await api.auth.redeemSignInLink(route.params?.code ?? '');
@@ -40,8 +42,7 @@ export function SignInLinkScreen({ navigation, route }) {
       />
     );
   }
-  if (!needsConfirmation || isRedeeming || !account)
-    return <LinkProgress title="Signing you in…" />;
+  if (!needsConfirmation || isRedeeming) return <LinkProgress title="Signing you in…" />;
   return (
     <SignInLayout
       icon={UserRound}

@@ -12,6 +12,12 @@ import { SignInLayout } from './SignInLayout.js';
 import { useAccountForm } from './useAccountForm.js';
 import { useSignInFlow } from './useSignInFlow.js';
 
+const SIGN_IN_TEXTS = { title: 'Welcome back' };
+const CONFIRMATION_TEXTS = {
+  title: 'Confirm it’s you',
+  message: 'Sign in again, and then you can delete your account.',
+};
+
 /** With the `confirmEmail` parameter, the signed-in owner of that address signs in again. */
 export function SignInScreen({ navigation, route }) {
   const { shouldReturn, confirmEmail } = route.params ?? {};
@@ -39,7 +45,7 @@ export function SignInScreen({ navigation, route }) {
   );
 
   return (
-    <SignInLayout title={confirmEmail ? 'Confirm it’s you' : 'Welcome back'} footer={editButton}>
+    <SignInLayout {...(confirmEmail ? CONFIRMATION_TEXTS : SIGN_IN_TEXTS)} footer={editButton}>
       <EmailField
         control={form.control}
         readOnly={Boolean(confirmEmail)}

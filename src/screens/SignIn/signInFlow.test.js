@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CodedError, ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
+import { setAccount } from '../../store/sessionSlice.js';
 import { FinishProfileScreen } from './FinishProfileScreen.js';
 import { RegisterScreen } from './RegisterScreen.js';
 import { SignInLinkScreen } from './SignInLinkScreen.js';
@@ -40,12 +41,12 @@ async function openRoutes(routes, { auth, users, userId } = {}) {
     },
     users: { getSummary: async () => ({ id: 'maya' }), createProfile: async () => {}, ...users },
   };
-  const { navigation } = renderScreen(ROUTES, {
+  const { navigation, store } = renderScreen(ROUTES, {
     dependencies: createTestDependencies({ api, userId }),
   });
   for (const [name, params] of Object.entries(routes))
     await act(async () => navigation.navigate(name, params));
-  return { api, navigation };
+  return { api, navigation, store };
 }
 
 function submitSignIn() {
@@ -155,5 +156,14 @@ describe('opening a sign-in link', () => {
 
     expect(screen.getByText('Use this sign-in link?')).toBeOnTheScreen();
     expect(auth.redeemSignInLink).not.toHaveBeenCalled();
+  });
+
+  it('signs in when the login restored at launch was revoked', async () => {
+    const auth = { redeemSignInLink: async () => ({ userId: 'maya', email: 'maya@example.com' }) };
+    const { store } = await openRoutes({ SignInLink: { code: 'abc' } }, { auth, userId: 'maya' });
+
+    await act(async () => store.dispatch(setAccount(null)));
+
+    expect(await screen.findByText('Signed in as maya@example.com')).toBeOnTheScreen();
   });
 });
