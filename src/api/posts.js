@@ -38,10 +38,8 @@ export function createPostsApi({ firestore, callAction }) {
 
     updateCaption: (postId, caption) => callAction('posts.updateCaption', { postId, caption }),
 
-    updateSharing(postId, { visibility, albumId, newAlbum, hideLocation, networks }) {
-      const input = { postId, visibility, albumId, newAlbum, hideLocation, networks };
-      return callAction('posts.updateSharing', input);
-    },
+    updateSharing: (postId, { caption, location, emailRecipients, ...sharing }) =>
+      callAction('posts.updateSharing', { postId, ...sharing }),
 
     updateLocation: (postId, { location, hideLocation }) =>
       callAction('posts.updateLocation', { postId, location, hideLocation }),

@@ -10,6 +10,7 @@ export function createShareOptions(options = {}) {
     visibility: options.albumId ? 'album' : 'friends',
     albumId: null,
     newAlbum: null,
+    maxAlbumVisibility: null,
     location: null,
     hideLocation: true,
     networks: [],

@@ -9,6 +9,7 @@ import {
   createTestPost,
   createTestUsers,
 } from '../support/factories.js';
+import { pressControl } from '../support/pressControl.js';
 import { renderApp } from '../support/renderApp.js';
 
 const CAPTION = 'Rain on Market Street';
@@ -17,10 +18,6 @@ const EMPTY_FEED_TEXT = 'No photos yet — add friends or share your first photo
 
 let owner;
 let friend;
-
-async function pressControl(label) {
-  fireEvent.press(await screen.findByLabelText(label));
-}
 
 beforeEach(async () => {
   [owner, friend] = await createTestUsers(backend, 2);

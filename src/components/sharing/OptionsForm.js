@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormState, useWatch } from 'react-hook-form';
+import { useAlbum } from '../../hooks/useAlbum.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt.js';
+import { spacing } from '../../styles/tokens.js';
 import { areOptionsValid } from '../../uploads/shareOptions.js';
-import { FormScrollView } from '../FormScrollView.js';
-import { SubmitBar } from './SubmitBar.js';
-
-// Keeps the caret, the counter and the error message above the SubmitBar.
-const KEYBOARD_OFFSET = 128;
+import { FormWithSubmitBar } from '../FormWithSubmitBar.js';
 
 /**
  * The frame of a form whose values are some of a post's share options. After `onSubmit(values)`
@@ -19,33 +17,32 @@ export function OptionsForm({
   discardPrompt,
   onSubmit,
   onDone,
-  submitBar,
+  buttonProps,
   children,
 }) {
   const navigation = useNavigation();
   const isValid = useWatch({ control: form.control, compute: areOptionsValid });
   const { isDirty } = useFormState({ control: form.control });
+  const { album } = useAlbum(useWatch({ control: form.control, name: 'albumId' }));
   const skipPrompt = useDiscardPrompt(isDirty, discardPrompt);
 
   const [submitForm, isSubmitting] = useAsyncAction(async () => {
-    await onSubmit(form.getValues());
+    // The album's owner can widen it before a queued post arrives, so the visibility shown is sent.
+    await onSubmit({ ...form.getValues(), maxAlbumVisibility: album?.visibility ?? null });
     skipPrompt();
     if (navigation.isFocused()) (onDone ?? navigation.goBack)();
   });
 
   return (
-    <>
-      <FormScrollView bottomOffset={KEYBOARD_OFFSET} keyboardDismissMode="interactive">
-        {children}
-      </FormScrollView>
-      {submitBar ?? (
-        <SubmitBar
-          label={submitLabel}
-          isDisabled={!isValid}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
-      )}
-    </>
+    <FormWithSubmitBar
+      fieldGap={spacing.md}
+      label={submitLabel}
+      isDisabled={!isValid}
+      isLoading={isSubmitting}
+      onPress={submitForm}
+      {...buttonProps}
+    >
+      {children}
+    </FormWithSubmitBar>
   );
 }

@@ -2,6 +2,8 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppBar } from '../../components/AppBar.js';
+import { AppText } from '../../components/AppText.js';
+import { getJobErrorMessage } from '../../components/posts/getJobErrorMessage.js';
 import { JobImage } from '../../components/posts/JobImage.js';
 import { Screen } from '../../components/Screen.js';
 import { CaptionField } from '../../components/sharing/CaptionField.js';
@@ -19,9 +21,14 @@ export function EditUploadScreen({ route }) {
 
   return (
     <Screen>
-      <AppBar title="Share" />
+      <AppBar title="Edit post" />
       {job && (
         <OptionsForm form={form} submitLabel="Post" onSubmit={retryJob}>
+          {Boolean(job.lastError) && (
+            <AppText role="alert" variant="captionBold" color="error">
+              Couldn’t post. {getJobErrorMessage(job)}
+            </AppText>
+          )}
           <CaptionField
             control={form.control}
             photo={<JobImage job={job} style={StyleSheet.absoluteFill} />}

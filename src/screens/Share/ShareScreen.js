@@ -9,7 +9,6 @@ import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { CaptionField } from '../../components/sharing/CaptionField.js';
 import { OptionsForm } from '../../components/sharing/OptionsForm.js';
-import { SubmitBar } from '../../components/sharing/SubmitBar.js';
 import { useServices } from '../../hooks/useServices.js';
 import { selectUnsavedAlbum } from '../../store/albumChoices.js';
 import { selectDraft } from '../../store/draftsSlice.js';
@@ -36,10 +35,11 @@ export function ShareScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const { fileStore, gazetteer, haptics } = useServices();
   const userId = useSelector(selectUserId);
+  // A link can open an album over this screen, and editing a photo there deletes an unedited draft.
   const draft = useSelector((state) => selectDraft(state, draftId));
   const newAlbum = useSelector((state) => selectUnsavedAlbum(state, albumId)?.newAlbum ?? null);
   const form = useForm({
-    defaultValues: createShareOptions({ albumId, newAlbum, location: draft.location }),
+    defaultValues: createShareOptions({ albumId, newAlbum, location: draft?.location ?? null }),
   });
   const getExport = useDraftExport(draftId);
 
@@ -56,7 +56,7 @@ export function ShareScreen({ navigation, route }) {
     else navigation.popTo('Tabs', { screen: 'Feed' });
   }
 
-  const photoUri = fileStore.getUri(draft.thumbnailPath ?? draft.sourcePath);
+  const photoUri = draft && fileStore.getUri(draft.thumbnailPath ?? draft.sourcePath);
   const openSignIn = () => navigation.navigate('SignIn', { shouldReturn: true });
 
   return (
@@ -68,7 +68,7 @@ export function ShareScreen({ navigation, route }) {
       <OptionsForm
         form={form}
         submitLabel="Post"
-        submitBar={userId ? null : <SubmitBar label="Sign in to post" onPress={openSignIn} />}
+        buttonProps={userId ? null : { label: 'Sign in to post', onPress: openSignIn }}
         discardPrompt={DISCARD_PROMPT}
         onSubmit={postPhoto}
         onDone={showUpload}

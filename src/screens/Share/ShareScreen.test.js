@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
 import { CodedError, ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { createFakePostsApi } from '../../../tests/support/fakePostsApi.js';
+import { pressControl } from '../../../tests/support/pressControl.js';
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
 import { createDraft } from '../../store/draftThunks.js';
 import { saveIsWifiOnly } from '../../store/preferencesSlice.js';
@@ -34,10 +35,6 @@ async function renderShare({ userId = 'maya', albumId, location = null } = {}) {
   renderScreen(ROUTES, { params: { draftId: draft.id, albumId }, dependencies });
   await act(async () => {});
   return dependencies;
-}
-
-async function pressControl(label) {
-  fireEvent.press(await screen.findByLabelText(label));
 }
 
 const typeCaption = (text) => fireEvent.changeText(screen.getByLabelText('Caption'), text);
@@ -92,6 +89,12 @@ it('starts with the audience of the album that it was opened from', async () => 
   expect(screen.getByText('Only the album’s members can see this photo.')).toBeOnTheScreen();
 });
 
+it('limits the post to the album visibility that was shown', async () => {
+  const { api } = await renderShare({ albumId: THEOS_ALBUM.id });
+
+  expect(await postAndGetOptions(api)).toMatchObject({ maxAlbumVisibility: 'members' });
+});
+
 it('takes a photo out of another user’s album after Friends is confirmed', async () => {
   const { api } = await renderShare({ albumId: THEOS_ALBUM.id });
   fireEvent.press(screen.getByLabelText('Friends'));
@@ -128,6 +131,14 @@ it('keeps the caption when the disk is full', async () => {
   await pressControl('Post');
 
   await screen.findByText(/storage may be full/);
+  expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Rain');
+});
+
+it('keeps the caption when a newer draft replaces its unedited draft', async () => {
+  const { store } = await renderShare();
+  typeCaption('Rain');
+  await act(() => store.dispatch(createDraft({ ...PHOTO, path: 'photos/b.jpg' })));
+
   expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Rain');
 });
 

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { requestConfirmation } from '../../components/ConfirmDialog.js';
 import { IconButton } from '../../components/IconButton.js';
+import { getJobErrorMessage } from '../../components/posts/getJobErrorMessage.js';
 import { JOB_STATE_LABELS } from '../../components/posts/jobStateLabels.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { showErrorToast } from '../../components/Toasts.js';
@@ -19,7 +20,7 @@ import {
 } from '../../store/uploadsSlice.js';
 import { spacing } from '../../styles/tokens.js';
 import { canUseNetwork, JobState, MAX_ATTEMPT_COUNT } from '../../uploads/uploadJob.js';
-import { getErrorMessage } from '../../utilities/errorMessages.js';
+import { formatCount } from '../../utilities/formatCount.js';
 import { JobCard } from './JobCard.js';
 
 // The errors of posts.create that another album would avoid.
@@ -29,11 +30,6 @@ const ALBUM_ERROR_CODES = [
   ErrorCode.BLOCKED,
   ErrorCode.ALBUM_LIMIT,
 ];
-const JOB_ERROR_MESSAGES = {
-  [ErrorCode.NETWORK]: 'Couldn’t reach the server.',
-  [ErrorCode.INTERNAL]: 'The server had a problem.',
-  [ErrorCode.NOT_FOUND]: 'The album is private or was removed.',
-};
 
 const CANCEL_CONFIRMATION = {
   title: 'Cancel this upload?',
@@ -48,6 +44,13 @@ const CELLULAR_CONFIRMATION = {
   confirmLabel: 'Upload now',
   cancelLabel: 'Wait for Wi-Fi',
 };
+
+// A failed job makes no more attempts, so its text leaves out the maximum.
+function describeAttempts({ state, attempts }) {
+  return state === JobState.FAILED
+    ? formatCount(attempts, 'try', 'tries')
+    : `${attempts} of ${MAX_ATTEMPT_COUNT} tries`;
+}
 
 export function PendingJobCard({ job }) {
   const dispatch = useDispatch();
@@ -99,11 +102,11 @@ export function PendingJobCard({ job }) {
         <AppText variant="captionBold" color={hasFailed ? 'error' : 'warning'}>
           {needsWifi && !hasFailed ? 'Waiting for Wi-Fi' : JOB_STATE_LABELS[job.state]}
         </AppText>
-        {job.attempts > 0 && ` · ${job.attempts} of ${MAX_ATTEMPT_COUNT} tries`}
+        {job.attempts > 0 && ` · ${describeAttempts(job)}`}
       </AppText>
       {Boolean(job.lastError) && (
         <AppText variant="caption" color="textSecondary">
-          {JOB_ERROR_MESSAGES[job.lastError] ?? getErrorMessage({ errorCode: job.lastError })}
+          {getJobErrorMessage(job)}
         </AppText>
       )}
       <View style={styles.actions}>
