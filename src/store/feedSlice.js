@@ -17,6 +17,14 @@ function mergePost(state, { audience, ...post }) {
   state.postsById[post.id] = Object.assign(state.postsById[post.id] ?? { isLiked: false }, post);
 }
 
+// Photo detail opens from this copy, so a post that has left the feed must not stay in it.
+function removeUnlistedPosts(state) {
+  const listedIds = new Set(state.entries.map(({ id }) => id));
+  for (const postId of Object.keys(state.postsById)) {
+    if (!listedIds.has(postId)) delete state.postsById[postId];
+  }
+}
+
 const feedSlice = createSlice({
   name: 'feed',
   initialState,
@@ -34,6 +42,7 @@ const feedSlice = createSlice({
       const olderEntries = lastIndex === -1 ? [] : loadedEntries.slice(lastIndex + 1);
       state.entries = [...entries, ...olderEntries];
       if (olderEntries.length === 0) state.hasMore = isFullPage;
+      removeUnlistedPosts(state);
     },
     olderEntriesReceived(state, { payload: { afterId, entries } }) {
       if (state.entries?.at(-1)?.id !== afterId) return;

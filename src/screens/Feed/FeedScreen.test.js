@@ -6,7 +6,7 @@ import {
   createPostDocument,
 } from '../../../tests/support/fakePostsApi.js';
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
-import { startFeed } from '../../store/feedSlice.js';
+import { selectFeedPost, startFeed } from '../../store/feedSlice.js';
 import { setAccount, setGrants, setIsOnline } from '../../store/sessionSlice.js';
 import { FeedScreen } from './FeedScreen.js';
 
@@ -129,6 +129,13 @@ describe('cache', () => {
     backend.updateData({ posts: backend.data.posts.slice(1) });
 
     await waitFor(() => expect(readCachedIds(services)).toEqual(['post1']));
+  });
+
+  it('drops the copy of an off-screen post that leaves the feed', async () => {
+    const { store, backend } = await renderFeed({ postCount: 30 });
+    await act(async () => backend.updateData({ posts: backend.data.posts.slice(0, 29) }));
+
+    expect(selectFeedPost(store.getState(), 'post29')).toBeUndefined();
   });
 
   it('is cleared with the image cache on sign-out', async () => {
