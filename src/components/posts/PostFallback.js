@@ -37,5 +37,5 @@ export function PostFallback({ isUnavailable, error, retry }) {
   if (error || !isOnline) {
     return <ErrorState error={error ?? { errorCode: ErrorCode.NETWORK }} onRetry={retry} />;
   }
-  return <PostSkeleton />;
+  return <PostSkeleton isPhotoFirst />;
 }

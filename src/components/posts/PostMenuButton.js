@@ -12,6 +12,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useDispatch, useSelector } from 'react-redux';
 import { useActionMenu } from '../../hooks/useActionMenu.js';
 import { useBlock } from '../../hooks/useBlock.js';
+import { usePermissionErrorHandler } from '../../hooks/usePermissionErrorHandler.js';
 import { useRemoveFromAlbum } from '../../hooks/useRemoveFromAlbum.js';
 import { useReport } from '../../hooks/useReport.js';
 import { useSendMenu } from '../../hooks/useSendMenu.js';
@@ -39,8 +40,9 @@ export function PostMenuButton({ post, album, onRemoved, ...buttonProps }) {
   const showActionMenu = useActionMenu();
   const { openPostSendMenu } = useSendMenu();
   const removeFromAlbum = useRemoveFromAlbum();
-  const report = useReport();
-  const block = useBlock();
+  const sendReport = useReport();
+  const blockUser = useBlock();
+  const handleSaveError = usePermissionErrorHandler();
 
   const openScreen = (routeName) => navigation.navigate(routeName, { postId: post.id });
   const notifyIfRemoved = (isRemoved) => isRemoved && onRemoved?.();
@@ -73,7 +75,7 @@ export function PostMenuButton({ post, album, onRemoved, ...buttonProps }) {
     {
       label: 'Save to gallery',
       icon: Download,
-      onPress: () => saveToGallery().catch(showErrorToast),
+      onPress: () => saveToGallery().catch(handleSaveError),
     },
     {
       label: 'Delete photo',
@@ -93,13 +95,13 @@ export function PostMenuButton({ post, album, onRemoved, ...buttonProps }) {
       label: 'Report photo',
       icon: Flag,
       isDestructive: true,
-      onPress: () => report('post', post.id).then(notifyIfRemoved),
+      onPress: () => sendReport('post', post.id).then(notifyIfRemoved),
     },
     userId && {
       label: 'Block this person',
       icon: Ban,
       isDestructive: true,
-      onPress: () => block(post.ownerId).then(notifyIfRemoved),
+      onPress: () => blockUser(post.ownerId).then(notifyIfRemoved),
     },
   ];
 

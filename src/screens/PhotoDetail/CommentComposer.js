@@ -15,13 +15,21 @@ import { getLengthError } from '../../utilities/getLengthError.js';
 const COUNTER_THRESHOLD = MAX_COMMENT_LENGTH * 0.8;
 const DISCARD_PROMPT = { title: 'Discard your comment?', message: 'It hasn’t been sent yet.' };
 
+const SENDING_PROMPT = {
+  title: 'Your comment is still sending',
+  message: 'If you leave and it doesn’t go through, its text will be lost.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+};
+
 export function CommentComposer({ inputRef, onSend }) {
   const [text, setText] = useState('');
   const [sendError, setSendError] = useState(null);
+  const [sendingCount, setSendingCount] = useState(0);
   const body = text.trim();
   const lengthError = getLengthError(body, MAX_COMMENT_LENGTH);
   const errorMessage = lengthError ?? (sendError && `Not sent. ${getErrorMessage(sendError)}`);
-  useDiscardPrompt(body !== '', DISCARD_PROMPT);
+  useDiscardPrompt(body !== '' || sendingCount > 0, body ? DISCARD_PROMPT : SENDING_PROMPT);
 
   function changeText(value) {
     setText(value);
@@ -30,12 +38,14 @@ export function CommentComposer({ inputRef, onSend }) {
 
   async function sendText() {
     changeText('');
+    setSendingCount((count) => count + 1);
     try {
       await onSend(body);
     } catch (error) {
       setText((newerText) => (newerText ? `${body}\n${newerText}` : body));
       setSendError(error);
     }
+    setSendingCount((count) => count - 1);
   }
 
   const isCounterVisible = countGraphemes(body) > COUNTER_THRESHOLD;

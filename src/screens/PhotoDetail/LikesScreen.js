@@ -14,7 +14,7 @@ const renderLike = ({ item }) => (
   <UserRow userId={item.userId} detail={formatRelativeTime(item.createdAt)} />
 );
 
-function LikeList({ postId }) {
+function LikeList({ postId, onBack }) {
   const { likes, isLoading, error, retry, loadMore } = useLikes(postId);
 
   if (error) return <ErrorState error={error} onRetry={retry} />;
@@ -24,6 +24,7 @@ function LikeList({ postId }) {
         icon={Heart}
         title="No likes yet"
         message="People who like this photo show up here."
+        actions={[{ label: 'Back to photo', onPress: onBack }]}
       />
     );
   }
@@ -37,12 +38,12 @@ function LikeList({ postId }) {
   );
 }
 
-export function LikesScreen({ route }) {
+export function LikesScreen({ navigation, route }) {
   return (
     <Screen>
       <AppBar title="Likes" />
       <OfflineBanner />
-      <LikeList postId={route.params.postId} />
+      <LikeList postId={route.params.postId} onBack={() => navigation.goBack()} />
     </Screen>
   );
 }

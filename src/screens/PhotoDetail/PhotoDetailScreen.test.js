@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ActionSheetIOS } from 'react-native';
+import { CodedError, ErrorCode } from '../../../functions/shared/errorCodes.js';
+import { chooseMenuAction } from '../../../tests/support/actionMenu.js';
 import {
   createFakePostsApi,
   createNetworkError,
@@ -11,8 +13,9 @@ import { PhotoDetailScreen } from './PhotoDetailScreen.js';
 async function renderPhotoDetail({ ownerId = 'theo', comments = [] } = {}) {
   const { api } = createFakePostsApi({ posts: [createPostDocument(0, { ownerId })], comments });
   const dependencies = createTestDependencies({ userId: 'maya', api });
-  renderScreen({ PhotoDetail: PhotoDetailScreen }, { params: { postId: 'post0' }, dependencies });
-  await act(async () => {});
+  const routes = { Tabs: () => null, PhotoDetail: PhotoDetailScreen };
+  const { navigation } = renderScreen(routes, { dependencies });
+  await act(async () => navigation.navigate('PhotoDetail', { postId: 'post0' }));
   return dependencies;
 }
 
@@ -38,6 +41,29 @@ it('keeps the text of a comment that fails to send', async () => {
 
   expect(screen.getByText(/^Not sent/)).toBeOnTheScreen();
   expect(getCommentField()).toHaveDisplayValue('Lovely');
+});
+
+it('asks before closing while a comment is being sent', async () => {
+  const { api } = await renderPhotoDetail();
+  api.comments.createComment.mockReturnValue(new Promise(() => {}));
+  fireEvent.changeText(getCommentField(), 'Lovely');
+  fireEvent.press(screen.getByLabelText('Send comment'));
+
+  fireEvent.press(screen.getByLabelText('Back'));
+
+  expect(await screen.findByText('Your comment is still sending')).toBeOnTheScreen();
+});
+
+it('offers the system settings when saving to the gallery is refused', async () => {
+  const { services } = await renderPhotoDetail({ ownerId: 'maya' });
+  services.mediaStore.download = async () => Uint8Array.of(1);
+  services.photoLibrary.saveToGallery = () =>
+    Promise.reject(new CodedError(ErrorCode.GALLERY_PERMISSION_DENIED, 'status is denied'));
+
+  fireEvent.press(screen.getByLabelText('Photo options'));
+  await chooseMenuAction('Save to gallery');
+
+  expect(await screen.findByLabelText('Open settings')).toBeOnTheScreen();
 });
 
 it('resends a failed comment under the same id', async () => {

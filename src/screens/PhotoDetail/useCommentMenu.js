@@ -24,8 +24,8 @@ export function useCommentMenu(postOwnerId) {
   const { systemShare } = useServices();
   const userId = useSelector(selectUserId);
   const showActionMenu = useActionMenu();
-  const report = useReport();
-  const block = useBlock();
+  const sendReport = useReport();
+  const blockUser = useBlock();
 
   async function copyText(text) {
     await systemShare.copyText(text);
@@ -52,13 +52,13 @@ export function useCommentMenu(postOwnerId) {
           label: 'Report comment',
           icon: Flag,
           isDestructive: true,
-          onPress: () => report('comment', id),
+          onPress: () => sendReport('comment', id),
         },
         canReport && {
           label: 'Block this person',
           icon: Ban,
           isDestructive: true,
-          onPress: () => block(authorId),
+          onPress: () => blockUser(authorId),
         },
       ],
     });

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { requestConfirmation } from '../../components/ConfirmDialog.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { usePermissionErrorHandler } from '../../hooks/usePermissionErrorHandler.js';
 import { useApi, useServices } from '../../hooks/useServices.js';
 import { saveAvatar } from '../../store/saveAvatar.js';
 import { spacing } from '../../styles/tokens.js';
@@ -13,11 +14,12 @@ export function AvatarEditor({ user }) {
   const api = useApi();
   const dispatch = useDispatch();
   const { photoLibrary } = useServices();
+  const handleError = usePermissionErrorHandler();
 
   const [changeAvatar, isChanging] = useAsyncAction(async () => {
     const pickedPhoto = await photoLibrary.pickAvatar();
     if (pickedPhoto) await dispatch(saveAvatar(pickedPhoto));
-  });
+  }, handleError);
   const [removeAvatar, isRemoving] = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Remove your profile photo?',
