@@ -16,12 +16,12 @@ export function CreditsScreen() {
       <FormScrollView>
         <AppText color="textSecondary">Dapple is built on freely shared work.</AppText>
         <RowGroup>
-          {CREDITS.map(({ title, detail, url }) => (
+          {CREDITS.map(({ title, detail, license, url }) => (
             <Row
               key={title}
               role="link"
               label={title}
-              detail={detail}
+              detail={`${detail}\n${license}`}
               onPress={() => openUrl(url)}
             />
           ))}
