@@ -16,6 +16,7 @@ export const ACTION_CASES = {
     wrongUser: ['friend', 'notOwner'],
   },
   'accounts.getProfile': { input: { userId: '{owner}' }, isPublic: true },
+  'accounts.listFriends': { input: { userId: '{owner}' }, isPublic: true },
   'accounts.search': { input: { text: 'maya' } },
   'accounts.requestSignInLink': { input: { email: 'maya@example.com' }, isPublic: true },
   'accounts.redeemSignInLink': { input: { code: 'code' }, isPublic: true },
