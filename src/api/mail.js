@@ -3,7 +3,10 @@ import { subscribeToQuery } from './snapshots.js';
 
 export function createMailApi({ firestore, callAction }) {
   return {
-    /** Resolves to `{ failedRecipients }`. A repeat with the same `mailId` sends only to those. */
+    /**
+     * Resolves to `{ failedRecipients, isInProgress }`. A repeat with the same `mailId` sends only
+     * to the failed recipients, and `isInProgress` is true while an earlier call is still sending.
+     */
     sendMail: (mailId, mail) => callAction('mail.send', { mailId, ...mail }),
 
     retryMail: (mailId) => callAction('mail.retry', { mailId }),

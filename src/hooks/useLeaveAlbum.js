@@ -4,21 +4,27 @@ import { showToast } from '../components/Toasts.js';
 import { useAsyncAction } from './useAsyncAction.js';
 import { useApi } from './useServices.js';
 
+const CONFIRMATION = {
+  title: 'Leave this album?',
+  message:
+    'You’ll need a new invitation to rejoin. Your photos stay in it until you take them out.',
+  confirmLabel: 'Leave',
+  isDestructive: true,
+};
+
 /** Returns `[leaveAlbum, isLeaving]`. Leaving asks first, then returns to the Albums tab. */
 export function useLeaveAlbum(albumId) {
   const api = useApi();
   const navigation = useNavigation();
-  return useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Leave this album?',
-      message:
-        'You’ll need a new invitation to rejoin. Your photos stay in it until you take them out.',
-      confirmLabel: 'Leave',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  const [leaveAlbum, isLeaving] = useAsyncAction(async () => {
     await api.albums.leaveAlbum(albumId);
     showToast('You left the album');
-    navigation.popTo('Tabs', { screen: 'Albums' });
+    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Albums' });
   });
+
+  async function confirmLeaving() {
+    if (await requestConfirmation(CONFIRMATION)) await leaveAlbum();
+  }
+
+  return [confirmLeaving, isLeaving];
 }

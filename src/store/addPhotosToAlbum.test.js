@@ -7,7 +7,9 @@ import { createMemoryKeyValueStore } from '../../tests/support/memoryKeyValueSto
 import { addPhotosToAlbum } from './addPhotosToAlbum.js';
 import { createStore } from './createStore.js';
 import { setAccount } from './sessionSlice.js';
-import { selectPendingJobs, startUploads } from './uploadsSlice.js';
+import { enqueueUpload, selectPendingJobs, startUploads } from './uploadsSlice.js';
+
+const ALBUM = { id: 'trails', visibility: 'members' };
 
 async function createGeotaggedPhoto({ width = 64 } = {}) {
   const bytes = await sharp({ create: { width, height: 64, channels: 3, background: 'red' } })
@@ -18,7 +20,7 @@ async function createGeotaggedPhoto({ width = 64 } = {}) {
 }
 
 /** Adds `photos` while offline, so that their jobs stay in the queue. */
-async function addPhotos(photos, onProgress = () => {}) {
+async function addPhotos(photos, { onProgress, prepareQueue } = {}) {
   const fileStore = createMemoryFileStore();
   const services = {
     fileStore,
@@ -32,10 +34,11 @@ async function addPhotos(photos, onProgress = () => {}) {
   const store = createStore({ services, api: {} });
   store.dispatch(setAccount({ userId: 'maya' }));
   const stopUploads = await startUploads({ store, services });
+  await prepareQueue?.(store, fileStore);
 
   const pickedPhotos = await services.photoLibrary.pickPhotos({ maxCount: 50 });
   const errors = await store.dispatch(
-    addPhotosToAlbum(pickedPhotos, 'trails', () => onProgress(store)),
+    addPhotosToAlbum(pickedPhotos, ALBUM, () => onProgress?.(store)),
   );
   stopUploads();
   return {
@@ -50,6 +53,12 @@ it('queues 50 photos for the audience of the album', async () => {
 
   const expectedJob = { draftShareOptions: { albumId: 'trails', visibility: 'album' } };
   expect(jobs).toMatchObject(Array(50).fill(expectedJob));
+});
+
+it('limits a photo to the visibility that the album had when it was picked', async () => {
+  const { jobs } = await addPhotos([await createGeotaggedPhoto()]);
+
+  expect(jobs[0].draftShareOptions.maxAlbumVisibility).toBe('members');
 });
 
 it('queues neither the metadata nor the location of a picked file', async () => {
@@ -73,7 +82,19 @@ it('reports a rejected photo and continues with the next', async () => {
 it('queues nothing for a user who signs in during the import', async () => {
   const switchAccount = (store) => store.dispatch(setAccount({ userId: 'ken' }));
 
-  const { jobs } = await addPhotos([await createGeotaggedPhoto()], switchAccount);
+  const { jobs } = await addPhotos([await createGeotaggedPhoto()], { onProgress: switchAccount });
 
   expect(jobs).toEqual([]);
+});
+
+it('lets each upload create an album that the server does not have yet', async () => {
+  const shareOptions = { albumId: 'trails', newAlbum: { title: 'Trails' } };
+  async function prepareQueue(store, fileStore) {
+    await fileStore.writeBytes('first.jpg', new Uint8Array(1));
+    await store.dispatch(enqueueUpload({ path: 'first.jpg', shareOptions }));
+  }
+
+  const { jobs } = await addPhotos([await createGeotaggedPhoto()], { prepareQueue });
+
+  expect(jobs.map((job) => job.draftShareOptions)).toMatchObject([shareOptions, shareOptions]);
 });

@@ -1,9 +1,15 @@
 import { NotificationType } from '../../functions/shared/activity.js';
+import { isFeedDelivered } from '../../functions/shared/friendships.js';
 
 // A newer server can write types that this release has no sentence for.
 const KNOWN_TYPES = Object.values(NotificationType);
 
-/** Drops what the user cannot open or has reported, and whatever involves a blocked user. */
+/** Feed rules apply to earlier activity too. Only a type that follows them has a `friendship`. */
+function isAllowedByFeedRules({ friendship, actorId }) {
+  return friendship?.status !== 'accepted' || isFeedDelivered(friendship, actorId);
+}
+
+/** Drops what the user cannot open or has reported, and what a block or a feed rule excludes. */
 export function filterVisibleActivity(items, { hiddenUserIds, hiddenItemIds }) {
   const isBlocked = (userId) => hiddenUserIds.includes(userId);
   const isReported = (itemId) => hiddenItemIds.includes(itemId);
@@ -11,6 +17,7 @@ export function filterVisibleActivity(items, { hiddenUserIds, hiddenItemIds }) {
     .filter(({ type }) => KNOWN_TYPES.includes(type))
     .filter(({ isAvailable, commentId }) => isAvailable && !isReported(commentId))
     .filter(({ actorId, album }) => !isBlocked(actorId) && !isBlocked(album?.ownerId))
+    .filter(isAllowedByFeedRules)
     .map((item) => ({
       ...item,
       previewPosts: item.previewPosts.filter(({ id }) => !isReported(id)),

@@ -1,5 +1,13 @@
 import { filterVisibleActivity, getActivityRows } from './activityItems.js';
 
+const SEND_ONLY_FRIENDSHIP = {
+  status: 'accepted',
+  requesterId: 'ken',
+  addresseeId: 'maya',
+  requesterSends: true,
+  addresseeReceives: false,
+};
+
 function createItem(id, fields) {
   return {
     id,
@@ -18,6 +26,7 @@ describe('filterVisibleActivity', () => {
     ['an item by a blocked user', { actorId: 'blocked-user' }],
     ['an item in the album of a blocked user', { album: { ownerId: 'blocked-user' } }],
     ['a reported comment', { type: 'comment', commentId: 'reported-item' }],
+    ['an item by a friend whom the user set to send only', { friendship: SEND_ONLY_FRIENDSHIP }],
     ['an item of an unknown type', { type: 'addedInALaterRelease' }],
   ])('drops %s', (description, fields) => {
     const items = [createItem('hidden', fields), createItem('visible')];

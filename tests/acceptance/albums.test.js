@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { chooseMenuAction } from '../support/actionMenu.js';
 import { backend } from '../support/emulatorBackend.js';
@@ -107,14 +107,34 @@ it('takes an album out of Shared with me when the member leaves it', async () =>
   expect(await screen.findByText('Nothing shared yet')).toBeOnTheScreen();
 });
 
-it('does not name in Activity an album that has become private', async () => {
+it('removes an album from the open Activity screen when it becomes private', async () => {
   const albumId = await createTestAlbum(owner, { title: 'Surprise party' });
   await addAlbumMember(owner, albumId, otherUser);
-  await owner.call('albums.update', { albumId, visibility: 'private' });
   await renderApp({ user: otherUser });
+  await pressControl('Activity, unread');
+  await screen.findByLabelText('Maya Lind invited you to Surprise party');
 
-  await pressControl('Activity');
+  await owner.call('albums.update', { albumId, visibility: 'private' });
 
-  expect(await screen.findByLabelText('Maya Lind is now your friend')).toBeOnTheScreen();
-  expect(screen.queryByText(/Surprise party|invited you/)).toBeNull();
+  await waitFor(() => expect(screen.queryAllByText(/Surprise party/).length).toBe(0));
+  expect(screen.getByLabelText('Maya Lind is now your friend')).toBeOnTheScreen();
+});
+
+it('opens an album made offline from the Albums tab, and keeps it open once it is saved', async () => {
+  const { networkMonitor, photoLibrary } = await renderApp({ user: owner });
+  act(() => networkMonitor.setState({ isConnected: false }));
+  photoLibrary.setNextPhotos([{ bytes: await createJpeg() }]);
+  for (const label of ['New photo', 'Library', 'Share', 'Album, None', 'New album']) {
+    await pressControl(label);
+  }
+  fireEvent.changeText(await screen.findByLabelText('Album title'), 'Camping');
+  await pressControl('Create album');
+  await screen.findByLabelText('Album, Camping');
+  for (const label of ['Post', 'Albums', 'Camping, Members · Pending']) await pressControl(label);
+  await screen.findByLabelText('Your photo, Waiting for network');
+
+  act(() => networkMonitor.setState({ isConnected: true }));
+
+  expect(await screen.findByLabelText('Photo')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Invite')).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { doc, updateDoc } from 'firebase/firestore';
 import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
 import { SEED_ALBUMS } from '../../dev/seed/albums.js';
 import { SEED_POSTS } from '../../dev/seed/posts.js';
 import { openPhoto } from '../support/browserPhotoLibrary.js';
+import { tapMenuAction } from '../support/browserMenu.js';
 import { backend, getServerUrl } from '../support/emulatorBackend.js';
 import {
   addAlbumMember,
@@ -15,6 +15,7 @@ import {
   createTestUser,
 } from '../support/factories.js';
 import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
+import { updateAsAdmin } from '../support/updateAsAdmin.js';
 
 function createNamedUsers(...displayNames) {
   return Promise.all(displayNames.map((displayName) => createTestUser(backend, { displayName })));
@@ -72,7 +73,7 @@ test('sending an album link by e-mail', async ({ page }) => {
   async function openMailScreen() {
     await page.goto(`/albums/${SEED_ALBUMS.goldenHour.id}`);
     await getControl(page, 'Send album').tap();
-    await getControl(page, 'Send by e-mail').tap();
+    await tapMenuAction(page, 'Send by e-mail');
     await expect(getControl(page, 'Send by e-mail', 'heading')).toBeVisible();
   }
   await openMailScreen();
@@ -91,7 +92,7 @@ test('sending by e-mail', async ({ page }) => {
   await signIn(page, user);
   await page.goto(`/photos/${postId}`);
   await getControl(page, 'Send photo').tap();
-  await getControl(page, 'Send by e-mail').tap();
+  await tapMenuAction(page, 'Send by e-mail');
   await getControl(page, 'To', 'textbox').fill(`${address}; ines@example`);
   await getControl(page, 'Send').tap();
   await captureScreen(page, 'mail-invalid-address');
@@ -120,11 +121,8 @@ test('a post whose e-mail failed', async ({ page }) => {
   await page.goto(`/photos/${postId}`);
   await expect(page.getByText('E-mailed to 1 person')).toBeVisible();
 
-  // The emulator applies no rules to this token.
-  const adminClient = backend.createClient('owner');
   const failure = { status: 'failed', unsentRecipients: ['otto@example.com'] };
-  await updateDoc(doc(adminClient.firestore, 'mails', `${user.id}_${postId}`), failure);
-  await adminClient.close();
+  await updateAsAdmin(`mails/${user.id}_${postId}`, failure);
   await expect(getControl(page, 'Retry e-mail')).toBeVisible();
   await captureScreen(page, 'photo-mail-failed');
   await getControl(page, 'Retry e-mail').tap();
@@ -134,6 +132,8 @@ test('a post whose e-mail failed', async ({ page }) => {
 
 test('the album picker and recipients on the Share screen', async ({ page }) => {
   await signIn(page, TEST_ACCOUNTS.maya);
+  // Loads the covers, which are shown offline at the end.
+  await getControl(page, 'Albums', 'tab').tap();
   await openPhoto(page, 'red-bowl');
   await getControl(page, 'Share').tap();
   await getControl(page, 'Album, None').tap();
@@ -145,6 +145,16 @@ test('the album picker and recipients on the Share screen', async ({ page }) => 
   await getControl(page, 'E-mail, Add people').tap();
   await getControl(page, 'To', 'textbox').fill('walt@example.com, ines@example.com');
   await captureScreen(page, 'share-recipients');
+  await getControl(page, 'Done').tap();
+
+  // The post stays in this page's queue, so the seeded data does not change.
+  await page.context().setOffline(true);
+  await expect(page.getByText('It will post when you’re back')).toBeVisible();
+  await getControl(page, 'Post').tap();
+  await getControl(page, 'Albums', 'tab').tap();
+  await captureScreen(page, 'albums-pending');
+  await getControl(page, 'Kitchen colors, Members · Pending').tap();
+  await captureScreen(page, 'album-pending');
 });
 
 test('link pages', async ({ page }) => {

@@ -5,6 +5,8 @@ import {
   chooseSamplePhotos,
   setPermission,
 } from '../support/browserPhotoLibrary.js';
+import { captureWithText } from '../support/captureWithText.js';
+import { captureMenu, tapMenuAction } from '../support/browserMenu.js';
 import { backend, getServerUrl } from '../support/emulatorBackend.js';
 import { createTestAlbum, createTestUser } from '../support/factories.js';
 import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
@@ -21,20 +23,15 @@ async function openAlbum(page, album) {
   await expect(page.getByTestId('photo grid').getByTestId('skeleton')).toHaveCount(0);
 }
 
-async function captureWhenShown(page, text, name) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test('album lists', async ({ page }) => {
   await signIn(page, TEST_ACCOUNTS.maya);
   await getControl(page, 'Albums', 'tab').tap();
   await expect(getAlbumCard(page, SEED_ALBUMS.weekend)).toBeVisible();
   await captureScreen(page, 'albums-mine', WITH_SMALL_VARIANT);
   await getControl(page, 'Public', 'radio').tap();
-  await captureWhenShown(page, 'Newest', 'albums-public');
+  await captureWithText(page, 'Newest', 'albums-public');
   await getControl(page, 'Shared with me', 'radio').tap();
-  await captureWhenShown(page, '2 albums', 'albums-shared');
+  await captureWithText(page, '2 albums', 'albums-shared');
 
   await openAlbum(page, SEED_ALBUMS.longest);
   await captureScreen(page, 'album-longest-texts', WITH_SMALL_VARIANT);
@@ -48,15 +45,13 @@ test('an album and its settings', async ({ page }) => {
   await getControl(page, 'Albums', 'tab').tap();
   await openAlbum(page, SEED_ALBUMS.weekend);
   await captureScreen(page, 'album-owner', WITH_SMALL_VARIANT);
-  await getControl(page, 'Add photo').tap();
-  await captureScreen(page, 'album-add-menu');
-  await getControl(page, 'Cancel').tap();
-  await getControl(page, 'Send album').tap();
-  await captureScreen(page, 'album-send-menu');
-  await getControl(page, 'Cancel').tap();
+  await captureMenu(page, 'album-add-menu', () => getControl(page, 'Add photo').tap());
+  await tapMenuAction(page, 'Cancel');
+  await captureMenu(page, 'album-send-menu', () => getControl(page, 'Send album').tap());
+  await tapMenuAction(page, 'Cancel');
 
   await getControl(page, '4 members').tap();
-  await captureWhenShown(page, 'Viewer', 'album-members-owner');
+  await captureWithText(page, 'Viewer', 'album-members-owner');
   await getControl(page, 'Back').tap();
   await getControl(page, 'Album settings').tap();
   await captureScreen(page, 'album-settings-default', WITH_SMALL_VARIANT);
@@ -80,27 +75,27 @@ test('a first album, online and offline', async ({ page }) => {
   await signIn(page, user);
   await getControl(page, 'Albums', 'tab').tap();
   await getControl(page, 'Shared with me', 'radio').tap();
-  await captureWhenShown(page, 'Nothing shared yet', 'albums-shared-empty');
+  await captureWithText(page, 'Nothing shared yet', 'albums-shared-empty');
   await getControl(page, 'Mine', 'radio').tap();
-  await captureWhenShown(page, 'No albums yet', 'albums-empty');
+  await captureWithText(page, 'No albums yet', 'albums-empty');
   await getControl(page, 'Create an album').tap();
   await captureScreen(page, 'new-album-empty');
   await getControl(page, 'Create album').tap();
   await captureScreen(page, 'new-album-invalid');
 
   await page.goto(`/albums/${await createTestAlbum(user, { title: 'Coast walk' })}`);
-  await captureWhenShown(page, 'Tap Add photo', 'album-empty');
+  await captureWithText(page, 'Tap Add photo', 'album-empty');
   await getControl(page, 'Invite').tap();
-  await captureWhenShown(page, 'No friends to invite yet', 'album-invite-empty');
+  await captureWithText(page, 'No friends to invite yet', 'album-invite-empty');
   await getControl(page, 'Back').tap();
 
   async function openPhotoPicker() {
     await getControl(page, 'Add photo').tap();
-    await getControl(page, 'Add up to 50 as they are').tap();
+    await tapMenuAction(page, 'Add up to 50 as they are');
   }
   await setPermission(page, 'library', false);
   await openPhotoPicker();
-  await captureWhenShown(page, 'Open settings', 'album-permission-refused');
+  await captureWithText(page, 'Open settings', 'album-permission-refused');
   await getControl(page, 'Cancel').tap();
   await setPermission(page, 'library', true);
   await page.route('**/media/posts/**', () => {});
@@ -109,21 +104,21 @@ test('a first album, online and offline', async ({ page }) => {
   await expect(page.getByTestId('photo grid').locator('img')).toHaveCount(3);
   await openPhotoPicker();
   await choosePhotoFile(page, { name: 'a.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('x') });
-  await captureWhenShown(page, '1 photo couldn’t be added', 'album-uploading');
+  await captureWithText(page, '1 photo couldn’t be added', 'album-uploading');
   await getControl(page, 'Dismiss').tap();
 
   await page.context().setOffline(true);
-  await captureWhenShown(page, 'will upload later', 'album-offline');
+  await captureWithText(page, 'will upload later', 'album-offline');
   await getControl(page, 'Back').tap();
   await getControl(page, 'Albums', 'tab').tap();
   await captureScreen(page, 'albums-offline');
   await getControl(page, 'Public', 'radio').tap();
-  await captureWhenShown(page, 'No connection', 'albums-error');
+  await captureWithText(page, 'No connection', 'albums-error');
 });
 
 test('albums while signed out or without access', async ({ page }) => {
   await page.goto(`/albums/${SEED_ALBUMS.weekend.id}`);
-  await captureWhenShown(page, 'You don’t have access', 'album-denied-signed-out');
+  await captureWithText(page, 'You don’t have access', 'album-denied-signed-out');
   await getControl(page, 'Back to feed').tap();
   await getControl(page, 'Albums', 'tab').tap();
   await openAlbum(page, SEED_ALBUMS.goldenHour);
@@ -134,7 +129,7 @@ test('albums while signed out or without access', async ({ page }) => {
 
   await signIn(page, TEST_ACCOUNTS.ines);
   await page.goto(`/albums/${SEED_ALBUMS.weekend.id}`);
-  await captureWhenShown(page, 'You don’t have access', 'album-denied');
+  await captureWithText(page, 'You don’t have access', 'album-denied');
 });
 
 test('albums while loading', async ({ page }) => {

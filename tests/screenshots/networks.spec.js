@@ -2,10 +2,12 @@ import { randomInt } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { FAKE_APP_PASSWORD } from '../../dev/networks/hosts.js';
 import { captureWithText } from '../support/captureWithText.js';
+import { tapMenuAction } from '../support/browserMenu.js';
 import { backend } from '../support/emulatorBackend.js';
 import { createTestPost, createTestUser } from '../support/factories.js';
 import { createNetworkAccount } from '../support/networkAccounts.js';
 import { captureScreen, getControl, signIn, test } from '../support/playwright.js';
+import { updateAsAdmin } from '../support/updateAsAdmin.js';
 
 const WITH_SMALL = { hasSmallVariant: true };
 
@@ -61,7 +63,7 @@ test('cross-post statuses', async ({ page }) => {
   for (const account of accounts) await account.linkToUser(user);
   await blueskyAccount.revokeTokens();
   await pixelfedAccount.setFault('outage');
-  await createTestPost(user, {
+  const postId = await createTestPost(user, {
     bytes: await readFile('dev/sample-photos/dandelions.jpg'),
     caption: 'A whole field of wishes.',
     networks: ['mastodon', 'bluesky'],
@@ -73,7 +75,7 @@ test('cross-post statuses', async ({ page }) => {
   await captureWithText(page, 'Link again', 'photo-network-revoked', WITH_SMALL);
 
   await getControl(page, 'Photo options').tap();
-  await page.getByText('Change sharing').tap();
+  await tapMenuAction(page, 'Change sharing');
   await getControl(page, 'Pixelfed', 'switch').tap();
   await captureWithText(page, /Anyone can see posts on/, 'change-sharing-networks');
   await getControl(page, 'Save').tap();
@@ -81,7 +83,7 @@ test('cross-post statuses', async ({ page }) => {
   await pixelfedAccount.setFault('hang');
   await getControl(page, 'Retry Pixelfed').tap();
   await captureWithText(page, 'Sending to Pixelfed…', 'photo-network-sending');
-  // Shown once the request has timed out.
+  await updateAsAdmin(`crossPosts/${postId}_pixelfed`, { error: 'networkUnavailable' });
   await captureWithText(page, /keep trying/, 'photo-network-retrying');
   await pixelfedAccount.clearFault();
 

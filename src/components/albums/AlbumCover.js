@@ -2,7 +2,9 @@ import Images from 'lucide-react-native/icons/images';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectHiddenItemIds, selectHiddenUserIds } from '../../store/sessionSlice.js';
+import { selectPendingJobs } from '../../store/uploadsSlice.js';
 import { useTheme } from '../../styles/theme.js';
+import { JobImage } from '../posts/JobImage.js';
 import { PostImage } from '../posts/PostImage.js';
 
 function selectIsCoverHidden(state, { postId, storageKey }) {
@@ -12,8 +14,17 @@ function selectIsCoverHidden(state, { postId, storageKey }) {
   );
 }
 
-/** A square with the album's cover photo, or an icon. `style` gives its width and radius. */
-export function AlbumCover({ album: { cover }, iconSize = 22, style, children }) {
+function CoverFallback({ albumId, iconSize }) {
+  const { colors } = useTheme();
+  const job = useSelector((state) =>
+    selectPendingJobs(state).find(({ draftShareOptions }) => draftShareOptions.albumId === albumId),
+  );
+  if (job) return <JobImage job={job} style={StyleSheet.absoluteFill} />;
+  return <Images size={iconSize} color={colors.primaryText} />;
+}
+
+/** A square with the album's cover, a pending upload or an icon. `style` gives its size. */
+export function AlbumCover({ album: { id, cover }, iconSize = 22, style, children }) {
   const { colors } = useTheme();
   const hasPhoto = useSelector((state) => Boolean(cover) && !selectIsCoverHidden(state, cover));
   return (
@@ -21,7 +32,7 @@ export function AlbumCover({ album: { cover }, iconSize = 22, style, children })
       {hasPhoto ? (
         <PostImage post={cover} rendition="thumbnail" style={StyleSheet.absoluteFill} />
       ) : (
-        <Images size={iconSize} color={colors.primaryText} />
+        <CoverFallback albumId={id} iconSize={iconSize} />
       )}
       {children}
     </View>

@@ -1,7 +1,4 @@
-import {
-  MAX_ALBUM_DESCRIPTION_LENGTH,
-  MAX_ALBUM_TITLE_LENGTH,
-} from '../../../functions/shared/limits.js';
+import { MAX_ALBUM_TITLE_LENGTH } from '../../../functions/shared/limits.js';
 import { getLengthError } from '../../utilities/getLengthError.js';
 
 export const DEFAULT_ALBUM_VISIBILITY = 'members';
@@ -11,10 +8,6 @@ export const TITLE_RULES = {
     isPresent: (title) => title.trim() !== '' || 'Give the album a title.',
     isWithinLimit: (text) => getLengthError(text, MAX_ALBUM_TITLE_LENGTH),
   },
-};
-
-export const DESCRIPTION_RULES = {
-  validate: (text) => getLengthError(text, MAX_ALBUM_DESCRIPTION_LENGTH),
 };
 
 export function getDefaultContributorMode(visibility) {

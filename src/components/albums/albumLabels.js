@@ -2,6 +2,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Heart from 'lucide-react-native/icons/heart';
 import Lock from 'lucide-react-native/icons/lock';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { isAlbumSaved } from '../../store/albumChoices.js';
 import { formatCount } from '../../utilities/formatCount.js';
 
 export const ALBUM_VISIBILITY_LABELS = {
@@ -25,6 +26,7 @@ export const ALBUM_VISIBILITY_LABELS = {
 
 export const ROLE_LABELS = { owner: 'Owner', contributor: 'Contributor', viewer: 'Viewer' };
 
-export function getAlbumSummary({ visibility, photoCount }) {
-  return `${ALBUM_VISIBILITY_LABELS[visibility].label} · ${formatCount(photoCount, 'photo')}`;
+export function getAlbumSummary(album) {
+  const contents = isAlbumSaved(album) ? formatCount(album.photoCount, 'photo') : 'Pending';
+  return `${ALBUM_VISIBILITY_LABELS[album.visibility].label} · ${contents}`;
 }

@@ -1,26 +1,15 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { NETWORK_IDS, NETWORKS } from '../../../functions/shared/networks.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useTheme } from '../../styles/theme.js';
-import { spacing } from '../../styles/tokens.js';
-import { AppText } from '../AppText.js';
 import { Button } from '../Button.js';
 import { Card } from '../Card.js';
+import { DeliveryStatusRow } from '../DeliveryStatusRow.js';
 import { describeCrossPost } from './describeCrossPost.js';
 import { LinkButton } from './LinkButton.js';
 import { RetryButton } from './RetryButton.js';
 import { useCrossPosts } from './useCrossPosts.js';
 import { useLinkedNetworks } from './useLinkedNetworks.js';
-
-function StatusIcon({ status }) {
-  const { colors } = useTheme();
-  if (status === 'sent') return <CircleCheck size={20} color={colors.success} />;
-  if (status === 'failed') return <CircleAlert size={20} color={colors.error} />;
-  return <ActivityIndicator color={colors.textSecondary} />;
-}
 
 function ViewButton({ crossPost: { network, externalUrl } }) {
   const { system } = useServices();
@@ -59,16 +48,14 @@ export function CrossPostStatus({ postId }) {
   return (
     <Card style={styles.card}>
       {orderedCrossPosts.map((crossPost) => (
-        <View key={crossPost.network} style={styles.row}>
-          <View>
-            <StatusIcon status={crossPost.status} />
-          </View>
-          <AppText aria-live="polite" style={styles.message}>
-            {describeCrossPost(crossPost)}
-          </AppText>
+        <DeliveryStatusRow
+          key={crossPost.network}
+          status={crossPost.status}
+          message={describeCrossPost(crossPost)}
+        >
           {Boolean(crossPost.externalUrl) && <ViewButton crossPost={crossPost} />}
           {crossPost.status === 'failed' && <FailureActions crossPost={crossPost} />}
-        </View>
+        </DeliveryStatusRow>
       ))}
     </Card>
   );
@@ -76,6 +63,4 @@ export function CrossPostStatus({ postId }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 44 },
-  message: { flex: 1, fontSize: 14, paddingVertical: spacing.xs },
 });

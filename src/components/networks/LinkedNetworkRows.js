@@ -7,9 +7,9 @@ import { RowGroup } from '../RowGroup.js';
 import { showToast } from '../Toasts.js';
 import { NetworkRows } from './NetworkRows.js';
 
-/** A zero-width space makes a long `@name@server` wrap before the server. */
-function addLineBreakHint(accountName = '') {
-  return accountName.replace(/(.)@/, '$1\u200B@');
+/** Zero-width spaces make a long `@name@server` wrap before an `@` or a period. */
+function addLineBreakHints(accountName = '') {
+  return accountName.replace(/(.)([@.])/g, '$1\u200B$2');
 }
 
 function UnlinkButton({ network }) {
@@ -48,7 +48,7 @@ export function LinkedNetworkRows() {
     <RowGroup>
       <NetworkRows
         getLinkedRowProps={(link) => ({
-          detail: addLineBreakHint(link.accountName),
+          detail: addLineBreakHints(link.accountName),
           trailing: renderUnlinkButton(link),
         })}
         renderRevokedAction={renderUnlinkButton}

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen.js';
 import { useAlbum } from '../../hooks/useAlbum.js';
 import { useAlbumPosts } from '../../hooks/usePostLists.js';
 import { useRemoveFromAlbum } from '../../hooks/useRemoveFromAlbum.js';
+import { isAlbumSaved } from '../../store/albumChoices.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import { AlbumBarButtons } from './AlbumBarButtons.js';
 import { AlbumHeader } from './AlbumHeader.js';
@@ -52,7 +53,10 @@ export function AlbumDetailScreen({ route }) {
   const { album, ...albumStatus } = useAlbum(route.params.albumId);
   return (
     <Screen>
-      <AppBar title="Album" trailing={album && <AlbumBarButtons album={album} />} />
+      <AppBar
+        title="Album"
+        trailing={album && isAlbumSaved(album) && <AlbumBarButtons album={album} />}
+      />
       <OfflineBanner message="You’re offline. Photos you add will upload later." />
       {album ? <AlbumPhotos key={album.id} album={album} /> : <AlbumPlaceholder {...albumStatus} />}
     </Screen>

@@ -7,6 +7,7 @@ import { AlbumSummary } from '../../components/albums/AlbumSummary.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Chip } from '../../components/Chip.js';
+import { isAlbumSaved } from '../../store/albumChoices.js';
 import { spacing } from '../../styles/tokens.js';
 import { AlbumPeople } from './AlbumPeople.js';
 import { ImportStatus } from './ImportStatus.js';
@@ -21,7 +22,7 @@ const MAX_DISPLAY_TITLE_LENGTH = 40;
 
 export function AlbumHeader({ album, isOwner, canAddPhotos }) {
   const navigation = useNavigation();
-  const { openAddMenu, ...importStatus } = useAddPhotos(album.id);
+  const { openAddMenu, ...importStatus } = useAddPhotos(album);
   const { id: albumId, title, description, lat, lng, placeName } = album;
 
   return (
@@ -40,7 +41,13 @@ export function AlbumHeader({ album, isOwner, canAddPhotos }) {
         />
       </View>
       <View style={styles.people}>
-        <AlbumPeople album={album} />
+        {isAlbumSaved(album) ? (
+          <AlbumPeople album={album} />
+        ) : (
+          <AppText variant="caption" color="textSecondary" style={styles.note}>
+            You can invite people once the first photo is posted.
+          </AppText>
+        )}
         {Boolean(placeName) && (
           <Chip
             icon={MapPin}
@@ -63,7 +70,7 @@ export function AlbumHeader({ album, isOwner, canAddPhotos }) {
             style={styles.button}
             onPress={openAddMenu}
           />
-          {isOwner && (
+          {isOwner && isAlbumSaved(album) && (
             <Button
               label="Invite"
               icon={UserRoundPlus}
@@ -90,6 +97,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
+  note: { marginBottom: spacing.xs },
   buttons: { flexDirection: 'row', gap: spacing.md },
   button: { flex: 1, minHeight: 46, paddingHorizontal: spacing.sm },
 });

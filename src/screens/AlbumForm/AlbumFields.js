@@ -1,12 +1,11 @@
-import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useController } from 'react-hook-form';
 import { MAX_ALBUM_DESCRIPTION_LENGTH } from '../../../functions/shared/limits.js';
-import { DESCRIPTION_RULES, TITLE_RULES } from '../../components/albums/albumForm.js';
+import { TITLE_RULES } from '../../components/albums/albumForm.js';
 import { ALBUM_VISIBILITY_LABELS } from '../../components/albums/albumLabels.js';
-import { CharacterCounter } from '../../components/CharacterCounter.js';
 import { ChoiceField } from '../../components/ChoiceField.js';
 import { FormField } from '../../components/FormField.js';
 import { LocationRow } from '../../components/location/LocationRow.js';
+import { OptionalTextField } from '../../components/OptionalTextField.js';
 import { RowGroup } from '../../components/RowGroup.js';
 
 const CONTRIBUTOR_CHOICES = {
@@ -16,7 +15,6 @@ const CONTRIBUTOR_CHOICES = {
 };
 
 export function AlbumFields({ control, onVisibilityChange }) {
-  const description = useWatch({ control, name: 'description' });
   const { field: visibility } = useController({ control, name: 'visibility' });
   const { field: contributorMode } = useController({ control, name: 'contributorMode' });
   const { field: location } = useController({ control, name: 'location' });
@@ -37,16 +35,11 @@ export function AlbumFields({ control, onVisibilityChange }) {
         placeholder="Summer road trip"
         enterKeyHint="done"
       />
-      <FormField
+      <OptionalTextField
         control={control}
         name="description"
-        rules={DESCRIPTION_RULES}
         label="Description"
-        isLabelVisible
-        placeholder="Optional"
-        multiline
-        inputStyle={styles.description}
-        footer={<CharacterCounter text={description} maxLength={MAX_ALBUM_DESCRIPTION_LENGTH} />}
+        maxLength={MAX_ALBUM_DESCRIPTION_LENGTH}
       />
       <ChoiceField
         label="Who can see it"
@@ -68,7 +61,3 @@ export function AlbumFields({ control, onVisibilityChange }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  description: { minHeight: 64 },
-});

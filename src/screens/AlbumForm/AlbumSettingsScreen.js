@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { AlbumPlaceholder } from '../../components/albums/AlbumPlaceholder.js';
 import { AppBar } from '../../components/AppBar.js';
 import { Button } from '../../components/Button.js';
 import { requestConfirmation } from '../../components/ConfirmDialog.js';
-import { FormScrollView } from '../../components/FormScrollView.js';
+import { FormWithSubmitBar } from '../../components/FormWithSubmitBar.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { showToast } from '../../components/Toasts.js';
@@ -15,13 +14,27 @@ import { useAlbum } from '../../hooks/useAlbum.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt.js';
 import { useApi } from '../../hooks/useServices.js';
-import { spacing } from '../../styles/tokens.js';
 import { AlbumFields } from './AlbumFields.js';
 import { confirmVisibilityChange } from './confirmVisibilityChange.js';
+
+const DELETION_CONFIRMATION = {
+  title: 'Delete this album?',
+  message:
+    'Everyone keeps their own photos. Those shared only with this album become private. This can’t be undone.',
+  confirmLabel: 'Delete',
+  isDestructive: true,
+};
 
 function getFormValues({ title, description, visibility, contributorMode, lat, lng, placeName }) {
   const location = lat === null ? null : { lat, lng, placeName };
   return { title, description, visibility, contributorMode, location };
+}
+
+/** An unedited value is not sent: it can be older than the server's, and undo a later change. */
+function getChangedValues(album, values) {
+  const storedValues = getFormValues(album);
+  const isChanged = ([name, value]) => JSON.stringify(value) !== JSON.stringify(storedValues[name]);
+  return Object.fromEntries(Object.entries(values).filter(isChanged));
 }
 
 function AlbumSettingsForm({ album }) {
@@ -34,49 +47,45 @@ function AlbumSettingsForm({ album }) {
   });
   const skipPrompt = useDiscardPrompt(formState.isDirty);
 
-  const [saveAlbum, isSaving] = useAsyncAction(async (fields) => {
-    if (!(await confirmVisibilityChange(album, fields.visibility))) return;
-    await api.albums.updateAlbum(album.id, fields);
+  const [saveAlbum, isSaving] = useAsyncAction(async (values) => {
+    await api.albums.updateAlbum(album.id, getChangedValues(album, values));
     skipPrompt();
     showToast('Album updated');
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   const [deleteAlbum, isDeleting] = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this album?',
-      message:
-        'Everyone keeps their own photos. Those shared only with this album become private. This can’t be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
     await api.albums.deleteAlbum(album.id);
     skipPrompt();
     showToast('Album deleted');
-    navigation.popTo('Tabs', { screen: 'Albums' });
+    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Albums' });
   });
 
+  async function confirmSave(values) {
+    if (await confirmVisibilityChange(album, values.visibility)) await saveAlbum(values);
+  }
+
+  async function confirmDeletion() {
+    if (await requestConfirmation(DELETION_CONFIRMATION)) await deleteAlbum();
+  }
+
   return (
-    <FormScrollView contentContainerStyle={styles.form}>
+    <FormWithSubmitBar
+      label="Save"
+      isLoading={isSaving}
+      isDisabled={isDeleting}
+      onPress={handleSubmit(confirmSave)}
+    >
       <AlbumFields control={control} />
-      <View style={styles.buttons}>
-        <Button
-          label="Save"
-          isLoading={isSaving}
-          isDisabled={isDeleting}
-          onPress={handleSubmit(saveAlbum)}
-        />
-        <Button
-          label="Delete album"
-          icon={Trash2}
-          variant="plain"
-          color="error"
-          isLoading={isDeleting}
-          onPress={deleteAlbum}
-        />
-      </View>
-    </FormScrollView>
+      <Button
+        label="Delete album"
+        icon={Trash2}
+        variant="plain"
+        color="error"
+        isLoading={isDeleting}
+        onPress={confirmDeletion}
+      />
+    </FormWithSubmitBar>
   );
 }
 
@@ -98,8 +107,3 @@ export function AlbumSettingsScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  form: { gap: spacing.lg },
-  buttons: { marginTop: 'auto' },
-});

@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   DEFAULT_ALBUM_VISIBILITY,
   getDefaultContributorMode,
 } from '../../components/albums/albumForm.js';
 import { AppBar } from '../../components/AppBar.js';
-import { Button } from '../../components/Button.js';
-import { FormScrollView } from '../../components/FormScrollView.js';
+import { FormWithSubmitBar } from '../../components/FormWithSubmitBar.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { SignedOutState } from '../../components/SignedOutState.js';
@@ -18,7 +16,6 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt.js';
 import { useApi } from '../../hooks/useServices.js';
 import { selectUserId } from '../../store/sessionSlice.js';
-import { spacing } from '../../styles/tokens.js';
 import { createId } from '../../utilities/createId.js';
 import { AlbumFields } from './AlbumFields.js';
 
@@ -40,24 +37,22 @@ function NewAlbumForm({ initialVisibility = DEFAULT_ALBUM_VISIBILITY }) {
   const [createAlbum, isCreating] = useAsyncAction(async (fields) => {
     await api.albums.createAlbum(albumId, fields);
     skipPrompt();
-    navigation.replace('AlbumDetail', { albumId });
+    if (navigation.isFocused()) navigation.replace('AlbumDetail', { albumId });
   });
 
   return (
-    <FormScrollView contentContainerStyle={styles.form}>
+    <FormWithSubmitBar
+      label="Create album"
+      isLoading={isCreating}
+      onPress={handleSubmit(createAlbum)}
+    >
       <AlbumFields
         control={control}
         onVisibilityChange={(visibility) =>
           setValue('contributorMode', getDefaultContributorMode(visibility))
         }
       />
-      <Button
-        label="Create album"
-        isLoading={isCreating}
-        style={styles.submit}
-        onPress={handleSubmit(createAlbum)}
-      />
-    </FormScrollView>
+    </FormWithSubmitBar>
   );
 }
 
@@ -79,8 +74,3 @@ export function NewAlbumScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  form: { gap: spacing.lg },
-  submit: { marginTop: 'auto' },
-});

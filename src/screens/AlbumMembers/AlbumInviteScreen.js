@@ -44,7 +44,7 @@ function InviteForm({ album }) {
   const [searchText, setSearchText] = useState('');
   const [selectedIds, setSelectedIds] = useState([]);
   const [role, setRole] = useState(album.contributorMode === 'owner' ? 'viewer' : 'contributor');
-  const { friendIds, matchingIds, hasFriends, isLoading, error, retry } = useInvitableFriends(
+  const { invitableCount, matchingIds, hasFriends, isLoading, error, retry } = useInvitableFriends(
     album,
     searchText,
   );
@@ -60,7 +60,7 @@ function InviteForm({ album }) {
 
   if (error) return <ErrorState error={error} onRetry={retry} />;
   if (isLoading) return <UserListSkeleton isPadded />;
-  if (friendIds.length === 0 && !isInviting) {
+  if (invitableCount === 0 && !isInviting) {
     return (
       <EmptyState
         icon={UsersRound}

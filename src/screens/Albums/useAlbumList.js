@@ -4,10 +4,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import { usePagedSubscription } from '../../hooks/usePagedSubscription.js';
 import { useApi } from '../../hooks/useServices.js';
 import { useVisibleItems } from '../../hooks/useVisibleItems.js';
+import { selectAllOwnAlbums } from '../../store/albumChoices.js';
 import {
   loadSharedAlbums,
   retryOwnAlbums,
-  selectOwnAlbums,
   selectOwnAlbumsError,
   selectSharedAlbums,
   selectSharedAlbumsError,
@@ -16,7 +16,7 @@ import {
 function useOwnList() {
   const dispatch = useDispatch();
   return {
-    data: useSelector(selectOwnAlbums),
+    data: useSelector(selectAllOwnAlbums),
     error: useSelector(selectOwnAlbumsError),
     retry: () => dispatch(retryOwnAlbums()),
   };

@@ -28,7 +28,7 @@ async function chooseSendAction(label, { userId = 'maya' } = {}) {
   return { sendMail, systemShare: dependencies.services.systemShare };
 }
 
-async function sendTo(recipientsText) {
+async function submitRecipients(recipientsText) {
   fireEvent.changeText(await screen.findByLabelText('To'), recipientsText);
   fireEvent.press(screen.getByLabelText('Send'));
 }
@@ -52,7 +52,7 @@ it.each([
 ])('sends the mail of user %s with the kind %s', async (userId, kind) => {
   const { sendMail } = await chooseSendAction('Send by e-mail', { userId });
 
-  await sendTo('walt@example.com');
+  await submitRecipients('walt@example.com');
 
   await screen.findByText('Sent to walt@example.com');
   expect(sendMail.mock.lastCall[1]).toMatchObject({ kind, recipients: ['walt@example.com'] });
@@ -61,7 +61,7 @@ it.each([
 it('names an invalid address and sends nothing', async () => {
   const { sendMail } = await chooseSendAction('Send by e-mail');
 
-  await sendTo('walt@example.com; ines@example');
+  await submitRecipients('walt@example.com; ines@example');
 
   expect(await screen.findByText('“ines@example” isn’t an e-mail address.')).toBeOnTheScreen();
   expect(sendMail).not.toHaveBeenCalled();
@@ -71,7 +71,7 @@ it('leaves only the failed recipients in the form', async () => {
   const { sendMail } = await chooseSendAction('Send by e-mail');
   sendMail.mockResolvedValueOnce({ failedRecipients: ['ines@example.com'] });
 
-  await sendTo('walt@example.com ines@example.com');
+  await submitRecipients('walt@example.com ines@example.com');
 
   await screen.findByText('Couldn’t send to ines@example.com. Everyone else has it.');
   expect(screen.getByLabelText('To')).toHaveDisplayValue('ines@example.com');
@@ -80,11 +80,20 @@ it('leaves only the failed recipients in the form', async () => {
 it('retries with the same mail id after a lost response', async () => {
   const { sendMail } = await chooseSendAction('Send by e-mail');
   sendMail.mockRejectedValueOnce(new CodedError(ErrorCode.NETWORK, 'the connection was reset'));
-  await sendTo('walt@example.com');
+  await submitRecipients('walt@example.com');
   await screen.findByText(/^Can’t reach the server/);
 
   fireEvent.press(screen.getByLabelText('Retry'));
 
   await screen.findByText('Sent to walt@example.com');
   expect(sendMail.mock.calls[1]).toEqual(sendMail.mock.calls[0]);
+});
+
+it('does not report success while an earlier attempt is still sending', async () => {
+  const { sendMail } = await chooseSendAction('Send by e-mail');
+  sendMail.mockResolvedValueOnce({ failedRecipients: [], isInProgress: true });
+
+  await submitRecipients('walt@example.com');
+
+  expect(await screen.findByText(/still being sent/)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { useApi } from '../../hooks/useServices.js';
 import { createId } from '../../utilities/createId.js';
 
 /**
- * Returns `sendMail(mail)`, which resolves to the recipients that failed. Repeating a mail, or
+ * Returns `sendMail(mail)`, which resolves to the result of `mail.send`. Repeating a mail, or
  * sending it to its failed recipients, reuses its id: the server then sends no second copy and does
  * not count the recipients against the daily limit again.
  */
@@ -17,8 +17,8 @@ export function useMailSender() {
     const mailId = mailIds.get(getKey(mail.recipients)) ?? createId();
     mailIds.set(getKey(mail.recipients), mailId);
 
-    const { failedRecipients } = await api.mail.sendMail(mailId, mail);
-    mailIds.set(getKey(failedRecipients), mailId);
-    return failedRecipients;
+    const result = await api.mail.sendMail(mailId, mail);
+    mailIds.set(getKey(result.failedRecipients), mailId);
+    return result;
   };
 }

@@ -1,0 +1,65 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
+import { AlbumSettingsScreen } from '../AlbumForm/AlbumSettingsScreen.js';
+import { AlbumDetailScreen } from './AlbumDetailScreen.js';
+
+const ROUTES = { AlbumDetail: AlbumDetailScreen, AlbumSettings: AlbumSettingsScreen };
+const ALBUM = {
+  id: 'trails',
+  ownerId: 'maya',
+  title: 'Trails',
+  description: '',
+  visibility: 'members',
+  contributorMode: 'members',
+  lat: null,
+  memberCount: 1,
+  photoCount: 0,
+};
+
+async function renderAlbum(fields) {
+  const api = {
+    albums: {
+      subscribeToAlbum: (albumId, onChange) => onChange({ ...ALBUM, ...fields }),
+      subscribeToMembers: (page, onChange) => onChange([]),
+      updateAlbum: jest.fn(),
+    },
+    posts: { subscribeToAlbumPosts: jest.fn((page, onChange) => onChange([])) },
+    users: { getSummary: async (id) => ({ id, displayName: 'Maya Lind' }) },
+  };
+  const dependencies = createTestDependencies({ userId: 'maya', api });
+  renderScreen(ROUTES, { params: { albumId: ALBUM.id }, dependencies });
+  // The owner's initials are the last part of the screen to load.
+  await screen.findByText('ML', { includeHiddenElements: true });
+  return api;
+}
+
+function pressControl(label) {
+  return act(async () => fireEvent.press(screen.getByLabelText(label)));
+}
+
+it.each([100, 2000])('requests one page to open an album of %i photos', async (photoCount) => {
+  const { posts } = await renderAlbum({ photoCount });
+
+  expect(posts.subscribeToAlbumPosts.mock.calls.map(([page]) => page.maxCount)).toEqual([30]);
+});
+
+it('saves only the settings that were edited', async () => {
+  const { albums } = await renderAlbum();
+  await pressControl('Album settings');
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Sunday trails');
+  await pressControl('Save');
+
+  expect(albums.updateAlbum).toHaveBeenCalledWith('trails', { title: 'Sunday trails' });
+});
+
+it('asks for confirmation before it makes the album public', async () => {
+  const { albums } = await renderAlbum();
+  await pressControl('Album settings');
+
+  await pressControl('Public');
+  await pressControl('Save');
+
+  expect(screen.getByText('Show this album to everyone?')).toBeOnTheScreen();
+  expect(albums.updateAlbum).not.toHaveBeenCalled();
+});
