@@ -1,3 +1,5 @@
+import { ALBUM_VISIBILITIES } from './enums.js';
+
 // A post or album has an `audience` and a user has `audienceKeys`. Both are lists of these keys.
 export const PUBLIC_KEY = 'public';
 const USER_KEY_PREFIX = 'user:';
@@ -37,4 +39,9 @@ export function canContribute(album, { userId, role }) {
     album.contributorMode === 'anyone' ||
     (album.contributorMode === 'members' && role === 'contributor')
   );
+}
+
+/** Returns the narrower of the two. `maxVisibility` is null if there is no maximum. */
+export function limitAlbumVisibility(visibility, maxVisibility) {
+  return ALBUM_VISIBILITIES.findLast((value) => value === visibility || value === maxVisibility);
 }

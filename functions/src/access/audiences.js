@@ -1,5 +1,10 @@
-import { getAlbumKey, getFriendsKey, getUserKey, PUBLIC_KEY } from '../../shared/audience.js';
-import { ALBUM_VISIBILITIES } from '../../shared/enums.js';
+import {
+  getAlbumKey,
+  getFriendsKey,
+  getUserKey,
+  limitAlbumVisibility,
+  PUBLIC_KEY,
+} from '../../shared/audience.js';
 
 export function getAlbumAudience({ id, ownerId, visibility }) {
   const keysByVisibility = {
@@ -9,11 +14,6 @@ export function getAlbumAudience({ id, ownerId, visibility }) {
     private: [],
   };
   return [getUserKey(ownerId), ...keysByVisibility[visibility]];
-}
-
-/** `maxVisibility` is null if there is no maximum. */
-export function limitAlbumVisibility(visibility, maxVisibility) {
-  return ALBUM_VISIBILITIES.findLast((value) => value === visibility || value === maxVisibility);
 }
 
 /** Widening an album never exposes a contribution beyond `post.maxAlbumVisibility`. */

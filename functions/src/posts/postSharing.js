@@ -1,6 +1,6 @@
-import { canContribute } from '../../shared/audience.js';
+import { canContribute, limitAlbumVisibility } from '../../shared/audience.js';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
-import { getPostAudience, limitAlbumVisibility } from '../access/audiences.js';
+import { getPostAudience } from '../access/audiences.js';
 import { assertNotBlocked, canViewItem, createNotFoundError } from '../access/readAccess.js';
 import { getAlbumReference, getMemberReference } from '../albums/albumDocuments.js';
 import { getDocument } from '../framework/documents.js';
