@@ -132,6 +132,14 @@ describe('albums', () => {
       expect(await getImageStatus(nonMemberUser, member, postId)).toBe(404);
     });
 
+    it('stays hidden when it is moved into an album that has just become public', async () => {
+      const albumId = await createSharedAlbum({ visibility: 'public' });
+      const postId = await createTestPost(member);
+      const sharing = { albumId, visibility: 'album', maxAlbumVisibility: 'members' };
+      await member.call('posts.updateSharing', { postId, ...sharing });
+      expect(await getImageStatus(nonMemberUser, member, postId)).toBe(404);
+    });
+
     it('stores the visibility of an album that was narrowed while its upload was queued', async () => {
       const albumId = await createSharedAlbum({ visibility: 'members' });
       const postId = await createTestPost(member, { albumId, maxAlbumVisibility: 'public' });

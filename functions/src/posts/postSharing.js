@@ -41,8 +41,8 @@ async function resolveAlbum(context, transaction, post, sharing) {
 }
 
 /**
- * Returns the fields that give `post` the requested `{ albumId, visibility }`. The album is read
- * in `transaction`, so a concurrent change of its visibility cannot miss the post.
+ * Returns the fields that give `post` the requested `{ albumId, visibility, maxAlbumVisibility }`.
+ * The album is read in `transaction`, so a concurrent change of visibility cannot miss the post.
  */
 export async function resolveSharingFields(context, transaction, post, sharing) {
   const { albumId, visibility } = sharing;

@@ -30,7 +30,7 @@ export async function updateLocation(context, callerId, { postId, location, hide
 
 /** An absent `albumId` or `hideLocation` keeps its current value. */
 export async function updateSharing(context, callerId, input) {
-  const { postId, visibility, newAlbum, networks } = input;
+  const { postId, visibility, maxAlbumVisibility, newAlbum, networks } = input;
   const { albumId: currentAlbumId } = await getOwnedItem(
     context,
     callerId,
@@ -45,9 +45,10 @@ export async function updateSharing(context, callerId, input) {
   }
   const previousPost = await updateOwnPost(context, callerId, postId, async (transaction, post) => {
     const { albumId = post.albumId, hideLocation = post.hideLocation } = input;
+    const sharing = { albumId, visibility, maxAlbumVisibility };
     const location = await getDocument(getLocationReference(context, postId), transaction);
     return {
-      ...(await resolveSharingFields(context, transaction, post, { albumId, visibility })),
+      ...(await resolveSharingFields(context, transaction, post, sharing)),
       ...getLocationFields(location, hideLocation),
     };
   });
