@@ -12,7 +12,7 @@ const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /**
  * Calls `onChange` on each tick of a drag and `onCommit` at its end. The dragged value is local
- * state, so a tick does not render the parent.
+ * state, so a tick does not render the parent. `track` is an element drawn as the track.
  */
 export function LabeledSlider({
   label,
@@ -23,6 +23,7 @@ export function LabeledSlider({
   detent,
   isDisabled = false,
   formatValue = String,
+  track,
   onChange,
   onCommit,
 }) {
@@ -72,23 +73,26 @@ export function LabeledSlider({
       <AppText variant="caption" color="textSecondary" style={styles.label}>
         {label}
       </AppText>
-      <Slider
-        testID={`${label} slider`}
-        importantForAccessibility="no"
-        style={styles.slider}
-        value={value}
-        minimumValue={minimum}
-        maximumValue={maximum}
-        step={step}
-        disabled={isDisabled}
-        tapToSeek
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.track}
-        thumbTintColor={colors.onPrimary}
-        thumbSize={24}
-        onValueChange={previewValue}
-        onSlidingComplete={commitValue}
-      />
+      <View style={styles.sliderArea}>
+        {track}
+        <Slider
+          testID={`${label} slider`}
+          importantForAccessibility="no"
+          style={styles.slider}
+          value={value}
+          minimumValue={minimum}
+          maximumValue={maximum}
+          step={step}
+          disabled={isDisabled}
+          tapToSeek
+          minimumTrackTintColor={track ? 'transparent' : colors.primary}
+          maximumTrackTintColor={track ? 'transparent' : colors.track}
+          thumbTintColor={colors.onPrimary}
+          thumbSize={24}
+          onValueChange={previewValue}
+          onSlidingComplete={commitValue}
+        />
+      </View>
       <AppText variant="bodyBold" style={styles.value}>
         {formatValue(draggedValue ?? value)}
       </AppText>
@@ -100,6 +104,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   disabled: { opacity: 0.4 },
   label: { minWidth: 62 },
-  slider: { flex: 1, height: TOUCH_TARGET_SIZE },
+  sliderArea: { flex: 1, justifyContent: 'center' },
+  slider: { height: TOUCH_TARGET_SIZE },
   value: { minWidth: 30, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -7,6 +7,7 @@ import { LabeledSlider } from '../../../components/LabeledSlider.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { darkColors } from '../../../styles/palette.js';
 import { radii, spacing } from '../../../styles/tokens.js';
+import { GradientTrack } from './GradientTrack.js';
 
 const CHANNELS = [
   { name: 'hue', label: 'Hue', maximum: 360 },
@@ -16,6 +17,17 @@ const CHANNELS = [
 // The hue slider has no visible effect on a gray, so mixing starts from this color instead.
 const VIVID_CHANNELS = { hue: 200, saturation: 85, lightness: 55 };
 const MIN_VISIBLE_SATURATION = 0.15;
+const TRACK_SEGMENT_COUNT = 6;
+
+function toHexColor({ hue, saturation, lightness }) {
+  return toHex(hsla(hue, saturation / 100, lightness / 100, 1)).toUpperCase();
+}
+
+function getTrackColors(channels, { name, maximum }) {
+  return Array.from({ length: TRACK_SEGMENT_COUNT + 1 }, (_, index) =>
+    toHexColor({ ...channels, [name]: (maximum * index) / TRACK_SEGMENT_COUNT }),
+  );
+}
 
 function getInitialChannels(color) {
   const [hue, saturation, lightness] = parseToHsla(color);
@@ -30,8 +42,8 @@ function getInitialChannels(color) {
 function ColorMixer({ initialColor, onChoose }) {
   const [channels, setChannels] = useState(() => getInitialChannels(initialColor));
   const [draggedChannel, setDraggedChannel] = useState(null);
-  const { hue, saturation, lightness } = { ...channels, ...draggedChannel };
-  const color = toHex(hsla(hue, saturation / 100, lightness / 100, 1)).toUpperCase();
+  const liveChannels = { ...channels, ...draggedChannel };
+  const color = toHexColor(liveChannels);
 
   return (
     <View>
@@ -46,6 +58,9 @@ function ColorMixer({ initialColor, onChoose }) {
           label={label}
           maximum={maximum}
           value={channels[name]}
+          track={
+            <GradientTrack id={name} colors={getTrackColors(liveChannels, { name, maximum })} />
+          }
           onChange={(value) => setDraggedChannel({ [name]: value })}
           onCommit={(value) => setChannels({ ...channels, [name]: value })}
         />
