@@ -114,8 +114,8 @@ test('Red-eye and Focus', async ({ page }) => {
   await getControl(page, '1 step').waitFor();
   await tapPhoto(page, ASTRONAUT_ASPECT_RATIO, EYE_POINTS[1]);
   await dragTouches(page, [
-    [await getPosition(0.38, 0.2), await getPosition(0.2, 0.4)],
-    [await getPosition(0.5, 0.2), await getPosition(0.8, 0.4)],
+    [await getPosition(0.38, 0.2), await getPosition(0.2, 0.7)],
+    [await getPosition(0.5, 0.2), await getPosition(0.8, 0.7)],
   ]);
   await captureScreen(page, 'editor-red-eye-zoomed');
 

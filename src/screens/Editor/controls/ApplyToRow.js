@@ -44,7 +44,12 @@ export function ApplyToRow({ trailing, onSelectMask }) {
   return (
     <View>
       <PanelRow>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          style={isCompact ? styles.compactLabel : styles.label}
+        >
           Apply to
         </AppText>
         <SegmentedControl
@@ -69,7 +74,8 @@ export function ApplyToRow({ trailing, onSelectMask }) {
 }
 
 const styles = StyleSheet.create({
-  label: { flexBasis: 66, flexShrink: 1 },
-  control: { flexGrow: 1, flexShrink: 0 },
+  label: { minWidth: 62 },
+  compactLabel: { flexShrink: 1 },
+  control: { flex: 1, minWidth: 160 },
   switchRow: { justifyContent: 'space-between', minHeight: 36 },
 });

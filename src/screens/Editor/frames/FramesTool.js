@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { FRAME_STYLES } from '../../../imaging/frames/frameStyles.js';
 import { withParams } from '../../../store/editSession.js';
+import { darkColors } from '../../../styles/palette.js';
 import { Stage } from '../canvas/Stage.js';
 import { ApplyToRow } from '../controls/ApplyToRow.js';
 import { ColorStrip } from '../controls/ColorStrip.js';
@@ -55,7 +56,9 @@ export function FramesTool() {
         <OptionStrip
           centeredOffset={getTileOffset(Object.keys(FRAME_LABELS).indexOf(selectedStyle) + 1)}
         >
-          <OptionTile label="None" icon={Ban} isSelected={!activeOperation} onPress={removeFrame} />
+          <OptionTile label="None" isSelected={!activeOperation} onPress={removeFrame}>
+            <Ban color={darkColors.textSecondary} />
+          </OptionTile>
           {Object.entries(FRAME_LABELS).map(([frameStyle, label]) => (
             <OptionTile
               key={frameStyle}
