@@ -47,5 +47,6 @@ export const selectDraftOperations = createSelector([selectDraft], (draft) =>
 export async function startDrafts({ store, services }) {
   const drafts = await createDraftRecordStore(services.keyValueStore).loadAll();
   store.dispatch(slice.actions.setDrafts(drafts));
-  await services.fileStore.remove(EXPORT_DIRECTORY);
+  // A failed cleanup must not prevent the launch; the next launch repeats it.
+  await services.fileStore.remove(EXPORT_DIRECTORY).catch(() => {});
 }
