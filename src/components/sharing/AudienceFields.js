@@ -33,8 +33,11 @@ const REMOVAL_CONFIRMATION = {
   confirmLabel: 'Take it out',
 };
 
-/** The form fields `visibility`, `albumId` and `newAlbum`. `children` are rows under the album's. */
-export function AudienceFields({ form: { control, setValue }, children }) {
+/**
+ * The form fields `visibility`, `albumId` and `newAlbum`. `post` is absent for a new post.
+ * `children` are rows under the album's.
+ */
+export function AudienceFields({ form: { control, setValue }, post, children }) {
   const userId = useSelector(selectUserId);
   const friendCount = getFriendIds(useSelector(selectAudienceKeys)).length;
   const [visibility, albumId, newAlbum] = useWatch({
@@ -79,7 +82,7 @@ export function AudienceFields({ form: { control, setValue }, children }) {
       >
         {needsAlbum
           ? 'Choose an album below.'
-          : describeAudience({ visibility, album, userId, friendCount })}
+          : describeAudience({ visibility, album, post, userId, friendCount })}
       </AppText>
       <RowGroup>
         <AlbumRow value={{ albumId, newAlbum }} onChange={changeAlbum} />

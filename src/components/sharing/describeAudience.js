@@ -1,8 +1,10 @@
+import { limitAlbumVisibility } from '../../../functions/shared/audience.js';
 import { formatCount } from '../../utilities/formatCount.js';
 
-function describeAlbumAudience(album, userId) {
-  const friends = album?.ownerId === userId ? 'your friends' : 'its owner’s friends';
-  switch (album?.visibility) {
+function describeAlbumAudience(album, post, userId) {
+  const friends = album.ownerId === userId ? 'your friends' : 'its owner’s friends';
+  const maxVisibility = post && post.albumId === album.id ? post.maxAlbumVisibility : null;
+  switch (limitAlbumVisibility(album.visibility, maxVisibility)) {
     case 'public':
       return 'Anyone can see this photo, because the album is public.';
     case 'friends':
@@ -17,14 +19,14 @@ function describeAlbumAudience(album, userId) {
 }
 
 /** Returns the sentence that tells the user who will see a post. */
-export function describeAudience({ visibility, album, userId, friendCount }) {
+export function describeAudience({ visibility, album, post, userId, friendCount }) {
   switch (visibility) {
     case 'public':
       return 'Anyone can see this photo, even without an account.';
     case 'friends':
       return `Your ${friendCount > 1 ? formatCount(friendCount, 'friend') : 'friends'} can see this photo.`;
     case 'album':
-      return describeAlbumAudience(album, userId);
+      return describeAlbumAudience(album, post, userId);
     default:
       return 'Only you can see this photo.';
   }

@@ -23,7 +23,7 @@ function SharingForm({ post }) {
   return (
     <OptionsForm form={form} onSubmit={saveSharing}>
       <PostSummary post={post} />
-      <AudienceFields form={form}>
+      <AudienceFields form={form} post={post}>
         <HideLocationField control={form.control} />
       </AudienceFields>
       <NetworkFields control={form.control} postId={post.id} />
