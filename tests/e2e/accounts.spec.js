@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { choosePhotoFile } from '../support/browserPhotoLibrary.js';
 import { backend, getServerUrl } from '../support/emulatorBackend.js';
-import { createTestUser, signInWithPassword } from '../support/factories.js';
+import { createJpeg, createTestUser, signInWithPassword } from '../support/factories.js';
 import { findMailedLinkPath } from '../support/mailedLinks.js';
 import { expect, getControl, signIn, test } from '../support/playwright.js';
 
-test('registers, verifies the address, adds a friend and deletes the account', async ({ page }) => {
+test('an account goes from registration to deletion', async ({ page }) => {
   const credentials = { email: `${randomUUID()}@example.com`, password: 'a long password' };
   const surname = randomUUID().slice(0, 8);
   const friend = await createTestUser(backend, { displayName: `Zoë ${surname}` });
@@ -39,14 +41,23 @@ test('registers, verifies the address, adds a friend and deletes the account', a
     await expect(getControl(page, '1 friend', 'heading')).toBeVisible();
   });
 
+  await test.step('choose an avatar, which the friend gets as a square', async () => {
+    for (const label of ['Your profile', 'Edit profile', 'Add a photo']) {
+      await getControl(page, label).tap();
+    }
+    const buffer = await createJpeg({ width: 300, height: 200 });
+    await choosePhotoFile(page, { name: 'avatar.jpg', mimeType: 'image/jpeg', buffer });
+    await expect(getControl(page, 'Change photo')).toBeVisible();
+    await getControl(page, 'Back').tap();
+
+    const [{ avatarUrl }] = await friend.call('accounts.listFriends', { userId: friend.id });
+    const response = await friend.sendRequest(`/media/${avatarUrl}`);
+    const { width, height } = await sharp(await response.arrayBuffer()).metadata();
+    expect(width).toBe(height);
+  });
+
   await test.step('delete the account', async () => {
-    for (const label of [
-      'Your profile',
-      'Settings',
-      'Delete account',
-      'Delete my account',
-      'Delete forever',
-    ]) {
+    for (const label of ['Settings', 'Delete account', 'Delete my account', 'Delete forever']) {
       await getControl(page, label).tap();
     }
     await expect(page.getByText('Your account is deleted.')).toBeVisible();

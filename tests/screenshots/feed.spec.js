@@ -1,9 +1,9 @@
 import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
 import { SEED_POSTS } from '../../dev/seed/posts.js';
 import { captureWithText } from '../support/captureWithText.js';
-import { choosePhotoOption, tapMenuAction } from '../support/browserMenu.js';
+import { captureMenu, choosePhotoOption, tapMenuAction } from '../support/browserMenu.js';
 import { backend, getServerUrl } from '../support/emulatorBackend.js';
-import { createTestUser } from '../support/factories.js';
+import { createTestPost, createTestUser } from '../support/factories.js';
 import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
 
 const { brushes, longest, privateCoffee, redBowl } = SEED_POSTS;
@@ -18,6 +18,25 @@ test('feed and photo, signed out', async ({ page }) => {
   await page.goto(`/photos/${longest.id}`);
   await page.getByText('No comments yet').scrollIntoViewIfNeeded();
   await captureScreen(page, 'photo-longest', WITH_SMALL);
+});
+
+test('photo while the server is unreachable', async ({ page, context }) => {
+  await page.route(FIRESTORE_URLS, () => {});
+  await page.goto(`/photos/${longest.id}`);
+  await expect(page.getByLabel('Loading photo')).toBeVisible();
+  await captureScreen(page, 'photo-loading');
+  await context.setOffline(true);
+  await captureWithText(page, 'No connection', 'photo-offline');
+});
+
+test('likes after the last one is withdrawn', async ({ page }) => {
+  const owner = await createTestUser(backend);
+  const postId = await createTestPost(owner, { visibility: 'public' });
+  await owner.call('posts.setLike', { postId, isLiked: true });
+  await page.goto(`/photos/${postId}`);
+  await page.getByText(/^Liked by/).tap();
+  await owner.call('posts.setLike', { postId, isLiked: false });
+  await captureWithText(page, 'No likes yet', 'likes-empty');
 });
 
 test('feed without posts', async ({ page, context }) => {
@@ -37,8 +56,7 @@ test('feed without posts', async ({ page, context }) => {
 test('feed and photo', async ({ page, context }) => {
   await signIn(page, TEST_ACCOUNTS.maya);
   await captureWithText(page, redBowl.caption, 'feed-default', WITH_SMALL);
-  await page.getByLabel('Photo options').first().tap();
-  await captureWithText(page, 'Report photo', 'feed-menu');
+  await captureMenu(page, 'feed-menu', () => page.getByLabel('Photo options').first().tap());
   await tapMenuAction(page, 'Cancel');
 
   await getControl(page, `Photo: ${brushes.caption}`).tap();
@@ -51,8 +69,7 @@ test('feed and photo', async ({ page, context }) => {
   await captureWithText(page, TEST_ACCOUNTS.walt.displayName, 'likes-default');
   await getControl(page, 'Back').tap();
 
-  await getControl(page, 'Photo options').tap();
-  await captureWithText(page, 'Delete photo', 'photo-menu');
+  await captureMenu(page, 'photo-menu', () => getControl(page, 'Photo options').tap());
   await tapMenuAction(page, 'Delete photo');
   await captureWithText(page, 'Delete this photo?', 'photo-delete');
   await getControl(page, 'Cancel').tap();

@@ -1,15 +1,23 @@
 import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
-import { chooseSamplePhoto } from '../support/browserPhotoLibrary.js';
+import { ErrorCode } from '../../functions/shared/errorCodes.js';
+import { captureMenu, tapMenuAction } from '../support/browserMenu.js';
+import { chooseSamplePhoto, setPermission } from '../support/browserPhotoLibrary.js';
 import { captureWithText } from '../support/captureWithText.js';
-import { backend } from '../support/emulatorBackend.js';
+import { backend, getServerUrl } from '../support/emulatorBackend.js';
 import { createTestUser } from '../support/factories.js';
 import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
 
 const { maya, ken, maximiliana } = TEST_ACCOUNTS;
+const API_URL = `${backend.url}/api`;
 const WITH_SMALL = { hasSmallVariant: true };
 
 const searchPeople = (page, text) => page.getByLabel('Find people by name').fill(text);
 const tapRow = (page, text) => page.getByRole('button', { name: text }).last().tap();
+
+function failNextAction(page, errorCode) {
+  const json = { error: { status: 'FAILED_PRECONDITION', details: { errorCode } } };
+  return page.route(API_URL, (route) => route.fulfill({ status: 400, json }), { times: 1 });
+}
 
 test('friends and profiles', async ({ page, context }) => {
   await signIn(page, maya);
@@ -19,7 +27,13 @@ test('friends and profiles', async ({ page, context }) => {
   await tapRow(page, maximiliana.displayName);
   await captureWithText(page, '1 public album', 'profile-longest', WITH_SMALL);
   await getControl(page, 'Back').tap();
+  await failNextAction(page, ErrorCode.INTERNAL);
   await tapRow(page, ken.displayName);
+  await captureWithText(page, 'Retry', 'profile-error');
+  const profileRoute = new Promise((resolve) => page.route(API_URL, resolve, { times: 1 }));
+  await getControl(page, 'Retry').tap();
+  await captureWithText(page, 'Public albums', 'profile-loading');
+  await (await profileRoute).continue();
   await captureWithText(page, '2 public albums', 'profile-friend');
   await tapRow(page, 'Unfriend');
   await captureWithText(page, 'Unfriend Ken Sato?', 'profile-unfriend');
@@ -42,7 +56,7 @@ test('friends and profiles', async ({ page, context }) => {
 
   await searchPeople(page, 'xyz');
   await captureWithText(page, 'No one by that name', 'friends-search-empty');
-  await page.route(`${backend.url}/api`, () => {}, { times: 1 });
+  await page.route(API_URL, () => {}, { times: 1 });
   await searchPeople(page, 'ken');
   await expect(page.getByLabel('Loading people')).toBeVisible();
   await captureScreen(page, 'friends-loading');
@@ -84,6 +98,11 @@ test('a new account', async ({ page, otherPage }) => {
   await getControl(page, 'Your profile').tap();
   await captureWithText(page, 'Everything you post', 'profile-own-empty');
   await getControl(page, 'Edit profile').tap();
+  await setPermission(page, 'library', false);
+  await getControl(page, 'Add a photo').tap();
+  await captureWithText(page, 'Open settings', 'edit-profile-refused');
+  await getControl(page, 'Cancel').tap();
+  await setPermission(page, 'library', true);
   await getControl(page, 'Add a photo').tap();
   await chooseSamplePhoto(page, 'dandelions');
   await captureWithText(page, 'Change photo', 'edit-profile-default', WITH_SMALL);
@@ -99,20 +118,39 @@ test('a new account', async ({ page, otherPage }) => {
   await captureScreen(page, 'settings-unverified');
   await getControl(page, 'Delete account').tap();
   await captureWithText(page, 'What stays', 'delete-account-default', WITH_SMALL);
+  await getControl(page, 'Delete my account').tap();
+  await captureWithText(page, 'Delete your account?', 'delete-account-confirm');
+  await failNextAction(page, ErrorCode.RECENT_SIGN_IN_REQUIRED);
+  await getControl(page, 'Delete forever').tap();
+  await captureWithText(page, 'Confirm it’s you', 'sign-in-confirm');
 
   await signIn(otherPage, otherUser);
   await getControl(otherPage, 'Friends', 'tab').tap();
   await tapRow(otherPage, user.displayName);
   await captureWithText(otherPage, 'This profile is private', 'profile-private');
   await getControl(otherPage, 'More options').tap();
-  await otherPage.getByText('Report', { exact: true }).tap();
-  await captureWithText(otherPage, 'Spam or a scam', 'profile-report');
-  await otherPage.getByText('Spam or a scam').tap();
+  await tapMenuAction(otherPage, 'Block');
+  await captureWithText(otherPage, 'Block Noor Haddad?', 'profile-block');
+  await getControl(otherPage, 'Cancel').tap();
+  await captureMenu(otherPage, 'profile-report', async () => {
+    await getControl(otherPage, 'More options').tap();
+    await tapMenuAction(otherPage, 'Report');
+  });
+  await tapMenuAction(otherPage, 'Spam or a scam');
   await captureWithText(otherPage, 'Profile unavailable', 'profile-blocked');
   await getControl(otherPage, 'Blocked people').tap();
   await captureWithText(otherPage, 'Unblocking doesn’t', 'blocked-people-default');
 
   await Promise.all([user, otherUser].map((client) => client.call('accounts.delete')));
+});
+
+test('settings while the server is unreachable', async ({ page }) => {
+  await signIn(page, maya);
+  await page.route(`${getServerUrl('firestore')}/**`, () => {});
+  await page.reload();
+  for (const label of ['Your profile', 'Settings']) await getControl(page, label).tap();
+  await captureWithText(page, 'Blocked people', 'settings-loading');
+  await captureWithText(page, 'Your settings didn’t load', 'settings-error');
 });
 
 test('signed out', async ({ page }) => {

@@ -15,7 +15,13 @@ async function limitUploadSpeed(page, bytesPerSecond) {
     downloadThroughput: -1,
     uploadThroughput: bytesPerSecond,
   });
-  return () => session.detach();
+}
+
+function switchToMobileData(page) {
+  return page.evaluate(() => {
+    Object.defineProperty(navigator.connection, 'type', { value: 'cellular' });
+    navigator.connection.dispatchEvent(new Event('change'));
+  });
 }
 
 async function openShare(page, photoName, caption) {
@@ -55,21 +61,32 @@ test('share sheet and upload queue', async ({ page, context }) => {
   await captureWithText(page, 'Couldn’t post 1 photo', 'feed-upload-failed');
 
   await openShare(page, 'two-dogs', 'Made two friends');
-  const removeSpeedLimit = await limitUploadSpeed(page, 8_000);
+  await limitUploadSpeed(page, 4_000);
   await getControl(page, 'Post').tap();
   await captureWithText(page, 'Posting 1 photo', 'feed-uploading');
   await page.getByText('Posting 1 photo').tap();
   await captureWithText(page, 'Change album', 'uploads-default');
+  await getControl(page, 'Change album').tap();
+  await captureWithText(page, 'Edit post', 'edit-upload-default', WITH_SMALL);
+  await getControl(page, 'Back').tap();
   await context.setOffline(true);
-  await removeSpeedLimit();
-  await captureWithText(page, 'Waiting for network', 'uploads-offline', WITH_SMALL);
+  await captureWithText(page, 'Uploads continue', 'uploads-offline', WITH_SMALL);
+
+  for (const label of ['Back', 'Your profile', 'Settings']) await getControl(page, label).tap();
+  await getControl(page, 'Upload on Wi-Fi only', 'switch').tap();
+  await getControl(page, 'Upload queue, 2 waiting').tap();
+  await switchToMobileData(page);
+  await context.setOffline(false);
+  await captureWithText(page, 'Waiting for Wi-Fi', 'uploads-wifi');
+  await getControl(page, 'Retry now').tap();
+  await captureWithText(page, 'Use mobile data?', 'uploads-mobile-data');
+  await getControl(page, 'Wait for Wi-Fi').tap();
 
   await getControl(page, 'Cancel').tap();
   await captureWithText(page, 'Cancel this upload?', 'uploads-cancel');
   await getControl(page, 'Don’t post it').tap();
   await getControl(page, 'Cancel').tap();
   await getControl(page, 'Don’t post it').tap();
-  await context.setOffline(false);
   await getControl(page, 'Clear').tap();
   await captureWithText(page, 'Nothing to upload', 'uploads-empty');
 });

@@ -1,13 +1,33 @@
-import { expect, getControl } from './playwright.js';
+import { expect, getControl, saveScreenshot } from './playwright.js';
+
+function getMenuAction(page, label) {
+  // The confirmation that an action opens can have a button with the same label.
+  const menuContent = page.locator('[aria-modal] :not([data-testid="confirm dialog"] *)');
+  return menuContent.and(page.getByText(label, { exact: true })).last();
+}
 
 /** Taps `label` in the open action menu. The menu ignores taps while it slides in, so this retries. */
 export async function tapMenuAction(page, label) {
-  const action = page.locator('[aria-modal]').getByText(label, { exact: true }).last();
+  const action = getMenuAction(page, label);
   await action.waitFor();
   await expect(async () => {
     if (await action.isVisible()) await action.tap({ timeout: 5_000 });
     await expect(action).toBeHidden({ timeout: 2_000 });
   }).toPass();
+}
+
+/** Like captureScreen, for a menu, which keeps the theme that it opened in. It leaves it open. */
+export async function captureMenu(page, name, openMenu) {
+  async function captureInTheme(colorScheme) {
+    await page.emulateMedia({ colorScheme });
+    await openMenu();
+    await getMenuAction(page, 'Cancel').waitFor();
+    await saveScreenshot(page, `${name}-${colorScheme}`);
+  }
+
+  await captureInTheme('dark');
+  await tapMenuAction(page, 'Cancel');
+  await captureInTheme('light');
 }
 
 /** Opens the menu of Photo detail and taps the action `label`. */
