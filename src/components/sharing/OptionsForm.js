@@ -3,7 +3,6 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useAlbum } from '../../hooks/useAlbum.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt.js';
-import { spacing } from '../../styles/tokens.js';
 import { areOptionsValid } from '../../uploads/shareOptions.js';
 import { FormWithSubmitBar } from '../FormWithSubmitBar.js';
 
@@ -35,7 +34,6 @@ export function OptionsForm({
 
   return (
     <FormWithSubmitBar
-      fieldGap={spacing.md}
       label={submitLabel}
       isDisabled={!isValid}
       isLoading={isSubmitting}
