@@ -12,7 +12,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
-import { ALL_ROLES, useRulesEnvironment } from './testSupport/rulesEnvironment.js';
+import { ALL_ROLES, setUpRulesEnvironment } from './testSupport/rulesEnvironment.js';
 
 const OWNER = ['owner'];
 const OWNER_AND_FRIEND = ['owner', 'friend'];
@@ -133,7 +133,7 @@ const CASES = [
   })),
 ];
 
-const { getAllowedRoles } = useRulesEnvironment(
+const { getAllowedRoles } = setUpRulesEnvironment(
   Object.fromEntries(CASES.map(({ path, fields }) => [path, fields])),
 );
 

@@ -11,7 +11,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
-import { ALL_ROLES, useRulesEnvironment } from './testSupport/rulesEnvironment.js';
+import { ALL_ROLES, setUpRulesEnvironment } from './testSupport/rulesEnvironment.js';
 
 const SIGNED_IN_ROLES = ALL_ROLES.filter((role) => role !== 'signedOut');
 
@@ -27,7 +27,7 @@ const createProfile = (profileVisibility) => ({
   autoAcceptFriends: false,
 });
 
-const { getAllowedRoles } = useRulesEnvironment({
+const { getAllowedRoles } = setUpRulesEnvironment({
   'posts/public': createItem('public'),
   'posts/friends': createItem('friends:owner'),
   'posts/album': createItem('album:trip'),

@@ -33,7 +33,7 @@ async function isAllowed(request) {
 }
 
 /** Loads firestore.rules and `documents` (`{ path: fields }`) into a new project for this file. */
-export function useRulesEnvironment(documents) {
+export function setUpRulesEnvironment(documents) {
   let environment;
   const clients = {};
 
