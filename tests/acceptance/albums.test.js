@@ -10,6 +10,7 @@ import {
   createTestPost,
   createTestUser,
 } from '../support/factories.js';
+import { pressControl } from '../support/pressControl.js';
 import { renderApp } from '../support/renderApp.js';
 
 const ACCESS_DENIED_TITLE = 'You don’t have access';
@@ -19,10 +20,6 @@ let otherUser;
 
 function openAlbumLink(albumId, options) {
   return renderApp({ initialUrl: `dapple://albums/${albumId}`, ...options });
-}
-
-async function pressControl(label) {
-  fireEvent.press(await screen.findByLabelText(label));
 }
 
 async function confirmDialog(label) {

@@ -2,11 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { backend } from '../support/emulatorBackend.js';
 import { createJpeg, createTestUser } from '../support/factories.js';
 import { createNetworkAccount } from '../support/networkAccounts.js';
+import { pressControl } from '../support/pressControl.js';
 import { renderApp } from '../support/renderApp.js';
 
 const CAPTION = 'Rain on Market Street';
-
-const pressControl = async (label) => fireEvent.press(await screen.findByLabelText(label));
 
 it('check 6: with one of two tokens revoked, one cross-post is sent and one fails with Retry', async () => {
   const user = await createTestUser(backend);

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControlAndFlush } from '../../../tests/support/pressControlAndFlush.js';
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
 import { AlbumSettingsScreen } from '../AlbumForm/AlbumSettingsScreen.js';
 import { AlbumDetailScreen } from './AlbumDetailScreen.js';
@@ -33,10 +34,6 @@ async function renderAlbum(fields) {
   return api;
 }
 
-function pressControl(label) {
-  return act(async () => fireEvent.press(screen.getByLabelText(label)));
-}
-
 it.each([100, 2000])('requests one page to open an album of %i photos', async (photoCount) => {
   const { posts } = await renderAlbum({ photoCount });
 
@@ -45,20 +42,20 @@ it.each([100, 2000])('requests one page to open an album of %i photos', async (p
 
 it('saves only the settings that were edited', async () => {
   const { albums } = await renderAlbum();
-  await pressControl('Album settings');
+  await pressControlAndFlush('Album settings');
 
   fireEvent.changeText(screen.getByLabelText('Title'), 'Sunday trails');
-  await pressControl('Save');
+  await pressControlAndFlush('Save');
 
   expect(albums.updateAlbum).toHaveBeenCalledWith('trails', { title: 'Sunday trails' });
 });
 
 it('asks for confirmation before it makes the album public', async () => {
   const { albums } = await renderAlbum();
-  await pressControl('Album settings');
+  await pressControlAndFlush('Album settings');
 
-  await pressControl('Public');
-  await pressControl('Save');
+  await pressControlAndFlush('Public');
+  await pressControlAndFlush('Save');
 
   expect(screen.getByText('Show this album to everyone?')).toBeOnTheScreen();
   expect(albums.updateAlbum).not.toHaveBeenCalled();

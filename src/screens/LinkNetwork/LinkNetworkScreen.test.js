@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CodedError, ErrorCode } from '../../../functions/shared/errorCodes.js';
+import { pressControlAndFlush } from '../../../tests/support/pressControlAndFlush.js';
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
 import { NetworkToggles } from '../../components/networks/NetworkToggles.js';
 import { LinkNetworkScreen } from './LinkNetworkScreen.js';
@@ -21,21 +22,16 @@ function renderToggles({ links = [], isOffline = false, userId = 'maya', ...serv
   return renderScreen(ROUTES, { dependencies });
 }
 
-async function pressControl(label) {
-  const control = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(control));
-}
-
 it.each([
   ['closes the browser', null],
   ['denies access', 'dapple://network-link?error=access_denied&state=abc'],
 ])('keeps the form, without an error, when the user %s', async (_, redirectUrl) => {
   const { api, services } = renderToggles();
   services.system.openAuthSession.mockResolvedValue(redirectUrl);
-  await pressControl('Link account, Mastodon');
+  await pressControlAndFlush('Link account, Mastodon');
   fireEvent.changeText(screen.getByLabelText('Your server'), 'mastodon.example');
 
-  await pressControl('Continue to Mastodon');
+  await pressControlAndFlush('Continue to Mastodon');
 
   expect(services.system.openAuthSession).toHaveBeenCalled();
   expect(api.networks.finishOAuthLink).not.toHaveBeenCalled();
@@ -45,11 +41,11 @@ it.each([
 
 it('does not send a main password', async () => {
   const { api } = renderToggles();
-  await pressControl('Link account, Bluesky');
+  await pressControlAndFlush('Link account, Bluesky');
   fireEvent.changeText(screen.getByLabelText('Handle'), 'maya');
   fireEvent.changeText(screen.getByLabelText('App password'), 'correct horse battery');
 
-  await pressControl('Link account');
+  await pressControlAndFlush('Link account');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/not your main password/);
   expect(api.networks.linkWithAppPassword).not.toHaveBeenCalled();
@@ -59,7 +55,7 @@ it('fills in the account of a revoked link', async () => {
   const accountName = '@maya@mastodon.example';
   renderToggles({ links: [{ network: 'mastodon', accountName, isRevoked: true }] });
 
-  await pressControl('Link again, Mastodon');
+  await pressControlAndFlush('Link again, Mastodon');
 
   expect(screen.getByLabelText('Your server')).toHaveDisplayValue(accountName);
 });
