@@ -6,12 +6,14 @@ import { MAX_PHOTO_EDGE } from '../imaging/limits.js';
 async function readDecodableBytes({ fileStore, photoLibrary }, uri) {
   assertPhotoByteCount(await fileStore.getByteCount(uri));
   const bytes = await fileStore.readBytes(uri);
-  const { needsTranscoding, canHaveAlpha } = inspectPhoto(bytes);
+  const { needsTranscoding, canHaveAlpha, isSizeChecked } = inspectPhoto(bytes);
   if (!needsTranscoding) return bytes;
 
   const copyUri = await photoLibrary.transcodePhoto(uri, { maxEdge: MAX_PHOTO_EDGE, canHaveAlpha });
   try {
-    return await fileStore.readBytes(copyUri);
+    const copyBytes = await fileStore.readBytes(copyUri);
+    if (!isSizeChecked) inspectPhoto(copyBytes);
+    return copyBytes;
   } finally {
     await photoLibrary.removeTemporaryFile(copyUri);
   }

@@ -209,4 +209,15 @@ describe('importPhoto', () => {
   ])('rejects %s', async (_, createBytes, errorCode) => {
     await expect(importBytes(createBytes())).rejects.toMatchObject({ errorCode });
   });
+
+  it('rejects a TIFF 63 pixels high, whose size only the platform can read', async () => {
+    const services = createServices();
+    const pngBytes = encodeQuadrants(200, 63);
+    services.photoLibrary.setTranscodedBytes(pngBytes);
+    const tiffBytes = await sharp(pngBytes).tiff().toBuffer();
+
+    await expect(importBytes(tiffBytes, services)).rejects.toMatchObject({
+      errorCode: ErrorCode.PHOTO_TOO_SMALL,
+    });
+  });
 });

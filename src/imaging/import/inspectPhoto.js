@@ -23,7 +23,7 @@ export function inspectPhoto(bytes) {
   assertPhotoByteCount(bytes.length);
   const header = imageDimensionsFromData(bytes);
   // The platform may still decode an unknown format, such as TIFF or a raw file.
-  if (!header) return { needsTranscoding: true, canHaveAlpha: true };
+  if (!header) return { needsTranscoding: true, canHaveAlpha: true, isSizeChecked: false };
 
   const { type: format, width, height } = header;
   if (isPhotoTruncated(bytes, format)) {
@@ -36,5 +36,6 @@ export function inspectPhoto(bytes) {
   return {
     needsTranscoding: !SKIA_FORMATS.includes(format) || Math.max(width, height) > MAX_PHOTO_EDGE,
     canHaveAlpha: !OPAQUE_FORMATS.includes(format),
+    isSizeChecked: true,
   };
 }
