@@ -50,6 +50,7 @@ export function AlbumChoiceList({ selectedAlbum, onSelect, onCreate }) {
 
   return (
     <FlatList
+      style={styles.list}
       data={albums}
       keyExtractor={(album) => album.id}
       ListHeaderComponent={
@@ -82,6 +83,7 @@ export function AlbumChoiceList({ selectedAlbum, onSelect, onCreate }) {
 }
 
 const styles = StyleSheet.create({
+  list: { flexGrow: 0 },
   choice: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 6 },
   labels: { flex: 1 },
   tile: {

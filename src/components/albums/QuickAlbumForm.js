@@ -21,7 +21,11 @@ export function QuickAlbumForm({ onSubmit, onCancel }) {
   );
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+    <ScrollView
+      style={styles.scrollView}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.form}
+    >
       <FormField
         control={control}
         name="title"
@@ -46,6 +50,7 @@ export function QuickAlbumForm({ onSubmit, onCancel }) {
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
   form: { gap: spacing.lg },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   submit: { flex: 1 },

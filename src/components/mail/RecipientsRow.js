@@ -51,7 +51,11 @@ export function RecipientsRow({ value, onChange }) {
         title="Send by e-mail"
         onClose={handleSubmit(saveRecipients, confirmDiscard)}
       >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+        <ScrollView
+          style={styles.scrollView}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.form}
+        >
           <RecipientsField control={control} autoFocus />
           <AppText variant="caption" color="textSecondary">
             Each person gets their own copy of the photo and its caption once it’s posted.
@@ -64,5 +68,6 @@ export function RecipientsRow({ value, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
   form: { gap: spacing.md },
 });
