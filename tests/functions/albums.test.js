@@ -219,6 +219,12 @@ describe('albums', () => {
       expect(await findStoredReferences(backend, albumId)).toEqual([]);
     });
 
+    it('refuses a new album with the same id', async () => {
+      const albumId = await createTestAlbum(owner);
+      await owner.call('albums.delete', { albumId });
+      await expectErrorCode(createTestAlbum(nonMemberUser, { albumId }), 'notFound');
+    });
+
     it('makes its `album` posts private and keeps its public posts public', async () => {
       const { albumId, postId } = await createContribution();
       const publicPostId = await createTestPost(member, { albumId, visibility: 'public' });

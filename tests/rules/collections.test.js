@@ -26,6 +26,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'networkTokens',
   'rateLimits',
   'reports',
+  'albumTombstones',
   'uploads',
   'unknownCollection',
 ];

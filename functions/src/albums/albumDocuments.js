@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { getAlbumKey } from '../../shared/audience.js';
 import { grantAudienceKey, revokeAudienceKey } from '../access/accessGrants.js';
@@ -9,6 +10,11 @@ export function getAlbumReference({ firestore }, albumId) {
 
 export function getMemberReference({ firestore }, albumId, userId) {
   return firestore.doc(`albums/${albumId}/members/${userId}`);
+}
+
+/** A tombstone keeps links to a deleted album from opening a new one that reuses its id. */
+export function getTombstoneReference({ firestore }, albumId) {
+  return firestore.doc(`albumTombstones/${createHash('sha256').update(albumId).digest('hex')}`);
 }
 
 /** Returns the album if `callerId` owns it and is not deleting it. `transaction` is optional. */

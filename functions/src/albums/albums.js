@@ -3,11 +3,17 @@ import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { MAX_ALBUM_COUNT } from '../../shared/limits.js';
 import { getAlbumAudience } from '../access/audiences.js';
 import { hasReachedLimit } from '../access/grantLimits.js';
+import { createNotFoundError } from '../access/readAccess.js';
 import { notifyAlbumCreated } from '../activity/notifications.js';
 import { GrpcStatus, hasStatus } from '../framework/documents.js';
 import { scheduleRepair } from '../framework/followUps.js';
 import { NO_LOCATION } from '../framework/schemas.js';
-import { getAlbumReference, getEditableAlbum, writeMembership } from './albumDocuments.js';
+import {
+  getAlbumReference,
+  getEditableAlbum,
+  getTombstoneReference,
+  writeMembership,
+} from './albumDocuments.js';
 import { syncAlbumPosts } from './albumPosts.js';
 import { EMPTY_SUMMARY } from './albumSummary.js';
 
@@ -47,6 +53,8 @@ function writeAlbum(context, transaction, ownerId, input) {
 }
 
 async function insertAlbum(context, ownerId, input) {
+  const tombstone = await getTombstoneReference(context, input.albumId).get();
+  if (tombstone.exists) throw createNotFoundError(`albums/${input.albumId}`);
   try {
     await context.firestore.runTransaction(async (transaction) => {
       await assertBelowAlbumLimit(context, transaction, ownerId);

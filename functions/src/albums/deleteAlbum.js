@@ -5,6 +5,7 @@ import { commitWithFollowUp } from '../framework/followUps.js';
 import {
   getAlbumReference,
   getMemberReference,
+  getTombstoneReference,
   writeMembershipDeletion,
 } from './albumDocuments.js';
 import { detachAlbumPosts } from './albumPosts.js';
@@ -34,6 +35,7 @@ export async function purgeAlbum(context, { albumId }) {
     for (const member of await getExistingDocuments(transaction, memberReferences)) {
       writeMembershipDeletion(context, transaction, member);
     }
+    transaction.set(getTombstoneReference(context, albumId), {});
     transaction.delete(reference);
   });
 }
