@@ -1,9 +1,11 @@
 import GeoJSONVT from 'geojson-vt';
 import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { feature, mesh } from 'topojson-client';
 import vtPbf from 'vt-pbf';
-import worldAtlas from 'world-atlas/countries-10m.json' with { type: 'json' };
 import { parseGazetteer } from '../../src/utilities/gazetteer.js';
+
+const worldAtlas = createRequire(import.meta.url)('world-atlas/countries-10m.json');
 
 const GAZETTEER_URL = new URL('../../assets/gazetteer.tsv', import.meta.url);
 const LARGE_CITY_POPULATION = 500_000;
