@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getAvatarKey } from '../../functions/shared/mediaKeys.js';
 import { getPorts } from '../addresses.js';
 import { createFakeAccount } from '../networks/fakeAccount.js';
 import { TEST_ACCOUNTS } from './accounts.js';
@@ -26,7 +27,7 @@ const FRIENDSHIPS = [
 async function uploadImages(users) {
   const avatarKeys = {};
   for (const [userId, user] of Object.entries(users)) {
-    avatarKeys[userId] = `avatars/${userId}/${randomUUID()}`;
+    avatarKeys[userId] = getAvatarKey(userId, randomUUID());
     await user.upload(avatarKeys[userId], await readAvatar(userId));
   }
   for (const { id, ownerId, photo } of Object.values(SEED_POSTS)) {

@@ -1,3 +1,4 @@
+import { getAvatarKey } from '../../functions/shared/mediaKeys.js';
 import { createId } from '../utilities/createId.js';
 import { importPhoto } from './importPhoto.js';
 import { selectUserId } from './sessionSlice.js';
@@ -6,7 +7,7 @@ import { selectUserId } from './sessionSlice.js';
 export function saveAvatar(pickedPhoto) {
   return async (dispatch, getState, { services, api }) => {
     const { fileStore, mediaStore } = services;
-    const avatarKey = `avatars/${selectUserId(getState())}/${createId()}`;
+    const avatarKey = getAvatarKey(selectUserId(getState()), createId());
     const { path } = await dispatch(importPhoto(pickedPhoto, 'avatar.jpg'));
     try {
       await mediaStore.upload(fileStore.getUri(path), avatarKey);

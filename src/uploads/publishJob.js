@@ -1,5 +1,5 @@
 import { CodedError, ErrorCode } from '../../functions/shared/errorCodes.js';
-import { getStorageKey } from './uploadJob.js';
+import { getStorageKey } from '../../functions/shared/mediaKeys.js';
 
 /**
  * Makes one attempt to upload the photo of `job` and create its post. Every step is idempotent.
@@ -12,7 +12,13 @@ export async function publishJob(job, { fileStore, mediaStore, postsApi, onProgr
 
   const options = job.draftShareOptions;
   const steps = [
-    () => mediaStore.upload(fileStore.getUri(job.localUri), getStorageKey(job), onProgress, signal),
+    () =>
+      mediaStore.upload(
+        fileStore.getUri(job.localUri),
+        getStorageKey(job.ownerId, job.id),
+        onProgress,
+        signal,
+      ),
     () => postsApi.createPost(job.id, options),
   ];
   if (job.hasChangedOptions) {

@@ -42,10 +42,6 @@ export function isValidJob(job) {
   );
 }
 
-export function getStorageKey(job) {
-  return `posts/${job.ownerId}/${job.id}`;
-}
-
 /** Returns true while the job holds a photo that is neither posted nor cancelled. */
 export function isPendingJob(job) {
   return job.state !== JobState.DONE && job.state !== JobState.CANCELLED;

@@ -1,10 +1,9 @@
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
+import { getAvatarKey } from '../../shared/mediaKeys.js';
 import { getDocument } from '../framework/documents.js';
 import { consumeRateLimit } from '../framework/rateLimiter.js';
 import { idSchema } from '../framework/schemas.js';
 import { getUploadExpiry, UPLOAD_RATE_LIMIT } from './uploadLimits.js';
-
-export const getAvatarKey = (ownerId, avatarId) => `avatars/${ownerId}/${avatarId}`;
 
 /** The record lets cleanup find an avatar that was uploaded but never set on the profile. */
 export function getAvatarUploadReference({ firestore }, avatarKey) {

@@ -2,8 +2,6 @@ const FILE_NAMES = { original: 'original.jpg', feed: 'feed.webp', thumbnail: 'th
 
 export const RENDITIONS = Object.keys(FILE_NAMES);
 
-export const getStorageKey = (ownerId, postId) => `posts/${ownerId}/${postId}`;
-
 const getRenditionBlobKey = (storageKey, rendition) => `${storageKey}/${FILE_NAMES[rendition]}`;
 
 /** Returns the image bytes, or null. The original is a JPEG; the other renditions are WebP. */

@@ -1,7 +1,8 @@
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
+import { getStorageKey } from '../../shared/mediaKeys.js';
 import { getDocument } from '../framework/documents.js';
 import { consumeRateLimit } from '../framework/rateLimiter.js';
-import { deletePostImages, getStorageKey, writePostImages } from './postImages.js';
+import { deletePostImages, writePostImages } from './postImages.js';
 import { getUploadExpiry, UPLOAD_RATE_LIMIT } from './uploadLimits.js';
 import {
   getUploadReference,

@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
+import { getStorageKey } from '../../shared/mediaKeys.js';
 import { createAlbum } from '../albums/albums.js';
-import { getStorageKey } from '../media/postImages.js';
 import { getUploadReference, readOwnPostAndUpload, UploadState } from '../media/uploadRecords.js';
 import { getLocationFields, writePostLocation } from './postLocations.js';
 import { resolveSharingFields } from './postSharing.js';

@@ -1,4 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import { getStorageKey } from '../../shared/mediaKeys.js';
 import { createNotFoundError, getOwnedItem } from '../access/readAccess.js';
 import { deleteNotifications } from '../activity/notifications.js';
 import { refreshAlbumSummary } from '../albums/albumSummary.js';
@@ -8,7 +9,7 @@ import { deleteDocuments, getDocument } from '../framework/documents.js';
 import { commitWithFollowUp } from '../framework/followUps.js';
 import { DAY_MS } from '../framework/rateLimiter.js';
 import { deletePostMail } from '../mail/postMail.js';
-import { deletePostImages, getStorageKey } from '../media/postImages.js';
+import { deletePostImages } from '../media/postImages.js';
 import { getUploadReference, readPostAndUpload, UploadState } from '../media/uploadRecords.js';
 import { getLocationReference } from './postLocations.js';
 

@@ -1,3 +1,4 @@
+import { getAvatarKey, getStorageKey } from '../../shared/mediaKeys.js';
 import { deleteAccessGrants, getAccessGrants } from '../access/accessGrants.js';
 import { deleteMembership } from '../albums/albumMembers.js';
 import { deleteAlbum } from '../albums/deleteAlbum.js';
@@ -7,9 +8,7 @@ import { forEachConcurrently } from '../framework/chunks.js';
 import { deleteDocuments, forEachDocument } from '../framework/documents.js';
 import { deleteRateLimits } from '../framework/rateLimiter.js';
 import { unblockUser } from '../friendships/blocks.js';
-import { getAvatarKey } from '../media/avatars.js';
 import { deleteUpload } from '../media/deleteExpiredUploads.js';
-import { getStorageKey } from '../media/postImages.js';
 import { getUploadReference } from '../media/uploadRecords.js';
 import { deletePost } from '../posts/deletePost.js';
 import { deleteLike } from '../posts/likes.js';
