@@ -5,7 +5,6 @@ import {
   getCanvasColor,
   moveSlider,
   openStage,
-  pressControl,
   tapStage,
   waitForColor,
 } from '../../src/screens/Editor/testSupport/editorActions.js';
@@ -15,6 +14,7 @@ import {
   PHOTO_SIZE,
   RED,
 } from '../../src/screens/Editor/testSupport/testPhoto.js';
+import { pressControlAndFlush } from '../support/pressControlAndFlush.js';
 import { renderApp } from '../support/renderApp.js';
 
 const JPEG_TOLERANCE = 4;
@@ -25,7 +25,7 @@ function getColorError(rgb, expectedRgb) {
 
 /** Saves from the Editor, and returns the colors of the photo's red and blue halves in the gallery. */
 async function saveToGallery(photoLibrary) {
-  await pressControl('Save');
+  await pressControlAndFlush('Save');
   await screen.findByText('Saved to your gallery');
   const { getPixel } = decodePixels(photoLibrary.savedPhotos[0]);
   return {
@@ -38,19 +38,19 @@ let photoLibrary;
 beforeEach(async () => {
   ({ photoLibrary } = await renderApp());
   photoLibrary.setNextPhotos([{ bytes: createTwoColorPhoto() }]);
-  await pressControl('New photo');
+  await pressControlAndFlush('New photo');
   await openStage('Library');
 });
 
 test('check 1: signed out, sepia on the whole photo is saved to the gallery and the Feed prompts sign-in', async () => {
-  await pressControl('Sepia');
+  await pressControlAndFlush('Sepia');
   const savedColors = await saveToGallery(photoLibrary);
   for (const [red, green, blue] of Object.values(savedColors)) {
     expect(red).toBeGreaterThan(green + JPEG_TOLERANCE);
     expect(green).toBeGreaterThan(blue + JPEG_TOLERANCE);
   }
 
-  await pressControl('Done');
+  await pressControlAndFlush('Done');
   expect(await screen.findByText(/Sign in to see your friends’ photos/)).toBeOnTheScreen();
 });
 
@@ -58,8 +58,8 @@ test('check 2: Black & White on a red selection with tolerance 30 keeps the red 
   await openStage('Selection');
   await tapStage({ x: 0.25, y: 0.5 });
   expect(screen.getByLabelText('Tolerance')).toHaveAccessibilityValue({ text: '30' });
-  await pressControl('Done');
-  await pressControl('Black & White');
+  await pressControlAndFlush('Done');
+  await pressControlAndFlush('Black & White');
 
   const { redHalf, blueHalf } = await saveToGallery(photoLibrary);
   expect(getColorError(redHalf, RED)).toBeLessThanOrEqual(JPEG_TOLERANCE);
@@ -74,17 +74,17 @@ test('check 3: Undo after Blur on a brush mask restores the image', async () => 
   const sharpColor = getCanvasColor(paintedPoint);
 
   await openStage('Selection');
-  await pressControl('Brush');
+  await pressControlAndFlush('Brush');
   await moveSlider('Brush size', 80);
   await dragOnStage({ x: 0.3, y: 0.3 }, { x: 0.7, y: 0.3 });
-  await pressControl('Done');
+  await pressControlAndFlush('Done');
   await waitForColor(paintedPoint, sharpColor);
-  await pressControl('Blur');
+  await pressControlAndFlush('Blur');
   await waitFor(() =>
     expect(getColorError(getCanvasColor(paintedPoint), sharpColor)).toBeGreaterThan(5),
   );
   expect(getCanvasColor(unpaintedPoint)).toEqual(sharpColor);
 
-  await pressControl('Undo');
+  await pressControlAndFlush('Undo');
   await waitForColor(paintedPoint, sharpColor);
 });

@@ -3,17 +3,17 @@ import { screen, userEvent } from '@testing-library/react-native';
 import {
   layOutStage,
   openStage,
-  pressControl,
   tapStage,
 } from '../../src/screens/Editor/testSupport/editorActions.js';
 import { createTwoColorPhoto } from '../../src/screens/Editor/testSupport/testPhoto.js';
+import { pressControlAndFlush } from '../support/pressControlAndFlush.js';
 import { renderApp } from '../support/renderApp.js';
 
 it('check 4: input stops at 140 when a text bubble is given 141 characters', async () => {
   const { photoLibrary } = await renderApp();
   photoLibrary.setNextPhotos([{ bytes: createTwoColorPhoto() }]);
-  await pressControl('New photo');
-  await pressControl('Library');
+  await pressControlAndFlush('New photo');
+  await pressControlAndFlush('Library');
   await layOutStage();
   await openStage('Text');
   await tapStage({ x: 0.5, y: 0.5 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressControlAndFlush } from '../../../tests/support/pressControlAndFlush.js';
 import { clamp } from '../../imaging/sizes.js';
 import { encodePng } from '../../imaging/testSupport/testImages.js';
 import { TOOL_NAMES } from '../../imaging/tools/registry.js';
@@ -10,7 +11,6 @@ import {
   moveSlider,
   openStage,
   pinchStage,
-  pressControl,
   tapStage,
   tickSlider,
   waitForColor,
@@ -31,23 +31,23 @@ describe('Effects', () => {
   let editor;
   beforeEach(async () => {
     editor = await renderEditor();
-    await pressControl('Negative');
+    await pressControlAndFlush('Negative');
     await waitForColor(RED_POINT, NEGATIVE_RED);
   });
 
   it('replaces the effect being tried', async () => {
-    await pressControl('Sepia');
+    await pressControlAndFlush('Sepia');
     expect(getTools(editor)).toEqual(['sepia']);
   });
 
   it('adds a second effect after Keep', async () => {
-    await pressControl('Keep and add another');
-    await pressControl('Sepia');
+    await pressControlAndFlush('Keep and add another');
+    await pressControlAndFlush('Sepia');
     expect(getTools(editor)).toEqual(['negative', 'sepia']);
   });
 
   it('removes the effect being tried', async () => {
-    await pressControl('Remove this step');
+    await pressControlAndFlush('Remove this step');
     await waitForColor(RED_POINT, RED);
   });
 
@@ -69,7 +69,7 @@ describe('Effects', () => {
   it('makes a whole slider drag one undo step', async () => {
     await tickSlider('Strength', 70);
     await moveSlider('Strength', 30);
-    await pressControl('Undo');
+    await pressControlAndFlush('Undo');
     expect(editor.getOperations()).toMatchObject([{ params: { strength: 100 } }]);
   });
 
@@ -82,28 +82,28 @@ describe('Effects', () => {
   });
 
   it('sets the tint color from the palette', async () => {
-    await pressControl('Tint');
-    await pressControl('Tint color');
-    await pressControl('White');
+    await pressControlAndFlush('Tint');
+    await pressControlAndFlush('Tint color');
+    await pressControlAndFlush('White');
     expect(editor.getOperations()[0].params.color).toBe('#FFFFFF');
   });
 
   it('sets the tint color from the custom color sheet', async () => {
-    await pressControl('Tint');
-    await pressControl('Tint color');
-    await pressControl('Custom color');
+    await pressControlAndFlush('Tint');
+    await pressControlAndFlush('Tint color');
+    await pressControlAndFlush('Custom color');
     await moveSlider('Hue', 120);
     await moveSlider('Saturation', 100);
     await moveSlider('Lightness', 50);
-    await pressControl('Use this color');
+    await pressControlAndFlush('Use this color');
     expect(editor.getOperations()[0].params.color).toBe('#00FF00');
   });
 
   it('keeps the undo history across a restart', async () => {
-    await pressControl('Sepia');
+    await pressControlAndFlush('Sepia');
     await editor.restartEditor();
     await layOutStage();
-    await pressControl('Undo');
+    await pressControlAndFlush('Undo');
     await waitForColor(RED_POINT, NEGATIVE_RED);
   });
 });
@@ -112,14 +112,14 @@ describe('steps list', () => {
   let editor;
   beforeEach(async () => {
     editor = await renderEditor();
-    await pressControl('Sepia');
+    await pressControlAndFlush('Sepia');
     await openStage('Adjust');
     await moveSlider('Strength', 80);
-    await pressControl('2 steps');
+    await pressControlAndFlush('2 steps');
   });
 
   it('changes an earlier step in its original position', async () => {
-    await pressControl('Change Sepia');
+    await pressControlAndFlush('Change Sepia');
     await moveSlider('Strength', 25);
     expect(editor.getOperations()).toMatchObject([
       { tool: 'sepia', params: { strength: 25 } },
@@ -128,14 +128,14 @@ describe('steps list', () => {
   });
 
   it('deletes an earlier step', async () => {
-    await pressControl('Delete Sepia');
+    await pressControlAndFlush('Delete Sepia');
     expect(getTools(editor)).toEqual(['brightness']);
   });
 
   it('gives a selection to an earlier step only', async () => {
     await openStage('Select area for Sepia');
     await tapStage(RED_POINT);
-    await pressControl('Done');
+    await pressControlAndFlush('Done');
     expect(editor.getOperations()).toMatchObject([
       { maskId: expect.any(String) },
       { maskId: null },
@@ -147,9 +147,9 @@ it('keeps one operation per adjustment', async () => {
   const editor = await renderEditor();
   await openStage('Adjust');
   await moveSlider('Strength', 60);
-  await pressControl('Contrast');
+  await pressControlAndFlush('Contrast');
   await moveSlider('Strength', 70);
-  await pressControl('Brightness');
+  await pressControlAndFlush('Brightness');
   await moveSlider('Strength', 40);
   expect(editor.getOperations()).toMatchObject([
     { tool: 'brightness', params: { strength: 40 } },
@@ -168,33 +168,33 @@ describe('Fun', () => {
   });
 
   it('moves the center to a tap', async () => {
-    await pressControl('Bulge');
+    await pressControlAndFlush('Bulge');
     await tapStage(leftPoint);
     expect(getParams().center).toEqual(leftPoint);
   });
 
   it('scales the radius by a pinch', async () => {
-    await pressControl('Swirl');
+    await pressControlAndFlush('Swirl');
     await moveSlider('Size', 20);
     await pinchStage({ scale: 2 });
     expect(getParams().radius).toBe(0.4);
   });
 
   it('adds one face warp push per drag', async () => {
-    await pressControl('Face warp');
+    await pressControlAndFlush('Face warp');
     await dragOnStage(leftPoint, { x: 0.4, y: 0.4 }, rightPoint);
     expect(getParams().pushes).toMatchObject([{ from: leftPoint, to: rightPoint }]);
   });
 
   it('marks both eyes with one drag', async () => {
-    await pressControl('Big eyes');
+    await pressControlAndFlush('Big eyes');
     await dragOnStage(leftPoint, rightPoint);
     expect(getParams().centers).toEqual([leftPoint, rightPoint]);
   });
 
   it('mirrors in the chosen direction', async () => {
-    await pressControl('Mirror');
-    await pressControl('Mirror right to left');
+    await pressControlAndFlush('Mirror');
+    await pressControlAndFlush('Mirror right to left');
     await waitForColor(RED_POINT, BLUE);
   });
 });
@@ -239,7 +239,7 @@ describe('Focus', () => {
 
   it('steepens a blurred edge', async () => {
     await waitFor(() => expect(getCanvasColor(darkSidePoint)[0]).toBeGreaterThan(85));
-    await pressControl('Restore focus');
+    await pressControlAndFlush('Restore focus');
     await moveSlider('Blur size', 20);
     await waitFor(() => expect(getCanvasColor(darkSidePoint)[0]).toBeLessThan(80));
   });

@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { pressControlAndFlush } from '../../../tests/support/pressControlAndFlush.js';
 import { getGeometry } from '../../imaging/outputGeometry.js';
 import {
   BLUE,
@@ -15,7 +16,6 @@ import {
   moveSlider,
   openStage,
   pinchStage,
-  pressControl,
   STAGE_SIZE,
   tapStage,
   waitForColor,
@@ -39,8 +39,8 @@ async function renderRail(label) {
 }
 
 async function addHeart() {
-  await pressControl('Love');
-  await pressControl('Heart');
+  await pressControlAndFlush('Love');
+  await pressControlAndFlush('Heart');
 }
 
 function typeText(text) {
@@ -50,7 +50,7 @@ function typeText(text) {
 async function enterTextAt(point, text) {
   await tapStage(point);
   await typeText(text);
-  await pressControl('Done');
+  await pressControlAndFlush('Done');
 }
 
 describe('Text', () => {
@@ -126,7 +126,7 @@ describe('Stickers', () => {
     await dragOnStage(CENTER, TOP_LEFT, BOTTOM_RIGHT);
     await waitForColor(BOTTOM_RIGHT, HEART_RED);
 
-    await pressControl('Undo');
+    await pressControlAndFlush('Undo');
 
     await waitForColor(CENTER, HEART_RED);
   });
@@ -145,7 +145,7 @@ describe('Stickers', () => {
     const { getOperations } = await renderRail('Stickers');
     await addHeart();
 
-    await pressControl('Delete sticker');
+    await pressControlAndFlush('Delete sticker');
 
     expect(getOperations()).toEqual([]);
   });
@@ -161,8 +161,8 @@ describe('Stickers', () => {
 
   it('adds a sticker upright on a rotated and flipped photo', async () => {
     await renderRail('Crop');
-    await pressControl('Rotate');
-    await pressControl('Flip');
+    await pressControlAndFlush('Rotate');
+    await pressControlAndFlush('Flip');
     await openStage('Stickers');
 
     await addHeart();
@@ -196,18 +196,18 @@ describe('Stickers', () => {
 describe('Frames', () => {
   it('draws the frame in the chosen color', async () => {
     await renderRail('Frames');
-    await pressControl('Instant');
+    await pressControlAndFlush('Instant');
 
-    await pressControl('Raspberry');
+    await pressControlAndFlush('Raspberry');
 
     await waitForColor({ x: 0.5, y: 0.95 }, [228, 19, 102]);
   });
 
   it('replaces the frame when another is chosen', async () => {
     const { getOperations } = await renderRail('Frames');
-    await pressControl('Instant');
+    await pressControlAndFlush('Instant');
 
-    await pressControl('Film');
+    await pressControlAndFlush('Film');
 
     expect(getOperations()).toMatchObject([{ params: { style: 'film' } }]);
   });
@@ -216,16 +216,16 @@ describe('Frames', () => {
 describe('Crop', () => {
   it('applies an aspect preset to the rotated photo', async () => {
     const { getDraft } = await renderRail('Crop');
-    await pressControl('Rotate');
+    await pressControlAndFlush('Rotate');
 
-    await pressControl('16:9');
+    await pressControlAndFlush('16:9');
 
     expect(getGeometry(getDraft(), PHOTO_SIZE)).toMatchObject({ width: 128, height: 72 });
   });
 
   it('keeps the preset ratio when an edge is dragged', async () => {
     await renderRail('Crop');
-    await pressControl('1:1');
+    await pressControlAndFlush('1:1');
 
     await dragOnStage({ x: CROP_MARGIN, y: 0.5 }, { x: 76 / STAGE_SIZE, y: 0.5 });
 
@@ -242,10 +242,10 @@ describe('Crop', () => {
 
   it('mirrors the rotated photo from left to right', async () => {
     await renderRail('Crop');
-    await pressControl('Rotate');
+    await pressControlAndFlush('Rotate');
     await waitForColor(TOP_LEFT, BLUE);
 
-    await pressControl('Flip');
+    await pressControlAndFlush('Flip');
 
     await waitForColor(TOP_LEFT, RED);
   });
@@ -263,7 +263,7 @@ describe('Crop', () => {
     await openStage('Selection');
     await tapStage(BOTTOM_RIGHT);
 
-    await pressControl('Done');
+    await pressControlAndFlush('Done');
 
     const half = expect.closeTo(0.5, 1);
     await waitFor(() =>

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressControlAndFlush } from '../../../tests/support/pressControlAndFlush.js';
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
 import { encodeQuadrants } from '../../imaging/testSupport/colorAssertions.js';
 import { decodePixels } from '../../imaging/testSupport/testImages.js';
 import { createDraft } from '../../store/draftThunks.js';
-import { pressControl } from '../Editor/testSupport/editorActions.js';
 import { ExportScreen } from './ExportScreen.js';
 
 async function renderExport(configureServices) {
@@ -32,7 +32,7 @@ it('sends the exported file to the system share sheet', async () => {
   const { fileStore, photoLibrary, systemShare } = await renderExport();
   await screen.findByText('Saved to your gallery');
 
-  await pressControl('Send with another app');
+  await pressControlAndFlush('Send with another app');
 
   const [sharedUri] = systemShare.shareFile.mock.lastCall;
   expect(await fileStore.readBytes(sharedUri)).toEqual(photoLibrary.savedPhotos[0]);
@@ -45,7 +45,7 @@ it('saves on Retry after a refused permission is granted', async () => {
   await screen.findByLabelText('Open settings');
   photoLibrary.setPermission('gallery', true);
 
-  await pressControl('Retry');
+  await pressControlAndFlush('Retry');
 
   await expectOneSavedPhoto(photoLibrary);
 });
@@ -57,7 +57,7 @@ it('saves on Retry after a full disk has space again', async () => {
   await screen.findByText(/storage may be full/);
   fileStore.setDiskFull(false);
 
-  await pressControl('Retry');
+  await pressControlAndFlush('Retry');
 
   await expectOneSavedPhoto(photoLibrary);
 });

@@ -2,10 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { chooseMenuAction } from '../../../tests/support/actionMenu.js';
+import { pressControlAndFlush } from '../../../tests/support/pressControlAndFlush.js';
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
 import { encodeQuadrants } from '../../imaging/testSupport/colorAssertions.js';
 import { selectDraft } from '../../store/draftsSlice.js';
-import { pressControl } from '../Editor/testSupport/editorActions.js';
 import { LibraryPickerScreen } from './LibraryPickerScreen.js';
 import { usePendingPhoto } from './useOpenPhoto.js';
 
@@ -20,7 +20,7 @@ function renderPicker(nextPhoto = PHOTO) {
 
 async function renderPickerWithDraft() {
   const rendered = renderPicker();
-  await pressControl('Camera');
+  await pressControlAndFlush('Camera');
   await screen.findByText('Editor');
   rendered.navigation.goBack();
   return rendered;
@@ -31,7 +31,7 @@ it.each(['Library', 'Camera'])(
   async (source) => {
     const { navigation, store } = renderPicker();
 
-    await pressControl(source);
+    await pressControlAndFlush(source);
 
     await screen.findByText('Editor');
     const draft = selectDraft(store.getState(), navigation.getCurrentRoute().params.draftId);
@@ -44,9 +44,9 @@ it.each(['Library', 'Camera'])(
   async (source) => {
     const { services } = renderPicker();
     services.photoLibrary.setPermission(source.toLowerCase(), false);
-    await pressControl(source);
+    await pressControlAndFlush(source);
 
-    await pressControl('Open settings');
+    await pressControlAndFlush('Open settings');
 
     expect(services.system.openSettings).toHaveBeenCalled();
   },
@@ -59,7 +59,7 @@ it.each([
 ])('names the cause for %s', async (_, bytes, message) => {
   renderPicker({ bytes });
 
-  await pressControl('Library');
+  await pressControlAndFlush('Library');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(message);
   expect(screen.getByLabelText('Library')).not.toBeBusy();
@@ -68,17 +68,17 @@ it.each([
 it('reopens a draft', async () => {
   await renderPickerWithDraft();
 
-  await pressControl(/^Draft, /);
+  await pressControlAndFlush(/^Draft, /);
 
   expect(await screen.findByText('Editor')).toBeOnTheScreen();
 });
 
 it('deletes a draft with its files after confirmation', async () => {
   const { services } = await renderPickerWithDraft();
-  await pressControl('Draft options');
+  await pressControlAndFlush('Draft options');
   await chooseMenuAction('Delete draft');
 
-  await pressControl('Delete');
+  await pressControlAndFlush('Delete');
 
   await screen.findByText('Start with a photo');
   await waitFor(() => expect(services.fileStore.files.size).toBe(0));

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { pressControlAndFlush } from '../../../../tests/support/pressControlAndFlush.js';
 import {
   beginDrag,
   dragOnStage,
@@ -7,7 +8,6 @@ import {
   moveSlider,
   openStage,
   pinchStage,
-  pressControl,
   tapStage,
   waitForColor,
 } from '../testSupport/editorActions.js';
@@ -27,7 +27,7 @@ const CORNER_POINT = { x: 0.1, y: 0.1 };
 let editor;
 beforeEach(async () => {
   editor = await renderEditor();
-  await pressControl('Negative');
+  await pressControlAndFlush('Negative');
   await openStage('Selection');
 });
 
@@ -35,28 +35,28 @@ describe('Color mode', () => {
   beforeEach(() => tapStage(RED_POINT));
 
   it('selects only the tapped color', async () => {
-    await pressControl('Done');
+    await pressControlAndFlush('Done');
     await waitForColor(CORNER_POINT, NEGATIVE_RED);
     expect(getCanvasColor(BLUE_POINT)).toEqual(BLUE);
   });
 
   it('adds each color that a drag crosses', async () => {
     await dragOnStage(RED_POINT, BLUE_POINT);
-    await pressControl('Done');
+    await pressControlAndFlush('Done');
     await waitForColor(BLUE_POINT, NEGATIVE_BLUE);
   });
 
   it('keeps both colors when two taps arrive before a render', async () => {
-    await pressControl('Clear');
+    await pressControlAndFlush('Clear');
     await tapStage(RED_POINT, BLUE_POINT);
-    await pressControl('Done');
+    await pressControlAndFlush('Done');
     expect(editor.getDraft().masks[0].colors).toMatchObject([{ rgb: RED }, { rgb: BLUE }]);
   });
 
   it('sets the tolerance of the selected swatch only', async () => {
     await tapStage(BLUE_POINT);
     await moveSlider('Tolerance', 55);
-    await pressControl('Done');
+    await pressControlAndFlush('Done');
     expect(editor.getDraft().masks[0].colors).toMatchObject([
       { rgb: RED, tolerance: 30 },
       { rgb: BLUE, tolerance: 55 },
@@ -65,27 +65,27 @@ describe('Color mode', () => {
 
   it('removes the selected swatch', async () => {
     await tapStage(BLUE_POINT);
-    await pressControl('Picked color 1');
-    await pressControl('Remove');
-    await pressControl('Done');
+    await pressControlAndFlush('Picked color 1');
+    await pressControlAndFlush('Remove');
+    await pressControlAndFlush('Done');
     expect(editor.getDraft().masks[0].colors).toMatchObject([{ rgb: BLUE }]);
   });
 
   it('inverts the selection', async () => {
-    await pressControl('Invert');
-    await pressControl('Done');
+    await pressControlAndFlush('Invert');
+    await pressControlAndFlush('Done');
     await waitForColor(BLUE_POINT, NEGATIVE_BLUE);
     expect(getCanvasColor(RED_POINT)).toEqual(RED);
   });
 
   it('shows the effect when the overlay is hidden', async () => {
-    await pressControl('Overlay');
+    await pressControlAndFlush('Overlay');
     await waitForColor(RED_POINT, NEGATIVE_RED);
   });
 
   it('leaves the operation unmasked after Discard', async () => {
-    await pressControl('Cancel selection');
-    await pressControl('Discard');
+    await pressControlAndFlush('Cancel selection');
+    await pressControlAndFlush('Discard');
     expect(editor.getDraft()).toMatchObject({ masks: [], operations: [{ maskId: null }] });
   });
 });
@@ -93,17 +93,17 @@ describe('Color mode', () => {
 describe('Brush mode', () => {
   const waitForSavedStroke = () =>
     waitFor(() => expect(editor.getDraft().brushPaths).toHaveLength(1));
-  beforeEach(() => pressControl('Brush'));
+  beforeEach(() => pressControlAndFlush('Brush'));
 
   it('selects only the area along a stroke', async () => {
     await dragOnStage(RED_POINT, BLUE_POINT);
-    await pressControl('Done');
+    await pressControlAndFlush('Done');
     await waitForColor({ x: 0.4, y: 0.5 }, NEGATIVE_RED);
     expect(getCanvasColor(CORNER_POINT)).toEqual(RED);
   });
 
   it('draws a stroke in progress without a React render', async () => {
-    await pressControl('Overlay');
+    await pressControlAndFlush('Overlay');
     editor.onRender.mockClear();
     const drag = await beginDrag(RED_POINT);
     await drag.moveFinger(BLUE_POINT);
@@ -120,15 +120,15 @@ describe('Brush mode', () => {
   it('undoes one stroke at a time', async () => {
     await tapStage(RED_POINT);
     await tapStage(BLUE_POINT);
-    await pressControl('Undo');
-    await pressControl('Done');
+    await pressControlAndFlush('Undo');
+    await pressControlAndFlush('Done');
     await waitForColor(RED_POINT, NEGATIVE_RED);
     expect(getCanvasColor(BLUE_POINT)).toEqual(BLUE);
   });
 
   it('keeps both strokes when they arrive before a render', async () => {
     await tapStage(RED_POINT, BLUE_POINT);
-    await pressControl('Done');
+    await pressControlAndFlush('Done');
     await waitForColor(BLUE_POINT, NEGATIVE_BLUE);
     expect(getCanvasColor(RED_POINT)).toEqual(NEGATIVE_RED);
   });
@@ -136,26 +136,26 @@ describe('Brush mode', () => {
   it('undoes to an unsaved stroke whose bitmap has left the image cache', async () => {
     const laterPoints = Array(13).fill(BLUE_POINT);
     await tapStage(CORNER_POINT, RED_POINT, ...laterPoints);
-    for (let index = 0; index < laterPoints.length; index++) await pressControl('Undo');
-    await pressControl('Done');
+    for (let index = 0; index < laterPoints.length; index++) await pressControlAndFlush('Undo');
+    await pressControlAndFlush('Done');
     await waitForColor(RED_POINT, NEGATIVE_RED);
     expect([CORNER_POINT, BLUE_POINT].map(getCanvasColor)).toEqual([NEGATIVE_RED, BLUE]);
   });
 
   it('stops at the border between two colors with Snap to edges', async () => {
     await moveSlider('Brush size', 100);
-    await pressControl('Snap to edges');
+    await pressControlAndFlush('Snap to edges');
     await dragOnStage({ x: 0.45, y: 0.3 }, { x: 0.45, y: 0.7 });
-    await pressControl('Done');
+    await pressControlAndFlush('Done');
     await waitForColor({ x: 0.37, y: 0.5 }, NEGATIVE_RED);
     expect(getCanvasColor({ x: 0.53, y: 0.5 })).toEqual(BLUE);
   });
 
   it('erases a painted area', async () => {
     await dragOnStage(RED_POINT, BLUE_POINT);
-    await pressControl('Erase');
+    await pressControlAndFlush('Erase');
     await tapStage(BLUE_POINT);
-    await pressControl('Done');
+    await pressControlAndFlush('Done');
     await waitForColor(RED_POINT, NEGATIVE_RED);
     expect(getCanvasColor(BLUE_POINT)).toEqual(BLUE);
   });
@@ -171,7 +171,7 @@ describe('Brush mode', () => {
   it('paints a finer dot under the finger when zoomed in', async () => {
     await pinchStage({ scale: 2 });
     await tapStage({ x: 0, y: 0.5 });
-    await pressControl('Done');
+    await pressControlAndFlush('Done');
     await waitForColor(RED_POINT, NEGATIVE_RED);
     // The radius of 20 points is 0.078 of the photo unzoomed, and 0.039 at a scale of 2.
     expect(getCanvasColor({ x: 0.25, y: 0.56 })).toEqual(RED);
@@ -182,7 +182,7 @@ describe('Brush mode', () => {
     await waitForSavedStroke();
     await editor.restartEditor();
     await layOutStage();
-    await pressControl('Overlay');
+    await pressControlAndFlush('Overlay');
     await waitForColor(RED_POINT, NEGATIVE_RED);
     expect(getCanvasColor(CORNER_POINT)).toEqual(RED);
   });
@@ -190,7 +190,7 @@ describe('Brush mode', () => {
   it('writes one bitmap for strokes in quick succession', async () => {
     const writeBytes = jest.spyOn(editor.services.fileStore, 'writeBytes');
     await tapStage(RED_POINT, BLUE_POINT, CORNER_POINT);
-    await pressControl('Done');
+    await pressControlAndFlush('Done');
     expect(writeBytes).toHaveBeenCalledTimes(1);
   });
 
@@ -198,7 +198,7 @@ describe('Brush mode', () => {
     await tapStage(RED_POINT);
     await waitForSavedStroke();
     await tapStage(BLUE_POINT);
-    await pressControl('Done');
+    await pressControlAndFlush('Done');
     const draftPaths = [...editor.services.fileStore.files.keys()].filter((path) =>
       path.startsWith('drafts/'),
     );
@@ -209,7 +209,7 @@ describe('Brush mode', () => {
     beforeEach(async () => {
       editor.services.fileStore.setDiskFull(true);
       await tapStage(RED_POINT);
-      await pressControl('Done');
+      await pressControlAndFlush('Done');
       editor.services.fileStore.setDiskFull(false);
     });
 
@@ -218,7 +218,7 @@ describe('Brush mode', () => {
     });
 
     it('keeps the stroke for another attempt', async () => {
-      await pressControl('Done');
+      await pressControlAndFlush('Done');
       await waitForColor(RED_POINT, NEGATIVE_RED);
     });
   });

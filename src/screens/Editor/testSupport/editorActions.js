@@ -5,6 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { pressControlAndFlush } from '../../../../tests/support/pressControlAndFlush.js';
 import { drawPicturePixels } from '../../../imaging/testSupport/testImages.js';
 
 export const STAGE_SIZE = 256;
@@ -40,17 +41,9 @@ export async function layOutStage() {
   await act(async () => fireEvent(stage, 'layout', { nativeEvent: { layout } }));
 }
 
-export async function pressControl(label) {
-  const control = await screen.findByLabelText(label);
-  // The handler's promise is not awaited, since it may wait for a confirmation.
-  await act(async () => {
-    fireEvent.press(control);
-  });
-}
-
 /** Presses a control that shows another stage: a rail, or one that opens the Mask tool. */
 export async function openStage(label) {
-  await pressControl(label);
+  await pressControlAndFlush(label);
   await layOutStage();
 }
 
