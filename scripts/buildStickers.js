@@ -40,22 +40,22 @@ function flattenChildren(element, inherited) {
 
 function flattenElement(element, inherited) {
   const { tagName } = element;
-  const own = Object.fromEntries(
+  const ownAttributes = Object.fromEntries(
     Array.from(element.attributes, ({ name, value }) => [name, value]),
   );
-  const attributes = { ...inherited, ...own };
+  const attributes = { ...inherited, ...ownAttributes };
   const isGroup = tagName === 'g' || tagName === 'defs';
-  if (isGroup && Object.keys(own).every((name) => INHERITED_ATTRIBUTE.test(name))) {
+  if (isGroup && Object.keys(ownAttributes).every((name) => INHERITED_ATTRIBUTE.test(name))) {
     return flattenChildren(element, attributes);
   }
-  if (!own.href && !own['clip-path']) {
+  if (!ownAttributes.href && !ownAttributes['clip-path']) {
     if (tagName === 'path') return formatElement('path', attributes);
     if (/^(circle|ellipse)$/.test(tagName))
       return formatElement('path', convertEllipse(attributes));
     if (/Gradient$|^stop$/.test(tagName))
-      return formatElement(tagName, own, flattenChildren(element));
+      return formatElement(tagName, ownAttributes, flattenChildren(element));
   }
-  throw new Error(`unsupported element: ${formatElement(tagName, own)}`);
+  throw new Error(`unsupported element: ${formatElement(tagName, ownAttributes)}`);
 }
 
 async function measureViewBox(svg, iconEdge) {

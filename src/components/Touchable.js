@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-/** The base of every control: a role, an accessibility `label`, and pressed and disabled looks. */
+/** The base of every control: a role, an accessibility `label`, and pressed and disabled styles. */
 export function Touchable({
   label,
   role = 'button',

@@ -8,7 +8,7 @@ export const networkMonitor = {
   subscribe: (listener) =>
     NetInfo.addEventListener(({ isConnected, type }) =>
       listener({
-        // Null means unknown, and a request is the way to find out.
+        // Null means unknown, which counts as connected so that requests are attempted.
         isConnected: isConnected !== false,
         isWifi: type === 'wifi' || type === 'ethernet',
       }),

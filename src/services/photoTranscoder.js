@@ -8,16 +8,18 @@ const JPEG_COMPRESSION = 0.98;
 async function saveDownsampledCopy(uri, { maxEdge, format, getCropRect }) {
   // Native bitmaps are released explicitly, because garbage collection may run much later.
   const sharedObjects = [];
-  const track = (sharedObject) => {
+  const trackObject = (sharedObject) => {
     sharedObjects.push(sharedObject);
     return sharedObject;
   };
   try {
     // ImageManipulator decodes a URI at full size; Image.loadAsync downsamples while it decodes.
-    const source = track(await Image.loadAsync({ uri }, { maxWidth: maxEdge, maxHeight: maxEdge }));
-    const context = track(ImageManipulator.manipulate(source));
-    let image = track(await context.renderAsync());
-    if (getCropRect) image = track(await context.crop(getCropRect(image)).renderAsync());
+    const source = trackObject(
+      await Image.loadAsync({ uri }, { maxWidth: maxEdge, maxHeight: maxEdge }),
+    );
+    const context = trackObject(ImageManipulator.manipulate(source));
+    let image = trackObject(await context.renderAsync());
+    if (getCropRect) image = trackObject(await context.crop(getCropRect(image)).renderAsync());
     const savedImage = await image.saveAsync({ format, compress: JPEG_COMPRESSION });
     return savedImage.uri;
   } catch (cause) {

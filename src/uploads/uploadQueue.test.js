@@ -225,7 +225,7 @@ describe('cancelling', () => {
     expect([getPostIds(), [...device.server.blobs], getStates()]).toEqual([[], [], []]);
   });
 
-  it('leaves a finished post alone', async () => {
+  it('keeps the post of a done job', async () => {
     await enqueuePhotos('a');
     await device.settleAllRequests();
 

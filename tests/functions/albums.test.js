@@ -66,23 +66,26 @@ describe('albums', () => {
   });
 
   describe('members', () => {
-    const invite = (albumId, user) =>
+    const inviteViewer = (albumId, user) =>
       owner.call('albums.invite', { albumId, userIds: [user.id, user.id], role: 'viewer' });
 
     it('counts a repeated invitation once', async () => {
       const albumId = await createTestAlbum(owner);
-      await invite(albumId, member);
-      await invite(albumId, member);
+      await inviteViewer(albumId, member);
+      await inviteViewer(albumId, member);
       expect(await readAlbum(albumId)).toMatchObject({ memberCount: 2 });
     });
 
     it('refuses to invite a user who is not a friend', async () => {
-      await expectErrorCode(invite(await createTestAlbum(owner), nonMemberUser), 'notFriends');
+      await expectErrorCode(
+        inviteViewer(await createTestAlbum(owner), nonMemberUser),
+        'notFriends',
+      );
     });
 
     it('refuses an invitation to a private album', async () => {
       await expectErrorCode(
-        invite(await createTestAlbum(owner, { visibility: 'private' }), member),
+        inviteViewer(await createTestAlbum(owner, { visibility: 'private' }), member),
         'albumIsPrivate',
       );
     });

@@ -145,7 +145,7 @@ describe('feed', () => {
     expect(await readFeedPostIds(backend, user)).toEqual([postId]);
   });
 
-  it('forgets the rule of an ended friendship', async () => {
+  it('resets the rule when the friendship ends', async () => {
     const [user, friend] = await createFriends();
     await callFriendships(user, 'setFeedRule', friend, { rule: 'sendOnly' });
     await callFriendships(user, 'unfriend', friend);

@@ -20,18 +20,21 @@ const backend = setUpBackend();
 
 describe('consumeRateLimit', () => {
   const LIMIT = { name: 'test', maxCount: 5, windowMs: 60_000, errorCode: 'limitReached' };
-  const consume = (subjectId, count) => consumeRateLimit(backend.context, LIMIT, subjectId, count);
+  const consumeLimit = (subjectId, count) =>
+    consumeRateLimit(backend.context, LIMIT, subjectId, count);
 
   it('admits exactly maxCount of 20 concurrent uses', async () => {
     const subjectId = randomUUID();
-    const results = await Promise.allSettled(Array.from({ length: 20 }, () => consume(subjectId)));
+    const results = await Promise.allSettled(
+      Array.from({ length: 20 }, () => consumeLimit(subjectId)),
+    );
     expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(5);
   });
 
   it('does not count a refused use', async () => {
     const subjectId = randomUUID();
-    await expectErrorCode(consume(subjectId, 6), 'limitReached');
-    await expect(consume(subjectId, 5)).resolves.toBeUndefined();
+    await expectErrorCode(consumeLimit(subjectId, 6), 'limitReached');
+    await expect(consumeLimit(subjectId, 5)).resolves.toBeUndefined();
   });
 
   it('frees each use one window after it was made', async (test) => {
@@ -39,12 +42,12 @@ describe('consumeRateLimit', () => {
     const startMs = Date.now();
     let elapsedMs = 0;
     test.mock.method(Date, 'now', () => startMs + elapsedMs);
-    await consume(subjectId, 2);
+    await consumeLimit(subjectId, 2);
     elapsedMs = 59_000;
-    await consume(subjectId, 3);
+    await consumeLimit(subjectId, 3);
     elapsedMs = 60_000;
-    await consume(subjectId, 2);
-    await expectErrorCode(consume(subjectId), 'limitReached');
+    await consumeLimit(subjectId, 2);
+    await expectErrorCode(consumeLimit(subjectId), 'limitReached');
   });
 });
 

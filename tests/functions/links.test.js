@@ -107,7 +107,7 @@ describe('link pages', () => {
   });
 
   for (const path of ['albums/a%2Fmembers%2Fb', 'photos/%3Cscript%3E', 'photos/%E0%A4%A']) {
-    it(`answers the malformed link ${path} with a page that says so`, async () => {
+    it(`answers the malformed link ${path} with an error page`, async () => {
       const response = await requestPath(path);
 
       expect(response.status).toBe(404);

@@ -145,16 +145,19 @@ describe('sign-in link', () => {
   it('revokes the other logins of an unverified account', async () => {
     const registrant = await createTestUser(backend, { emailVerified: false });
     const earlierLogin = await createEarlierLogin(backend, registrant, 60);
-    const rename = (client) => client.call('accounts.updateProfile', { displayName: 'Renamed' });
-    await rename(earlierLogin);
+    const renameProfile = (client) =>
+      client.call('accounts.updateProfile', { displayName: 'Renamed' });
+    await renameProfile(earlierLogin);
 
     const { customToken } = await redeemCode(await requestCode(registrant.email));
 
-    await rename(await signInWithCustomToken(backend, customToken));
-    await expect(rename(earlierLogin)).rejects.toMatchObject({ errorCode: 'unauthenticated' });
+    await renameProfile(await signInWithCustomToken(backend, customToken));
+    await expect(renameProfile(earlierLogin)).rejects.toMatchObject({
+      errorCode: 'unauthenticated',
+    });
   });
 
-  it('tells the app when it was requested as a password reset', async () => {
+  it('returns isPasswordReset when it was requested as a password reset', async () => {
     const user = await createTestUser(backend);
     const code = await requestCode(user.email, { isPasswordReset: true });
     expect(await redeemCode(code)).toMatchObject({ isPasswordReset: true });

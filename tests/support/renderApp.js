@@ -11,7 +11,7 @@ import { createNodeMediaStore } from './nodeMediaStore.js';
 
 let runningApp = null;
 
-export async function closeApp() {
+async function closeApp() {
   if (!runningApp) return;
   const { view, firebase } = runningApp;
   runningApp = null;

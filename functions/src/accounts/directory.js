@@ -17,7 +17,7 @@ const FRIENDS_ONLY_SCAN_LIMIT = 200;
 const MAX_QUERY_TERM_COUNT = 8;
 
 /** `settingName` is 'profileVisibility' or 'friendListVisibility'. */
-function isAllowed(user, settingName, viewerGrants) {
+function isVisibleToViewer(user, settingName, viewerGrants) {
   const keysBySetting = { everyone: [PUBLIC_KEY], friends: [getFriendsKey(user.id)], me: [] };
   const audience = [getUserKey(user.id), ...keysBySetting[user[settingName]]];
   return (
@@ -28,14 +28,14 @@ function isAllowed(user, settingName, viewerGrants) {
 
 async function getVisibleUser(context, viewerGrants, userId) {
   const user = await getDocument(context.firestore.doc(`users/${userId}`));
-  if (!user || !isAllowed(user, 'profileVisibility', viewerGrants)) {
+  if (!user || !isVisibleToViewer(user, 'profileVisibility', viewerGrants)) {
     throw new CodedError(ErrorCode.NOT_FOUND, `profile ${userId} is missing or not readable`);
   }
   return user;
 }
 
 async function getVisibleFriendIds(context, viewerGrants, user) {
-  if (!isAllowed(user, 'friendListVisibility', viewerGrants)) return null;
+  if (!isVisibleToViewer(user, 'friendListVisibility', viewerGrants)) return null;
   const { audienceKeys } = await getAccessGrants(context, user.id);
   const hiddenUserIds = new Set(viewerGrants.hiddenUserIds);
   return getFriendIds(audienceKeys).filter((friendId) => !hiddenUserIds.has(friendId));
@@ -103,7 +103,9 @@ export async function searchProfiles(context, viewerId, { text }) {
   const compareUsers = (first, second) =>
     friendIds.has(second.id) - friendIds.has(first.id) || compareNames(first, second);
   return [...friendsOnlyUsers, ...publicUsers]
-    .filter((user) => user.id !== viewerId && isAllowed(user, 'profileVisibility', viewerGrants))
+    .filter(
+      (user) => user.id !== viewerId && isVisibleToViewer(user, 'profileVisibility', viewerGrants),
+    )
     .sort(compareUsers)
     .slice(0, MAX_SEARCH_RESULT_COUNT)
     .map(toSummary);

@@ -10,7 +10,7 @@ export const UploadState = Object.freeze({
   STORED: 'stored',
   // The files are being removed; the id can be uploaded again afterwards.
   DISCARDING: 'discarding',
-  // A tombstone: a request that was in flight cannot bring the post back.
+  // A tombstone: a request that was in flight cannot restore the post.
   DELETED: 'deleted',
 });
 

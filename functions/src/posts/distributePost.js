@@ -13,7 +13,7 @@ async function addPostToAlbum(context, post) {
   if (album) await notifyPhotoAdded(context, { album, post });
 }
 
-/** Brings albums, feeds, outside networks and e-mail in line with a new or changed post. */
+/** Updates albums, feeds, outside networks and e-mail for a new or changed post. */
 export async function distributePost(
   context,
   { postId, previousAlbumId, networks, emailRecipients },

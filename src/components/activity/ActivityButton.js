@@ -6,7 +6,7 @@ import { useTheme } from '../../styles/theme.js';
 import { radii } from '../../styles/tokens.js';
 import { IconButton } from '../IconButton.js';
 
-// Unread notifications are the newest ones, so the badge looks no further.
+// Unread notifications are the newest ones, so the badge reads only this many.
 const BADGE_PAGE_SIZE = 10;
 
 export function ActivityButton() {

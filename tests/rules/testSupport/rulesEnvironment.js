@@ -22,7 +22,7 @@ const ACCESS_GRANTS = {
 // The SDK logs every denied request.
 setLogLevel('silent');
 
-async function isAllowed(request) {
+async function isRequestAllowed(request) {
   try {
     await request;
     return true;
@@ -65,7 +65,7 @@ export function setUpRulesEnvironment(documents) {
   /** Returns the roles for which the rules allow `sendRequest(firestore, role)`. */
   async function getAllowedRoles(sendRequest) {
     const results = await Promise.all(
-      ALL_ROLES.map((role) => isAllowed(sendRequest(clients[role], role))),
+      ALL_ROLES.map((role) => isRequestAllowed(sendRequest(clients[role], role))),
     );
     return ALL_ROLES.filter((role, index) => results[index]);
   }

@@ -81,7 +81,7 @@ export function createStageGesture({
     scheduleOnRN(emitEvent, 'onPinchEnd', { pinch });
   };
 
-  // maxPointers(1) would not do here: on iOS a pan that has begun ignores further fingers.
+  // maxPointers(1) is insufficient: on iOS a pan that has begun ignores further fingers.
   const pan = Gesture.Pan()
     .withTestId(`${testID} pan`)
     .minDistance(hasDragHandler ? DRAG_THRESHOLD : PAN_THRESHOLD)

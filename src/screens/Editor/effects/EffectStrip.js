@@ -9,10 +9,10 @@ import { EFFECTS } from './effects.js';
 
 const THUMBNAIL_INTERVAL_MS = 30;
 
-// Lets the thumbnails outlast the strip while another rail is open.
+// Keeps the thumbnails while another rail is open and the strip is unmounted.
 const thumbnailsByRenderer = new WeakMap();
 
-/** Renders the first `thumbnailCount` thumbnails, one per timer tick so that touches get through. */
+/** Renders the first `thumbnailCount` thumbnails, one per timer tick so that touches are handled. */
 function useThumbnails(renderer, thumbnailCount) {
   const [thumbnails, setThumbnails] = useState(() => thumbnailsByRenderer.get(renderer) ?? []);
 
