@@ -3,6 +3,7 @@ import { createUploadQueue } from '../uploads/uploadQueue.js';
 import { albumsReducer, startAlbums } from './albumsSlice.js';
 import { draftsReducer, startDrafts } from './draftsSlice.js';
 import { feedReducer, startFeed } from './feedSlice.js';
+import { startNetworkLinkCache } from './networkLinkCache.js';
 import { preferencesReducer, startPreferences } from './preferencesSlice.js';
 import { sessionReducer, startSession } from './sessionSlice.js';
 import { startUploads, uploadsReducer } from './uploadsSlice.js';
@@ -11,7 +12,7 @@ import { startUserSummaries, userSummariesReducer } from './userSummariesSlice.j
 // The second group reads the signed-in user and the Wi-Fi preference.
 const START_GROUPS = [
   [startSession, startPreferences],
-  [startUserSummaries, startDrafts, startUploads, startFeed, startAlbums],
+  [startUserSummaries, startDrafts, startUploads, startFeed, startAlbums, startNetworkLinkCache],
 ];
 
 export function createStore({ services, api }) {

@@ -3,19 +3,13 @@ import { useSelector } from 'react-redux';
 import { useRequest } from '../../hooks/useRequest.js';
 import { useApi, useServices } from '../../hooks/useServices.js';
 import { useSubscription } from '../../hooks/useSubscription.js';
+import { createNetworkLinkCache } from '../../store/networkLinkCache.js';
 import { selectUserId } from '../../store/sessionSlice.js';
-import { createRecordStore } from '../../utilities/recordStore.js';
-
-const CACHE_OPTIONS = {
-  name: 'linkedNetworks',
-  version: 1,
-  isValid: (record) => Array.isArray(record.links),
-};
 
 /** Stores which networks are linked, without account names, and returns the stored links. */
 function useCachedLinks(userId, liveLinks) {
   const { keyValueStore } = useServices();
-  const cache = useMemo(() => createRecordStore(keyValueStore, CACHE_OPTIONS), [keyValueStore]);
+  const cache = useMemo(() => createNetworkLinkCache(keyValueStore), [keyValueStore]);
   const { data: records } = useRequest(cache.loadAll);
 
   useEffect(() => {
