@@ -13,7 +13,7 @@ import {
 import { findMailedLinkPath } from '../support/mailedLinks.js';
 import { renderApp } from '../support/renderApp.js';
 
-async function pressControl(name, role = 'button') {
+async function pressByRole(name, role = 'button') {
   const controls = await screen.findAllByRole(role, { name });
   await act(async () => {
     fireEvent.press(controls[0]);
@@ -32,8 +32,8 @@ async function openMailedLink(services, email) {
 
 async function finishProfile(displayName) {
   await fillField('Your name', displayName);
-  await pressControl(/accept the terms/, 'checkbox');
-  await pressControl('Start sharing');
+  await pressByRole(/accept the terms/, 'checkbox');
+  await pressByRole('Start sharing');
 }
 
 it('check 7: with Send only, posts reach the friend’s feed and the friend’s posts do not return', async () => {
@@ -43,9 +43,9 @@ it('check 7: with Send only, posts reach the friend’s feed and the friend’s 
   await renderApp({ user: sender });
   await screen.findByText('Earlier post by the friend');
 
-  await pressControl('Friends', 'tab');
-  await pressControl('Send only', 'radio');
-  await pressControl('Feed', 'tab');
+  await pressByRole('Friends', 'tab');
+  await pressByRole('Send only', 'radio');
+  await pressByRole('Feed', 'tab');
   await waitFor(() => expect(screen.queryByText('Earlier post by the friend')).toBeNull());
   await createTestPost(friend, { caption: 'New post by the friend' });
   await createTestPost(sender, { caption: 'New post by the sender' });
@@ -60,12 +60,12 @@ it('check 11: without auto-accept, a request stays pending until it is accepted'
   const [requester, addressee] = await createTestUsers(backend, 2);
   const result = await requester.call('friendships.sendRequest', { userId: addressee.id });
   await renderApp({ user: addressee });
-  await pressControl('Friends', 'tab');
+  await pressByRole('Friends', 'tab');
   await screen.findByText('Requests');
 
   expect(result).toEqual({ status: 'pending' });
   expect(screen.queryByText('1 friend')).toBeNull();
-  await pressControl('Accept');
+  await pressByRole('Accept');
   expect(await screen.findByText('1 friend')).toBeOnTheScreen();
 });
 
@@ -73,13 +73,13 @@ it('ends a sign-in link for a new address with a complete profile', async () => 
   const email = `${randomUUID()}@example.com`;
   const services = await renderApp();
 
-  await pressControl('Sign in');
+  await pressByRole('Sign in');
   await fillField('E-mail', `${email.toUpperCase()} `);
-  await pressControl('E-mail me a sign-in link');
+  await pressByRole('E-mail me a sign-in link');
   await openMailedLink(services, email);
   await finishProfile('Noor Haddad');
 
-  await pressControl('Your profile');
+  await pressByRole('Your profile');
   expect(await screen.findByText('Noor Haddad')).toBeOnTheScreen();
 });
 
@@ -90,7 +90,7 @@ it('resumes an interrupted registration at launch', async () => {
 
   await finishProfile('Noor Haddad');
 
-  await pressControl('Your profile');
+  await pressByRole('Your profile');
   expect(await screen.findByText('Noor Haddad')).toBeOnTheScreen();
 });
 
@@ -98,13 +98,13 @@ it('resets a forgotten password', async () => {
   const { email } = await createTestUser(backend);
   const services = await renderApp();
 
-  await pressControl('Sign in');
+  await pressByRole('Sign in');
   await fillField('E-mail', email);
-  await pressControl('Forgot it?');
-  await pressControl('Send reset link');
+  await pressByRole('Forgot it?');
+  await pressByRole('Send reset link');
   await openMailedLink(services, email);
   await fillField('New password', 'another long password');
-  await pressControl('Save password');
+  await pressByRole('Save password');
 
   await screen.findByLabelText('Your profile');
   expect(await signInWithPassword({ email, password: 'another long password' })).not.toBeNull();
@@ -114,14 +114,14 @@ it('returns to Share, with its caption, after signing in from there', async () =
   const { email, password } = await createTestUser(backend);
   const { photoLibrary } = await renderApp();
   photoLibrary.setNextPhotos([{ bytes: await createJpeg() }]);
-  for (const label of ['New photo', 'Library', 'Share']) await pressControl(label);
+  for (const label of ['New photo', 'Library', 'Share']) await pressByRole(label);
   await fillField('Caption', 'Typed before signing in');
 
-  await pressControl('Sign in to post');
+  await pressByRole('Sign in to post');
   await fillField('E-mail', `${email.toUpperCase()} `);
   await fillField('Password', password);
-  await pressControl('Sign in');
-  await pressControl('Post');
+  await pressByRole('Sign in');
+  await pressByRole('Post');
 
   expect(await screen.findByLabelText('Photo: Typed before signing in')).toBeOnTheScreen();
 });
@@ -130,17 +130,17 @@ it('hides a reported person until they are unblocked', async () => {
   const [reporter, requester] = await createTestUsers(backend, 2);
   await requester.call('friendships.sendRequest', { userId: reporter.id });
   await renderApp({ user: reporter });
-  await pressControl('Friends', 'tab');
-  await pressControl(/^Test User/);
+  await pressByRole('Friends', 'tab');
+  await pressByRole(/^Test User/);
 
-  await pressControl('More options');
+  await pressByRole('More options');
   await chooseMenuAction('Report');
   await chooseMenuAction('Spam or a scam');
   await screen.findByText('Profile unavailable');
-  await pressControl('Blocked people');
-  await pressControl('Unblock');
+  await pressByRole('Blocked people');
+  await pressByRole('Unblock');
   fireEvent.press(within(await screen.findByTestId('confirm dialog')).getByLabelText('Unblock'));
-  await pressControl('Go back');
+  await pressByRole('Go back');
 
   expect(await screen.findByLabelText('Add friend')).toBeOnTheScreen();
 });

@@ -20,7 +20,7 @@ const ROUTES = {
 
 const createFailure = (errorCode) => () =>
   Promise.reject(new CodedError(errorCode, 'test failure'));
-const pressControl = (name, role = 'button') =>
+const pressByRole = (name, role = 'button') =>
   act(async () => {
     fireEvent.press(screen.getByRole(role, { name }));
   });
@@ -51,13 +51,13 @@ async function openRoutes(routes, { auth, users, userId } = {}) {
 
 function submitSignIn() {
   fillFields({ 'E-mail': 'maya@example.com', Password: 'a long password' });
-  return pressControl('Sign in');
+  return pressByRole('Sign in');
 }
 
 async function submitRegistration({ password = 'a long password', shouldAcceptTerms = true } = {}) {
   fillFields({ 'Your name': 'Maya Lind', 'E-mail': 'maya@example.com', Password: password });
-  if (shouldAcceptTerms) await pressControl(/accept the terms/, 'checkbox');
-  await pressControl('Create account');
+  if (shouldAcceptTerms) await pressByRole(/accept the terms/, 'checkbox');
+  await pressByRole('Create account');
 }
 
 describe('signing in', () => {
@@ -80,7 +80,7 @@ describe('signing in', () => {
     await submitSignIn();
     await screen.findByText(/^Can’t reach the server/);
 
-    await pressControl('Edit without an account');
+    await pressByRole('Edit without an account');
 
     expect(navigation.getCurrentRoute().name).toBe('LibraryPicker');
   });
@@ -90,7 +90,7 @@ describe('signing in', () => {
     const signIn = () => new Promise((resolve) => (resolveSignIn = resolve));
     const { navigation } = await openRoutes({ SignIn: {} }, { auth: { signIn } });
     await submitSignIn();
-    await pressControl('Edit without an account');
+    await pressByRole('Edit without an account');
 
     await act(async () => resolveSignIn('maya'));
 
