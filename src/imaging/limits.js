@@ -1,4 +1,6 @@
-export const MAX_PHOTO_EDGE = 4096;
+import { MAX_UPLOAD_EDGE_PIXELS } from '../../functions/shared/limits.js';
+
+export const MAX_PHOTO_EDGE = MAX_UPLOAD_EDGE_PIXELS;
 export const MIN_PHOTO_EDGE = 64;
 export const MAX_PHOTO_BYTES = 50_000_000;
 

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createEdit, decodePixels, encodePng } from './testSupport/testImages.js';
+import { createEdit, createMask, decodePixels, encodePng } from './testSupport/testImages.js';
 
 const NEGATIVE_JSON = JSON.stringify(createEdit({ tool: 'negative' }));
 
@@ -33,6 +33,18 @@ it('writes the edited photo at --max-edge', () => {
   const output = runRender({ options: ['--max-edge', '32'] }).readOutput();
 
   expect([output.width, output.getPixel(5, 5)]).toEqual([32, [55, 225, 225]]);
+});
+
+it('reads a brushBitmapUri relative to the edit file', () => {
+  writeFileSync(
+    path.join(directory, 'left.png'),
+    encodePng(64, 64, (x) => [x < 32 ? 255 : 0, 0, 0]),
+  );
+  const edit = createEdit({ tool: 'negative', mask: createMask({ brushBitmapUri: 'left.png' }) });
+
+  const output = runRender({ editJson: JSON.stringify(edit) }).readOutput();
+
+  expect([output.getPixel(5, 5)[0], output.getPixel(120, 5)[0]]).toEqual([55, 200]);
 });
 
 it('reads an edit file that starts with a byte order mark', () => {

@@ -14,16 +14,16 @@ const MIN_DISTINCT_DISTANCE = 7.5;
 // pow() is approximate in shaders, so each root is refined with one step of Newton's method.
 export const LAB_SKSL = `
 float3 toLab(float3 color) {
-  float3 base = (color + 0.055) / 1.055;
+  float3 base = (color + 0.055) * (1.0 / 1.055);
   float3 square = base * base;
   float3 fifthRoot = pow(square, float3(0.2));
   float3 rootSquare = fifthRoot * fifthRoot;
   fifthRoot = 0.8 * fifthRoot + 0.2 * square / (rootSquare * rootSquare);
-  float3 linearColor = mix(color / 12.92, square * fifthRoot, step(0.04045, color));
+  float3 linearColor = mix(color * (1.0 / 12.92), square * fifthRoot, step(0.04045, color));
 
   float3 xyz = linearColor * float3x3(${RGB_TO_RELATIVE_XYZ.flat().join(', ')});
   float3 cubeRoot = pow(max(xyz, ${LINEAR_LIMIT}), float3(1.0 / 3.0));
-  cubeRoot = (2.0 * cubeRoot + xyz / (cubeRoot * cubeRoot)) / 3.0;
+  cubeRoot = (2.0 * cubeRoot + xyz / (cubeRoot * cubeRoot)) * (1.0 / 3.0);
   float3 f = mix(xyz * ${LINEAR_SLOPE} + ${LINEAR_OFFSET}, cubeRoot, step(${LINEAR_LIMIT}, xyz));
   return float3(116.0 * f.y - 16.0, 500.0 * (f.x - f.y), 200.0 * (f.y - f.z));
 }`;

@@ -2,7 +2,7 @@ import { isSelectionInverted } from '../masks/selectionLayer.js';
 import { drawGroup, drawInSourceSpace, drawOutput } from '../render/drawOutput.js';
 import { filterSteps } from '../render/steps.js';
 import { BlendMode } from '../skiaEnums.js';
-import { getEarlierPixelSteps, planLiveSteps } from './framePlan.js';
+import { getEarlierPixelSteps, omitLaterDistortions, planLiveSteps } from './framePlan.js';
 
 const OVERLAY_ALPHA = 0.64;
 // In stripes per long edge of the source.
@@ -51,7 +51,7 @@ function drawMaskOverlay(canvas, context, coverage) {
 export function drawPreview(canvas, context, frame) {
   const { images, geometry, liveOperationId, selection } = frame;
   const isEdited = (step) => step.id === selection?.operationId;
-  const steps = frame.steps.map((step) =>
+  const steps = omitLaterDistortions(frame.steps, selection?.operationId).map((step) =>
     isEdited(step) ? { ...step, mask: selection.mask } : step,
   );
   const pixelSteps = filterSteps(steps, 'pixel');

@@ -59,6 +59,24 @@ describe('a strength tick', () => {
     expect(await countTickCalls(getOperations, 'op0')).toEqual(ONE_DRAW);
   });
 
+  it('is one draw on a distortion that precedes a masked operation', async () => {
+    const getOperations = (strength) => [
+      { tool: 'bulge', params: { strength } },
+      { tool: 'sepia', mask: COLOR_MASK },
+    ];
+
+    expect(await countTickCalls(getOperations, 'op0')).toEqual(ONE_DRAW);
+  });
+
+  it('omits a later masked distortion', async () => {
+    const { showEdit } = await openTestPreview(PHOTO_BYTES);
+    const edit = createEdit({ tool: 'sepia' }, { tool: 'mirror', mask: COLOR_MASK });
+
+    const output = showEdit(edit, { liveOperationId: 'op0' });
+
+    expect(getMaxError(output, showEdit({ ...edit, cursor: 1 }))).toBe(0);
+  });
+
   it('replays a frame as one picture', async () => {
     const getOperations = (strength) => [{ tool: 'hue', params: { strength } }, { tool: 'frame' }];
 
@@ -101,6 +119,15 @@ describe('record', () => {
     const { preview } = await openTestPreview(PHOTO_BYTES);
 
     expect(countSkiaCalls(() => preview.record(edit, VIEW).dispose()).passCount).toBe(40);
+  });
+
+  it('omits later distortions while a mask is edited', async () => {
+    const { showEdit } = await openTestPreview(PHOTO_BYTES);
+    const edit = createEdit({ tool: 'sepia', mask: COLOR_MASK }, { tool: 'mirror' });
+
+    const output = showEdit(edit, { selection: { mask: COLOR_MASK, operationId: 'op0' } });
+
+    expect(getMaxError(output, showEdit({ ...edit, cursor: 1 }))).toBe(0);
   });
 
   it('returns to the earlier pixels when the cursor moves back', async () => {

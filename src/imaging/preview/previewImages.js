@@ -38,7 +38,9 @@ export function createPreviewImages({ Skia, renderer, sourceImage }) {
       }
       const isPreviousCached = cache.hasImage(getStepsKey(pixelSteps.slice(0, -1), edge));
       const stepCount = isPreviousCached ? 1 : groupIntoPasses(pixelSteps).at(-1).length;
-      return createPhotoLayer(context, pixelSteps, pixelSteps.length - stepCount);
+      // A tool's own image can be small or need another filter, so the shader is always rendered.
+      const { shader } = createPhotoLayer(context, pixelSteps, pixelSteps.length - stepCount);
+      return { shader };
     });
   }
 
@@ -76,8 +78,9 @@ export function createPreviewImages({ Skia, renderer, sourceImage }) {
 
   /** Evaluates the selection when it is drawn, for a mask that changes from frame to frame. */
   function createLiveSelection(context, earlierSteps, step) {
+    const hasColors = step.mask.colors.length > 0;
     return createSelectionLayer(context, step, {
-      guide: context.toLayer(getGuideImage(earlierSteps, context.workingEdge)),
+      guide: hasColors && context.toLayer(getGuideImage(earlierSteps, context.workingEdge)),
       brushImage: getBrushImage(step.mask.brushBitmapUri),
     });
   }

@@ -74,6 +74,14 @@ describe.each(PIXEL_TOOL_NAMES)('%s', (tool) => {
     expect(getMaxError(getLeftHalf(output), getLeftHalf(original))).toBe(0);
   });
 
+  it('previews as it exports when another operation follows', async () => {
+    const params = { ...TOUCH_PARAMS[tool], strength: 80 };
+    const edit = createEdit({ tool, params }, { tool: 'negative' });
+    const { showEdit } = await openTestPreview(photoBytes);
+
+    expect(getMeanError(showEdit(edit), await renderPixels(photoBytes, edit))).toBeLessThan(0.5);
+  });
+
   it('has a half-size preview that matches the downscaled export', async () => {
     const edit = createToolEdit(tool);
     const factor = FINE_TEXTURE_TOOL_NAMES.includes(tool) ? 4 : 1;

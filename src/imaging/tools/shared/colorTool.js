@@ -16,8 +16,8 @@ ${sksl}
 half4 main(float2 position) {
   float3 color = photo.eval(position).rgb;
   float3 mapped = saturate(mapColor(color, position / photoSize));
-  float coverage = ${hasSelection ? 'selection.eval(position).a' : '1.0'};
-  return half4(mix(color, ${result}, coverage), 1);
+  float3 effect = ${result};
+  return half4(${hasSelection ? 'mix(color, effect, selection.eval(position).a)' : 'effect'}, 1);
 }`;
 
   return {
@@ -50,13 +50,18 @@ export function defineColorTool({ sksl, params, getUniforms }) {
   });
 }
 
-/** A two-way adjustment. Its `mapColor` reads `amount`, which goes from -1 to 1 with strength. */
-export function defineAdjustment(sksl) {
+/**
+ * A two-way adjustment. Its `mapColor` reads `amount`: strength as a level from -1 to 1, passed
+ * through `getAmount(level)` once per draw instead of once per pixel.
+ */
+export function defineAdjustment(sksl, getAmount = (level) => level) {
   return definePointwiseTool({
     sksl,
     result: 'mapped',
     neutralStrength: NEUTRAL_STRENGTH,
     params: { strength: strength(NEUTRAL_STRENGTH) },
-    getUniforms: (context, params) => ({ amount: params.strength / NEUTRAL_STRENGTH - 1 }),
+    getUniforms: (context, params) => ({
+      amount: getAmount(params.strength / NEUTRAL_STRENGTH - 1),
+    }),
   });
 }
