@@ -115,7 +115,7 @@ export const CHANGES = {
   replaceAlbum: {
     async send(clients, { album, albumSettings }) {
       await clients[album.owner].call('albums.delete', { albumId: album.id });
-      await createTestAlbum(clients[album.owner], { albumId: album.id, ...albumSettings });
+      album.id = await createTestAlbum(clients[album.owner], albumSettings);
     },
     apply(model, { album, albumSettings }) {
       model.posts.filter((post) => post.album === album).forEach(removeFromAlbum);
