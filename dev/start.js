@@ -3,6 +3,7 @@ import { existsSync, mkdirSync, rmSync, watch, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import { DEFAULT_PORT_BASE, getPorts } from './addresses.js';
@@ -18,6 +19,7 @@ import { seedBackend } from './seed/seedBackend.js';
 const DATA_DIRECTORY = path.join(import.meta.dirname, '.data');
 const SEED_MARKER_PATH = path.join(DATA_DIRECTORY, 'seeded');
 const RELOAD_DELAY_MS = 500;
+const METRO_POLL_INTERVAL_MS = 250;
 
 function getLanHost() {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -76,8 +78,24 @@ function runMetro({ host, port, isLan, signal }) {
     EXPO_UNSTABLE_HEADLESS: '1',
     REACT_NATIVE_PACKAGER_HOSTNAME: host,
   };
-  const command = [process.execPath, expoPath, 'start', import.meta.dirname, ...options];
+  // Expo listens on "localhost", which must resolve to the IPv4 address that the summary prints.
+  const nodeCommand = [process.execPath, '--dns-result-order=ipv4first'];
+  const command = [...nodeCommand, expoPath, 'start', import.meta.dirname, ...options];
   return runCommand(command, { environment, signal });
+}
+
+/** Resolves to true once Metro answers, or to false if `metroExit` settles first. */
+async function waitForMetro(port, metroExit) {
+  let hasExited = false;
+  metroExit.finally(() => {
+    hasExited = true;
+  });
+  while (!hasExited) {
+    const response = await fetch(`http://${LOOPBACK_HOST}:${port}/status`).catch(() => null);
+    if (response) return true;
+    await delay(METRO_POLL_INTERVAL_MS);
+  }
+  return false;
 }
 
 await runMain(async (signal) => {
@@ -100,9 +118,12 @@ await runMain(async (signal) => {
       writeFileSync(SEED_MARKER_PATH, '');
     }
     reloadFunctionsOnChange(ports.hub);
-    printSummary({ host, ports, logPath });
-    if (isLan) printPhoneLink(`http://${host}:${ports.preview}`);
-    const exitCode = await runMetro({ host, port: ports.preview, isLan, signal });
+    const metroExit = runMetro({ host, port: ports.preview, isLan, signal });
+    if (await waitForMetro(ports.preview, metroExit)) {
+      printSummary({ host, ports, logPath });
+      if (isLan) printPhoneLink(`http://${host}:${ports.preview}`);
+    }
+    const exitCode = await metroExit;
     console.log('Saving data and stopping the backend…');
     return signal.aborted ? 0 : exitCode;
   });
