@@ -6,6 +6,11 @@ Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace
   set: () => {},
 });
 
+// In a desktop window the app is narrower than the viewport, from which Dimensions reads its width.
+Object.defineProperty(window.visualViewport, 'width', {
+  get: () => document.getElementById('root').clientWidth / window.visualViewport.scale,
+});
+
 // A browser follows a tap with a click, which would hit the backdrop of a sheet that the tap opened.
 document.addEventListener('touchend', (event) => {
   if (event.target.dataset.testid === 'stage' && event.cancelable) event.preventDefault();
