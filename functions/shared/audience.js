@@ -10,6 +10,11 @@ export const getUserKey = (userId) => USER_KEY_PREFIX + userId;
 export const getFriendsKey = (ownerId) => FRIENDS_KEY_PREFIX + ownerId;
 export const getAlbumKey = (albumId) => ALBUM_KEY_PREFIX + albumId;
 
+/** Returns the keys that need no friendship or membership. `userId` is null if signed out. */
+export function getBaseAudienceKeys(userId) {
+  return userId ? [PUBLIC_KEY, getUserKey(userId)] : [PUBLIC_KEY];
+}
+
 function getIdsByPrefix(keys, prefix) {
   return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 }
@@ -25,11 +30,10 @@ export function canRead(item, audienceKeys) {
 
 /** Returns the viewer's keys that a post in `album` can have. `viewerId` is null if signed out. */
 export function getAlbumQueryKeys(album, viewerId, audienceKeys) {
-  if (!viewerId) return [PUBLIC_KEY];
   const grantedKeys = [getAlbumKey(album.id), getFriendsKey(album.ownerId)].filter((key) =>
     audienceKeys.includes(key),
   );
-  return [PUBLIC_KEY, getUserKey(viewerId), ...grantedKeys];
+  return [...getBaseAudienceKeys(viewerId), ...grantedKeys];
 }
 
 /** Applies to a signed-in user who can read `album`. `role` is null for a non-member. */

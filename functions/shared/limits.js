@@ -6,6 +6,13 @@ export const MAX_CAPTION_LENGTH = 500;
 export const MAX_COMMENT_LENGTH = 1000;
 export const MAX_PLACE_NAME_LENGTH = 120;
 
+// Only the app checks these: a picked photo and its edit never reach the server.
+export const MIN_PHOTO_EDGE = 64;
+export const MAX_PHOTO_BYTES = 50_000_000;
+export const MAX_OPERATION_COUNT = 200;
+export const MAX_MASK_COLOR_COUNT = 64;
+
+export const AVATAR_UPLOAD_EDGE_PIXELS = 512;
 export const MAX_UPLOAD_EDGE_PIXELS = 4096;
 export const MAX_UPLOAD_BYTES = 25_000_000;
 export const MAX_UPLOADS_PER_DAY = 1000;

@@ -1,3 +1,5 @@
+import { getAppLink } from './links.js';
+
 /**
  * The outside networks. Each key has an adapter of the same name in src/crossPosts/adapters/.
  * `linkMethod` selects the form that the app shows; `example` is that form's placeholder.
@@ -16,7 +18,7 @@ export const NETWORKS = {
 export const NETWORK_IDS = Object.keys(NETWORKS);
 
 /** Where an OAuth server sends the browser after the user approves or denies access. */
-export const OAUTH_REDIRECT_URL = 'dapple://network-link';
+export const OAUTH_REDIRECT_URL = getAppLink('network-link');
 
 const DOMAIN_PATTERN = /^(?=.{4,253}$)([\p{L}\p{N}-]+\.)+\p{L}[\p{L}\p{N}-]+$/u;
 const APP_PASSWORD_PATTERN = /^[a-z0-9]{4}(-[a-z0-9]{4}){3}$/;

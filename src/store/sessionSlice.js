@@ -1,11 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { getUserKey, PUBLIC_KEY } from '../../functions/shared/audience.js';
+import { getBaseAudienceKeys } from '../../functions/shared/audience.js';
 import { subscribeToSelector } from './subscribeToSelector.js';
 
 function createInitialGrants(userId) {
   return {
-    audienceKeys: userId ? [PUBLIC_KEY, getUserKey(userId)] : [PUBLIC_KEY],
+    audienceKeys: getBaseAudienceKeys(userId),
     hiddenUserIds: [],
     hiddenItemIds: [],
   };

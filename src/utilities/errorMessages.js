@@ -72,12 +72,12 @@ const MESSAGES = {
     'Your phone can’t tell where you are. Turn on location services, or type a place.',
   [ErrorCode.GALLERY_PERMISSION_DENIED]:
     'Dapple isn’t allowed to add to your gallery. You can allow it in Settings.',
-  [ErrorCode.PHOTO_TOO_SMALL]: 'This photo is too small. Each side needs at least 64 pixels.',
-  [ErrorCode.PHOTO_TOO_LARGE]: 'This photo is too large. The limit is 50 MB.',
+  [ErrorCode.PHOTO_TOO_SMALL]: `This photo is too small. Each side needs at least ${limits.MIN_PHOTO_EDGE} pixels.`,
+  [ErrorCode.PHOTO_TOO_LARGE]: `This photo is too large. The limit is ${limits.MAX_PHOTO_BYTES / 1e6} MB.`,
   [ErrorCode.PHOTO_UNREADABLE]: 'This file is damaged or isn’t a photo Dapple can open.',
   [ErrorCode.EDIT_INVALID]: 'This edit is damaged and can’t be opened.',
-  [ErrorCode.OPERATION_LIMIT]: 'A photo can have 200 edits. Delete one to add another.',
-  [ErrorCode.MASK_COLOR_LIMIT]: 'A selection can have 64 colors. Remove one to add another.',
+  [ErrorCode.OPERATION_LIMIT]: `A photo can have ${limits.MAX_OPERATION_COUNT} edits. Delete one to add another.`,
+  [ErrorCode.MASK_COLOR_LIMIT]: `A selection can have ${limits.MAX_MASK_COLOR_COUNT} colors. Remove one to add another.`,
   [ErrorCode.RENDER_FAILED]: 'The photo couldn’t be drawn. Close other apps and try again.',
 };
 

@@ -1,12 +1,11 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { getFriendIds, getUserKey, PUBLIC_KEY } from '../../shared/audience.js';
+import { getBaseAudienceKeys, getFriendIds } from '../../shared/audience.js';
 import { getDocument } from '../framework/documents.js';
 
 // `writer` is a batch or a transaction. Grants change by array transforms, which need no read, so
 // concurrent changes to one user's grants do not abort each other.
 
 const getGrantsReference = ({ firestore }, userId) => firestore.doc(`accessGrants/${userId}`);
-const getBaseKeys = (userId) => (userId ? [PUBLIC_KEY, getUserKey(userId)] : [PUBLIC_KEY]);
 
 /** `userId` is null for a signed-out reader. `transaction` is optional. */
 export async function getAccessGrants(context, userId, transaction) {
@@ -14,7 +13,7 @@ export async function getAccessGrants(context, userId, transaction) {
     ? await getDocument(getGrantsReference(context, userId), transaction)
     : null;
   return {
-    audienceKeys: grants?.audienceKeys ?? getBaseKeys(userId),
+    audienceKeys: grants?.audienceKeys ?? getBaseAudienceKeys(userId),
     hiddenUserIds: grants?.hiddenUserIds ?? [],
     hiddenItemIds: grants?.hiddenItemIds ?? [],
     feedExcludedIds: grants?.feedExcludedIds ?? [],
@@ -31,7 +30,7 @@ function mergeGrants(context, writer, userId, fields) {
 
 export function initializeAccessGrants(context, writer, userId) {
   mergeGrants(context, writer, userId, {
-    audienceKeys: FieldValue.arrayUnion(...getBaseKeys(userId)),
+    audienceKeys: FieldValue.arrayUnion(...getBaseAudienceKeys(userId)),
     // Removing an absent value creates an empty array and leaves an existing one unchanged.
     hiddenUserIds: FieldValue.arrayRemove(userId),
     hiddenItemIds: FieldValue.arrayRemove(userId),
@@ -40,7 +39,7 @@ export function initializeAccessGrants(context, writer, userId) {
 
 export function grantAudienceKey(context, writer, userId, key) {
   mergeGrants(context, writer, userId, {
-    audienceKeys: FieldValue.arrayUnion(...getBaseKeys(userId), key),
+    audienceKeys: FieldValue.arrayUnion(...getBaseAudienceKeys(userId), key),
   });
 }
 

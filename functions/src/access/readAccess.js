@@ -1,4 +1,4 @@
-import { canRead, getUserKey, PUBLIC_KEY } from '../../shared/audience.js';
+import { canRead, getBaseAudienceKeys } from '../../shared/audience.js';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { getDocument } from '../framework/documents.js';
 import { idSchema } from '../framework/schemas.js';
@@ -9,10 +9,8 @@ import { getAccessGrants } from './accessGrants.js';
 
 export async function canViewItem(context, viewerId, item, transaction) {
   if (!item) return false;
-  // These two keys need no lookup.
-  if (canRead(item, [PUBLIC_KEY]) || (viewerId && canRead(item, [getUserKey(viewerId)]))) {
-    return true;
-  }
+  // The base keys need no lookup.
+  if (canRead(item, getBaseAudienceKeys(viewerId))) return true;
   return canRead(item, (await getAccessGrants(context, viewerId, transaction)).audienceKeys);
 }
 

@@ -1,12 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { NotificationType } from '../../shared/activity.js';
-import {
-  canRead,
-  getAlbumKey,
-  getFriendsKey,
-  getUserKey,
-  PUBLIC_KEY,
-} from '../../shared/audience.js';
+import { canRead, getAlbumKey, getBaseAudienceKeys, getFriendsKey } from '../../shared/audience.js';
 import { getAccessGrants } from '../access/accessGrants.js';
 import { getFeedRecipientIds } from '../feed/feedRecipients.js';
 import { getDocument, getDocuments } from '../framework/documents.js';
@@ -35,7 +29,7 @@ async function getPhotoRecipientIds(context, post) {
     if (userId === post.ownerId || hiddenUserIds.includes(userId)) return false;
     const isFriend = audienceKeys.includes(getFriendsKey(userId));
     if (isFriend) return feedRecipientIds.includes(userId);
-    return canRead(post, [PUBLIC_KEY, getUserKey(userId), getAlbumKey(post.albumId)]);
+    return canRead(post, [...getBaseAudienceKeys(userId), getAlbumKey(post.albumId)]);
   }
 
   return members.map((member) => member.id).filter(shouldNotifyMember);

@@ -1,12 +1,10 @@
 import { z } from 'zod';
+import { ID_PATTERN } from '../../shared/ids.js';
 import { MAX_PLACE_NAME_LENGTH } from '../../shared/limits.js';
 import { countGraphemes } from '../../shared/text.js';
 
 // The longest emoji sequence has 15 UTF-16 code units. This bounds runs of combining marks.
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
-
-/** Excludes `/`, which separates path segments, and `_`, which joins compound document ids. */
-export const ID_PATTERN = '[A-Za-z0-9-]{1,64}';
 
 export const idSchema = z.string().regex(new RegExp(`^${ID_PATTERN}$`));
 

@@ -1,10 +1,10 @@
 import express from 'express';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
+import { ID_PATTERN } from '../../shared/ids.js';
 import { getAvatarKey } from '../../shared/mediaKeys.js';
 import { createNotFoundError, findReadablePost } from '../access/readAccess.js';
 import { getActiveAccount, readIdToken } from '../framework/authentication.js';
 import { sendError } from '../framework/errors.js';
-import { ID_PATTERN } from '../framework/schemas.js';
 import { removeUnusedAvatar, storeAvatar } from './avatars.js';
 import { readPostImage, RENDITIONS } from './postImages.js';
 import { removeUnusedUpload, storePostUpload } from './postUploads.js';
