@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { trackFontScale } from './fontScale.js';
 
 // Skia's web view asks for a Display P3 drawing buffer, which oversaturates sRGB pixels.
 Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', {
@@ -10,6 +11,8 @@ Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace
 Object.defineProperty(window.visualViewport, 'width', {
   get: () => document.getElementById('root').clientWidth / window.visualViewport.scale,
 });
+
+trackFontScale();
 
 // A browser follows a tap with a click, which would hit the backdrop of a sheet that the tap opened.
 document.addEventListener('touchend', (event) => {

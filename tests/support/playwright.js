@@ -1,4 +1,11 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { MAX_FONT_SCALE } from '../../src/styles/tokens.js';
+import {
+  applyFontScale,
+  defineFindNativeProp,
+  findControlFaults,
+  waitForStableDom,
+} from './pageScripts.js';
 
 export { expect };
 
@@ -51,39 +58,35 @@ export async function signIn(page, { email, password }) {
   await expect(getControl(page, 'Your profile')).toBeVisible();
 }
 
-/** Waits until images have loaded and the page has stopped changing, or for at most 3 seconds. */
-function waitForStablePage(page) {
-  return page.evaluate(async () => {
-    const deadline = performance.now() + 3000;
-    let stableCount = 0;
-    let previousHtml;
-    while (stableCount < 3 && performance.now() < deadline) {
-      await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 100));
-      const html = document.body.innerHTML;
-      const isStable =
-        html === previousHtml && [...document.images].every((image) => image.complete);
-      stableCount = isStable ? stableCount + 1 : 0;
-      previousHtml = html;
-    }
-  });
-}
-
-export async function saveScreenshot(page, fileName) {
-  await waitForStablePage(page);
+/** `sampleCount` is the number of equal DOM samples, 100 ms apart, to wait for. */
+export async function saveScreenshot(page, fileName, { sampleCount = 3 } = {}) {
+  await page.evaluate(waitForStableDom, sampleCount);
   await page.screenshot({ path: `screenshots/${fileName}.png`, animations: 'disabled' });
+  expect.soft(await page.evaluate(findControlFaults), `Controls in ${fileName}`).toEqual([]);
 }
 
-/** Saves `<name>-light.png` and `<name>-dark.png`; `hasSmallVariant` adds one at 320×568. */
+/**
+ * Saves `<name>-light.png` and `<name>-dark.png`. `hasSmallVariant` adds `<name>-small-light.png`
+ * at 320×568, and `<name>-large-text-light.png` at that size with 130% text.
+ */
 export async function captureScreen(page, name, { hasSmallVariant = false } = {}) {
   await saveScreenshot(page, `${name}-light`);
   await page.emulateMedia({ colorScheme: 'dark' });
-  await saveScreenshot(page, `${name}-dark`);
+  await saveScreenshot(page, `${name}-dark`, { sampleCount: 1 });
   await page.emulateMedia({ colorScheme: 'light' });
   if (!hasSmallVariant) return;
   await emulatePhone(page, SMALL_PHONE);
   await saveScreenshot(page, `${name}-small-light`);
+  await page.evaluate(applyFontScale, MAX_FONT_SCALE);
+  await saveScreenshot(page, `${name}-large-text-light`);
+  await page.evaluate(applyFontScale, 1);
   await emulatePhone(page, PHONE);
-  await waitForStablePage(page);
+  await page.evaluate(waitForStableDom, 3);
+}
+
+async function setUpPage(page) {
+  await page.addInitScript(defineFindNativeProp);
+  await emulatePhone(page, PHONE);
 }
 
 export const test = baseTest.extend({
@@ -91,7 +94,7 @@ export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack));
-    await emulatePhone(page, PHONE);
+    await setUpPage(page);
     await runTest(page);
     expect(pageErrors).toEqual([]);
   },
@@ -100,7 +103,7 @@ export const test = baseTest.extend({
   otherPage: async ({ browser }, runTest) => {
     const context = await browser.newContext();
     const page = await context.newPage();
-    await emulatePhone(page, PHONE);
+    await setUpPage(page);
     await runTest(page);
     await context.close();
   },
