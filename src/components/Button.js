@@ -48,14 +48,16 @@ export function Button({
       {Icon && !isLoading && (
         <Icon size={isLarge ? 20 : 18} color={colors[color]} style={styles.icon} />
       )}
-      <AppText
-        variant="bodyBold"
-        color={color}
-        numberOfLines={isLarge ? 2 : 1}
-        style={isLarge ? styles.largeLabel : styles.smallLabel}
-      >
-        {label}
-      </AppText>
+      {Boolean(label) && (
+        <AppText
+          variant="bodyBold"
+          color={color}
+          numberOfLines={isLarge ? 2 : 1}
+          style={isLarge ? styles.largeLabel : styles.smallLabel}
+        >
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

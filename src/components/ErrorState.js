@@ -4,8 +4,12 @@ import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import { getErrorMessage } from '../utilities/errorMessages.js';
 import { EmptyState } from './EmptyState.js';
 
-export function ErrorState({ error, onRetry, ...stateProps }) {
-  const isNetworkError = error?.errorCode === ErrorCode.NETWORK;
+const NETWORK_ERROR = { errorCode: ErrorCode.NETWORK };
+
+/** Without an `error`, it says that there is no connection. */
+export function ErrorState({ error: reportedError, onRetry, ...stateProps }) {
+  const error = reportedError ?? NETWORK_ERROR;
+  const isNetworkError = error.errorCode === ErrorCode.NETWORK;
   return (
     <EmptyState
       icon={isNetworkError ? WifiOff : CircleAlert}
