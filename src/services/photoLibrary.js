@@ -3,10 +3,10 @@ import * as ImagePicker from 'expo-image-picker';
 import * as MediaLibrary from 'expo-media-library';
 
 import { CodedError, ErrorCode } from '../../functions/shared/errorCodes.js';
+import { AVATAR_UPLOAD_EDGE_PIXELS } from '../../functions/shared/limits.js';
 import { getExifLocation } from '../utilities/exifLocation.js';
 import { cropToSquare, transcodePhoto } from './photoTranscoder.js';
 
-const AVATAR_EDGE_PIXELS = 512;
 // At quality 1 the picker copies the file; below 1 it decodes the photo at full size.
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1, exif: true };
 
@@ -18,6 +18,13 @@ function rethrowAs(errorCode) {
   return (cause) => {
     throw new CodedError(errorCode, cause.message, { cause });
   };
+}
+
+/** Before Android 10, launching the camera also requests the storage permission. */
+function rethrowCameraError(cause) {
+  const isDenied = cause.code === 'ERR_USER_REJECTED_PERMISSIONS';
+  const errorCode = isDenied ? ErrorCode.CAMERA_PERMISSION_DENIED : ErrorCode.CAMERA_UNAVAILABLE;
+  throw new CodedError(errorCode, cause.message, { cause });
 }
 
 function getPickedPhotos(pickerResult) {
@@ -39,30 +46,23 @@ async function launchLibrary(options) {
  * temporary copy that still has its metadata.
  */
 export const photoLibrary = {
-  async pickPhotos({ maxCount }) {
-    const photos = await launchLibrary({
-      allowsMultipleSelection: maxCount > 1,
-      selectionLimit: maxCount,
-    });
-    // The document picker of older Android versions ignores selectionLimit.
-    return photos.slice(0, maxCount);
-  },
+  pickPhotos: ({ maxCount }) =>
+    launchLibrary({ allowsMultipleSelection: maxCount > 1, selectionLimit: maxCount }),
 
   async pickAvatar() {
     const [photo] = await launchLibrary({ allowsEditing: true, aspect: [1, 1], exif: false });
     if (!photo) return null;
     // The iOS crop screen returns a non-square image if the photo does not fill its box.
-    const uri = await cropToSquare(photo.uri, AVATAR_EDGE_PIXELS);
-    photoLibrary.removeTemporaryFile(photo.uri);
+    const uri = await cropToSquare(photo.uri, AVATAR_UPLOAD_EDGE_PIXELS).finally(() =>
+      photoLibrary.removeTemporaryFile(photo.uri),
+    );
     return { uri, location: null };
   },
 
   async takePhoto() {
     const permission = await ImagePicker.requestCameraPermissionsAsync();
     assertGranted(permission, ErrorCode.CAMERA_PERMISSION_DENIED);
-    const result = await ImagePicker.launchCameraAsync(PICKER_OPTIONS).catch(
-      rethrowAs(ErrorCode.CAMERA_UNAVAILABLE),
-    );
+    const result = await ImagePicker.launchCameraAsync(PICKER_OPTIONS).catch(rethrowCameraError);
     return getPickedPhotos(result)[0] ?? null;
   },
 

@@ -7,7 +7,13 @@ import * as MediaLibrary from 'expo-media-library';
 import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import { photoLibrary } from './photoLibrary.js';
 
-jest.mock('expo-file-system', () => ({ File: class {} }));
+const mockDeleteFile = jest.fn();
+
+jest.mock('expo-file-system', () => ({
+  File: function File(uri) {
+    return { exists: true, delete: () => mockDeleteFile(uri) };
+  },
+}));
 jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -84,6 +90,13 @@ describe('pickPhotos', () => {
     ]);
   });
 
+  it('opens the picker when access is limited to selected photos', async () => {
+    const permission = { ...GRANTED, accessPrivileges: 'limited' };
+    ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue(permission);
+
+    expect(await photoLibrary.pickPhotos({ maxCount: 1 })).toHaveLength(1);
+  });
+
   it('returns no photos when the picker is cancelled', async () => {
     ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
@@ -96,6 +109,28 @@ describe('pickPhotos', () => {
     expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
       expect.objectContaining({ allowsMultipleSelection: true, selectionLimit: 50, quality: 1 }),
     );
+  });
+});
+
+describe('takePhoto', () => {
+  it('returns the capture', async () => {
+    ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: false, assets: [ASSET] });
+
+    expect(await photoLibrary.takePhoto()).toEqual({ uri: ASSET.uri, location: null });
+  });
+
+  it('returns null when the camera is cancelled', async () => {
+    ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await photoLibrary.takePhoto()).toBeNull();
+  });
+
+  it('reports a denied permission when Android 9 is denied storage access', async () => {
+    ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+
+    await expect(photoLibrary.takePhoto()).rejects.toMatchObject({
+      errorCode: ErrorCode.CAMERA_PERMISSION_DENIED,
+    });
   });
 });
 
@@ -147,6 +182,15 @@ describe('transcodePhoto', () => {
 
     sharedObjects.forEach(({ release }) => expect(release).toHaveBeenCalledTimes(1));
   });
+
+  it('releases the decoded image when saving fails', async () => {
+    const { source, image } = mockNativeImages();
+    image.saveAsync.mockRejectedValue(new Error('no space left'));
+
+    await expect(photoLibrary.transcodePhoto(ASSET.uri, { maxEdge: 4096 })).rejects.toThrow();
+
+    expect(source.release).toHaveBeenCalledTimes(1);
+  });
 });
 
 it('crops an avatar to its centered square', async () => {
@@ -155,6 +199,14 @@ it('crops an avatar to its centered square', async () => {
   await photoLibrary.pickAvatar();
 
   expect(context.crop).toHaveBeenCalledWith({ originX: 56, originY: 0, width: 400, height: 400 });
+});
+
+it('deletes the picked copy of an avatar that cannot be decoded', async () => {
+  Image.loadAsync.mockRejectedValue(new Error('native exception'));
+
+  await expect(photoLibrary.pickAvatar()).rejects.toThrow();
+
+  expect(mockDeleteFile.mock.calls).toEqual([[ASSET.uri]]);
 });
 
 it('saves to the gallery with the write-only permission', async () => {
