@@ -1,7 +1,9 @@
 import * as SecureStore from 'expo-secure-store';
 
 // An upload can refresh the ID token while the screen is locked.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const SECURE_STORE_OPTIONS = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
 
 /** Firebase's keys contain `:`, `[` and `]`, which SecureStore rejects. */
 function getSecureKey(key) {
@@ -12,8 +14,10 @@ function getSecureKey(key) {
 export function createAuthPersistence() {
   return {
     // After a rejected read Firebase never reports a user, so an unreadable login counts as none.
-    getItem: (key) => SecureStore.getItemAsync(getSecureKey(key), OPTIONS).catch(() => null),
-    setItem: (key, value) => SecureStore.setItemAsync(getSecureKey(key), value, OPTIONS),
-    removeItem: (key) => SecureStore.deleteItemAsync(getSecureKey(key), OPTIONS),
+    getItem: (key) =>
+      SecureStore.getItemAsync(getSecureKey(key), SECURE_STORE_OPTIONS).catch(() => null),
+    setItem: (key, value) =>
+      SecureStore.setItemAsync(getSecureKey(key), value, SECURE_STORE_OPTIONS),
+    removeItem: (key) => SecureStore.deleteItemAsync(getSecureKey(key), SECURE_STORE_OPTIONS),
   };
 }
