@@ -1,4 +1,6 @@
 // CIE76 distance in CIELAB, for sRGB under D65. JavaScript and SkSL share the constants.
+import { getPowerSksl } from './powerSksl.js';
+
 const WHITE_POINT = [0.95047, 1, 1.08883];
 const RGB_TO_RELATIVE_XYZ = [
   [0.4124564, 0.3575761, 0.1804375],
@@ -11,20 +13,32 @@ const LINEAR_OFFSET = 4 / 29;
 
 const MIN_DISTINCT_DISTANCE = 7.5;
 
-// pow() is approximate in shaders, so each root is refined with one step of Newton's method.
-export const LAB_SKSL = `
-float3 toLab(float3 color) {
-  float3 base = (color + 0.055) * (1.0 / 1.055);
-  float3 square = base * base;
-  float3 fifthRoot = pow(square, float3(0.2));
-  float3 rootSquare = fifthRoot * fifthRoot;
-  fifthRoot = 0.8 * fifthRoot + 0.2 * square / (rootSquare * rootSquare);
-  float3 linearColor = mix(color * (1.0 / 12.92), square * fifthRoot, step(0.04045, color));
+const GAMMA_CURVE_SKSL = getPowerSksl({
+  name: 'applyGamma',
+  exponent: 2.4,
+  minBase: (0.04045 + 0.055) / 1.055,
+  sqrtCount: 1,
+  degree: 7,
+});
 
+const CUBE_ROOT_SKSL = getPowerSksl({
+  name: 'getCubeRoot',
+  exponent: 1 / 3,
+  minBase: LINEAR_LIMIT,
+  sqrtCount: 3,
+  degree: 5,
+});
+
+// Below its limit each curve continues as a straight line, which the min() term adds.
+export const LAB_SKSL = `${GAMMA_CURVE_SKSL}
+${CUBE_ROOT_SKSL}
+
+float3 toLab(float3 color) {
+  float3 linearColor = applyGamma((max(color, 0.04045) + 0.055) / 1.055)
+    + min(color - 0.04045, 0.0) / 12.92;
   float3 xyz = linearColor * float3x3(${RGB_TO_RELATIVE_XYZ.flat().join(', ')});
-  float3 cubeRoot = pow(max(xyz, ${LINEAR_LIMIT}), float3(1.0 / 3.0));
-  cubeRoot = (2.0 * cubeRoot + xyz / (cubeRoot * cubeRoot)) * (1.0 / 3.0);
-  float3 f = mix(xyz * ${LINEAR_SLOPE} + ${LINEAR_OFFSET}, cubeRoot, step(${LINEAR_LIMIT}, xyz));
+  float3 f = getCubeRoot(max(xyz, ${LINEAR_LIMIT}))
+    + min(xyz - ${LINEAR_LIMIT}, 0.0) * ${LINEAR_SLOPE};
   return float3(116.0 * f.y - 16.0, 500.0 * (f.x - f.y), 200.0 * (f.y - f.z));
 }`;
 

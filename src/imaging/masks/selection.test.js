@@ -39,6 +39,31 @@ describe('color masks', () => {
     expect(getMaxError(output, { getPixel })).toBe(0);
   });
 
+  it.each([
+    ['near black', [6, 9, 4]],
+    ['dark blue', [14, 20, 52]],
+    ['green', [40, 160, 70]],
+    ['near white', [244, 240, 235]],
+  ])('have an exact boundary around %s', async (_name, rgb) => {
+    // Every color of a cube with 16 levels a side, around the picked color.
+    const getCubeColor = (x, y) =>
+      [x % 16, y % 16, 4 * Math.floor(x / 16) + Math.floor(y / 16)].map(
+        (offset, channel) => Math.max(0, rgb[channel] - 8) + offset,
+      );
+    const mask = createMask({ colors: [{ rgb, tolerance: 6 }] });
+    function getPixel(x, y) {
+      const color = getCubeColor(x, y);
+      return getDeltaE(color, rgb) <= 3 ? invertColor(color) : color;
+    }
+
+    const output = await renderPixels(
+      encodePng(SIZE, SIZE, getCubeColor),
+      createEdit({ tool: 'negative', mask }),
+    );
+
+    expect(getMaxError(output, { getPixel })).toBe(0);
+  });
+
   it('select only the exact color at tolerance 0', async () => {
     const photoBytes = encodePng(2, 1, (x) => [200 + x, 30, 30]);
     const mask = createMask({ colors: [{ rgb: RED, tolerance: 0 }] });

@@ -14,11 +14,12 @@ float matchColor(float3 lab, float4 color) {
 }
 
 half4 main(float2 position) {
+  float3 color = guide.eval(position).rgb;
   // Textures are sampled at half precision; rounding restores the exact 8-bit value.
-  float3 lab = toLab(floor(float3(guide.eval(position).rgb) * 255.0 + 0.5) / 255.0);
+  float3 lab = toLab(floor(color * 255.0 + 0.5) / 255.0);
   float match = 0.0;
   ${unrollSksl(colorCount, (index) => `match = max(match, matchColor(lab, colors[${index}]));`)}
-  return half4(match);
+  return half4(color, match);
 }`;
 
 const SELECTION_SKSL = `
@@ -28,8 +29,9 @@ uniform float isInverted;
 
 half4 main(float2 position) {
   float2 coverage = brushBitmap.eval(position).rg;
-  float selection = max(coverage.r, colorMatch.eval(position).a * (1.0 - coverage.g));
-  return half4(abs(isInverted - selection));
+  half4 match = colorMatch.eval(position);
+  float selection = max(coverage.r, match.a * (1.0 - coverage.g));
+  return half4(match.rgb, abs(isInverted - selection));
 }`;
 
 const EMPTY_SKSL = 'half4 main(float2 position) { return half4(0); }';
@@ -50,13 +52,18 @@ export function isSelectionInverted({ mask, isMaskInverted }) {
   return Boolean(mask.inverted) !== Boolean(isMaskInverted);
 }
 
-/** Returns a layer whose alpha is the selection of a step, or of any `{ mask, isMaskInverted }`. */
+/**
+ * Returns a layer whose alpha is the selection of a step, or of any `{ mask, isMaskInverted }`.
+ * If the mask has colors, the layer has a `guideImage`, and its RGB is that image's color.
+ */
 export function createSelectionLayer(context, step, { guide, brushImage }) {
   const { colors } = step.mask;
+  const hasColors = colors.length > 0;
   const empty = context.createLayer(EMPTY_SKSL, {});
-  return context.createLayer(SELECTION_SKSL, {
-    colorMatch: colors.length > 0 ? createColorMatchLayer(context, colors, guide) : empty,
+  const { shader } = context.createLayer(SELECTION_SKSL, {
+    colorMatch: hasColors ? createColorMatchLayer(context, colors, guide) : empty,
     brushBitmap: brushImage ? context.toLayer(brushImage) : empty,
     isInverted: Number(isSelectionInverted(step)),
   });
+  return { shader, guideImage: hasColors ? guide.image : null };
 }

@@ -1,33 +1,44 @@
+import { FilterMode } from '../../skiaEnums.js';
 import { strength } from '../paramSchemas.js';
 import { LUMA_SKSL } from './sksl.js';
 
 const NEUTRAL_STRENGTH = 50;
 
-function definePointwiseTool({ sksl, result, getUniforms, ...tool }) {
+/** Returns an SkSL expression for the photo's color, with the selection as its alpha. */
+function getPixelSksl({ photo, selection }) {
+  if (!selection) {
+    return 'half4(photo.eval(position).rgb, 1)';
+  }
+  // Before the first color effect the photo is the guide, which a color selection already reads.
+  return selection.guideImage && selection.guideImage === photo.image
+    ? 'selection.eval(position)'
+    : 'half4(photo.eval(position).rgb, selection.eval(position).a)';
+}
+
+function definePointwiseTool({ sksl, getResultSksl, getUniforms, ...tool }) {
   // Blending here reads the photo once, where the engine's general blend would read it twice.
-  const getSource = (hasSelection) => `
+  const getSource = (layers) => `
 uniform shader photo;
-${hasSelection ? 'uniform shader selection;' : ''}
+${layers.selection ? 'uniform shader selection;' : ''}
 uniform float2 photoSize;
 uniform float amount;
 ${LUMA_SKSL}
 ${sksl}
 
 half4 main(float2 position) {
-  float3 color = photo.eval(position).rgb;
-  float3 mapped = saturate(mapColor(color, position / photoSize));
-  float3 effect = ${result};
-  return half4(${hasSelection ? 'mix(color, effect, selection.eval(position).a)' : 'effect'}, 1);
+  float4 pixel = ${getPixelSksl(layers)};
+  float3 mapped = saturate(mapColor(pixel.rgb, position / photoSize));
+  return half4(${getResultSksl(layers)}, 1);
 }`;
 
   return {
     ...tool,
     kind: 'pixel',
     isPointwise: true,
-    apply: (context, { photo, selection }, params) =>
-      context.createLayer(getSource(Boolean(selection)), {
-        photo,
-        selection,
+    filterMode: FilterMode.Nearest,
+    apply: (context, layers, params) =>
+      context.createLayer(getSource(layers), {
+        ...layers,
         photoSize: context.toPixels({ x: 1, y: 1 }),
         ...getUniforms(context, params),
       }),
@@ -41,7 +52,7 @@ half4 main(float2 position) {
 export function defineColorTool({ sksl, params, getUniforms }) {
   return definePointwiseTool({
     sksl,
-    result: 'mix(color, mapped, amount)',
+    getResultSksl: () => 'mix(pixel.rgb, mapped, amount * pixel.a)',
     params: { strength: strength(100), ...params },
     getUniforms: (context, values) => ({
       amount: values.strength / 100,
@@ -57,7 +68,7 @@ export function defineColorTool({ sksl, params, getUniforms }) {
 export function defineAdjustment(sksl, getAmount = (level) => level) {
   return definePointwiseTool({
     sksl,
-    result: 'mapped',
+    getResultSksl: ({ selection }) => (selection ? 'mix(pixel.rgb, mapped, pixel.a)' : 'mapped'),
     neutralStrength: NEUTRAL_STRENGTH,
     params: { strength: strength(NEUTRAL_STRENGTH) },
     getUniforms: (context, params) => ({
