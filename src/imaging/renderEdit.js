@@ -41,14 +41,12 @@ function createStepSelection(context, { images, brushBitmaps }, step) {
 }
 
 function createPassLayer(context, job, image, pass) {
-  // A pointwise pass reads only pixel centers, so it needs no filtering.
-  const filterMode = pass[0]?.tool.isPointwise ? FilterMode.Nearest : FilterMode.Linear;
   return pass.reduce(
     (photo, step) => {
       const selection = step.mask && createStepSelection(context, job, step);
       return applyStep(context, photo, step, { selection });
     },
-    context.toLayer(image, filterMode),
+    context.toLayer(image, pass[0]?.tool.filterMode),
   );
 }
 

@@ -97,9 +97,10 @@ export function createPreviewImages({ Skia, renderer, sourceImage }) {
     const edge = context.workingEdge;
     const key = `prepared:${getStepsKey(earlierSteps, edge)}${getPreparationKey(step)}`;
     return context.toLayer(
-      getRenderedImage(key, edge, (inner) =>
-        step.tool.prepare(inner, inner.toLayer(getPhotoImage(earlierSteps, edge)), step.params),
-      ),
+      getRenderedImage(key, edge, (inner) => {
+        const photo = inner.toLayer(getPhotoImage(earlierSteps, edge), step.tool.filterMode);
+        return step.tool.prepare(inner, photo, step.params);
+      }),
     );
   }
 

@@ -9,21 +9,22 @@ const MAX_PUSH_PER_RADIUS = 0.55;
 const PUSH_ENTRIES = { from: point(0.5, 0.5), to: point(0.5, 0.5), radius: length(0.12) };
 
 // A long drag widens the push, so the pixel under the finger still follows the finger.
-function toPushUniforms(context, push) {
+function toPushUniforms(context, push, amount) {
   const [fromX, fromY] = context.toPixels(push.from);
   const [toX, toY] = context.toPixels(push.to);
   const minRadius = Math.hypot(toX - fromX, toY - fromY) / MAX_PUSH_PER_RADIUS;
-  return {
-    vector: [fromX, fromY, toX - fromX, toY - fromY],
-    radius: Math.max(push.radius * context.longEdge, minRadius),
-  };
+  const radius = Math.max(push.radius * context.longEdge, minRadius);
+  const [deltaX, deltaY] = [amount * (toX - fromX), amount * (toY - fromY)];
+  return { vector: [fromX + deltaX, fromY + deltaY, deltaX, deltaY], radius };
 }
 
 export const faceWarp = defineWarpTool({
   params: { strength: strength(100), pushes: list([], PUSH_ENTRIES, MAX_PUSH_COUNT) },
   getUniforms(context, params) {
     // An inverse mapping undoes the latest push first.
-    const pushes = params.pushes.map((push) => toPushUniforms(context, push)).reverse();
+    const pushes = params.pushes
+      .map((push) => toPushUniforms(context, push, params.strength / 100))
+      .reverse();
     const vectors = pushes.map(({ vector }) => vector);
     const radii = pushes.map(({ radius }) => radius);
     return {
@@ -32,12 +33,11 @@ export const faceWarp = defineWarpTool({
     };
   },
   getSksl: ({ pushes }) => `
-uniform float4 vectors[${getArrayLength(pushes.length)}]; // start, displacement
+uniform float4 vectors[${getArrayLength(pushes.length)}]; // end, displacement
 uniform float radii[${getArrayLength(pushes.length)}];
 
 void undoPush(inout float2 position, float4 push, float radius) {
-  float2 displacement = amount * push.zw;
-  position -= displacement * getFalloff(position - push.xy - displacement, radius);
+  position -= push.zw * getFalloff(position - push.xy, radius);
 }
 
 float2 mapPosition(float2 position) {

@@ -1,3 +1,4 @@
+import { FilterMode } from '../../skiaEnums.js';
 import { number, strength } from '../paramSchemas.js';
 import { computeWienerKernel, scaleKernel } from './wienerKernel.js';
 
@@ -51,6 +52,8 @@ function getKernels(blurSigma) {
 
 export const focus = {
   kind: 'pixel',
+  // Every tap is at a pixel center, so interpolation would only add cost.
+  filterMode: FilterMode.Nearest,
   // blurSigma is the standard deviation of the blur to undo, in source pixels.
   params: { strength: strength(100), blurSigma: number(1.5, 0.5, 4) },
   prepare(context, photo, { blurSigma }) {

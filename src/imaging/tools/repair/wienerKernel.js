@@ -1,6 +1,6 @@
 import { solve } from 'ml-matrix';
 
-export const KERNEL_RADIUS = 7;
+const KERNEL_RADIUS = 7;
 
 // Taps with x² + y² up to this value: a disc of 161.
 const MAX_SQUARED_DISTANCE = 50;
