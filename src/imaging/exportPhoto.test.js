@@ -7,11 +7,30 @@ import { createEdit, encodePng, renderPixels, runtime } from './testSupport/test
 const photoBytes = encodePng(96, 64, (x, y) => [2 * x, 4 * y, 90]);
 const edit = createEdit({ tool: 'swirl' }, { tool: 'blur' }, { tool: 'bloom' }, { tool: 'sepia' });
 
-it('writes a JPEG of the source size without EXIF data', async () => {
-  const { bytes } = await exportPhoto(runtime, { photoBytes, edit });
+async function getExportMetadata(sourceBytes) {
+  const { bytes } = await exportPhoto(runtime, { photoBytes: sourceBytes, edit });
+  return sharp(Buffer.from(bytes)).metadata();
+}
 
-  const { format, width, height, exif } = await sharp(Buffer.from(bytes)).metadata();
-  expect({ format, width, height, exif }).toEqual({ format: 'jpeg', width: 96, height: 64 });
+function exportAndAbort() {
+  const controller = new AbortController();
+  const onProgress = (fraction) => fraction > 0.3 && controller.abort();
+  return exportPhoto(runtime, { photoBytes, edit, onProgress, signal: controller.signal });
+}
+
+it('writes a JPEG of the source size', async () => {
+  const metadata = await getExportMetadata(photoBytes);
+
+  expect(metadata).toMatchObject({ format: 'jpeg', width: 96, height: 64 });
+});
+
+it('writes no EXIF data', async () => {
+  const taggedBytes = await sharp(photoBytes)
+    .withExif({ IFD0: { Make: 'Camera' } })
+    .jpeg()
+    .toBuffer();
+
+  expect((await getExportMetadata(taggedBytes)).exif).toBeUndefined();
 });
 
 it('limits the long edge to 4096 pixels', async () => {
@@ -52,14 +71,12 @@ it('disposes every Skia object that it creates', async () => {
   expect(await countLeakedObjects(() => exportPhoto(runtime, { photoBytes, edit }))).toBe(0);
 });
 
-it('stops and disposes its images when the signal aborts between passes', async () => {
-  const controller = new AbortController();
-  const onProgress = (fraction) => fraction > 0.3 && controller.abort();
-  const options = { photoBytes, edit, onProgress, signal: controller.signal };
+it('rejects when the signal aborts between passes', async () => {
+  await expect(exportAndAbort()).rejects.toThrow('aborted');
+});
 
-  const leakedCount = await countLeakedObjects(() =>
-    expect(exportPhoto(runtime, options)).rejects.toThrow('aborted'),
-  );
+it('disposes its images when the signal aborts', async () => {
+  const leakedCount = await countLeakedObjects(() => Promise.allSettled([exportAndAbort()]));
 
   expect(leakedCount).toBe(0);
 });

@@ -101,7 +101,7 @@ describe('parseEdit', () => {
       fc.integer({ min: -101, max: 101 }),
     );
 
-    async function checkMutation(tool, fieldIndex, replacement) {
+    async function isRejectedOrRendered(tool, fieldIndex, replacement) {
       const operation = {
         tool,
         params: getDefaultParams(tool),
@@ -122,7 +122,7 @@ describe('parseEdit', () => {
     }
 
     const tools = fc.constantFrom(...TOOL_NAMES);
-    await fc.assert(fc.asyncProperty(tools, fc.nat(), replacements, checkMutation), {
+    await fc.assert(fc.asyncProperty(tools, fc.nat(), replacements, isRejectedOrRendered), {
       seed: 1,
       numRuns: 1500,
     });

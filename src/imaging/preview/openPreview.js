@@ -8,7 +8,7 @@ import { getWorkingEdge } from '../render/workingEdge.js';
 import { getImageSize, getLongEdge, scaleToEdge } from '../sizes.js';
 import { drawPreview } from './drawPreview.js';
 import { createEffectThumbnails } from './effectThumbnails.js';
-import { createLoupes } from './loupes.js';
+import { createMagnifiers } from './magnifiers.js';
 import { createMaskTools } from './maskTools.js';
 import { createOverlayPictures } from './overlayPictures.js';
 import { createPreviewImages } from './previewImages.js';
@@ -79,7 +79,7 @@ export async function openPreview(runtime, { photoBytes, readBrushBitmap }) {
     record: (edit, view) => recordFrame(session, edit, view),
     encodeJpeg: (edit, maxEdge) => encodeJpeg(session, edit, maxEdge),
     renderEffectThumbnail: thumbnails.renderThumbnail,
-    ...createLoupes(session),
+    ...createMagnifiers(session),
     ...createMaskTools(session),
     dispose() {
       [thumbnails, overlays, images, renderer, sourceImage].forEach((resource) =>

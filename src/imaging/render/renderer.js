@@ -4,7 +4,7 @@ import { getImageSize, getLongEdge, scaleToEdge } from '../sizes.js';
 import { BlendMode, ClipOp, FilterMode, MipmapMode, TileMode } from '../skiaEnums.js';
 import { createSurfacePool } from './surfacePool.js';
 
-// Each tile is submitted separately, so that no GPU command runs long enough to trip a watchdog.
+// Each tile is submitted separately, so that no GPU command exceeds the driver's timeout.
 const MAX_TILE_PIXELS = 2_000_000;
 
 // Tools give their sizes in units: pixels of a photo with this long edge.
