@@ -1,6 +1,17 @@
+const { withGradleProperties } = require('expo/config-plugins');
+
 const PRIMARY_COLOR = '#E41366';
 
-/** The settings that release builds (app.config.js) and development builds share. */
+/** On Android, AsyncStorage refuses every write once drafts and caches fill its default 6 MB. */
+function withLargerKeyValueStore(config) {
+  const property = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '200' };
+  return withGradleProperties(config, (gradleConfig) => ({
+    ...gradleConfig,
+    modResults: [...gradleConfig.modResults.filter(({ key }) => key !== property.key), property],
+  }));
+}
+
+/** The settings that native builds (app.config.js) and the development server share. */
 function createBaseConfig({ applicationId, assetDirectory, androidMapsKey }) {
   return {
     name: 'Dapple',
@@ -22,11 +33,15 @@ function createBaseConfig({ applicationId, assetDirectory, androidMapsKey }) {
       },
       // Libraries declare these, and Dapple uses none of them.
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.VIBRATE',
       ],
     },
     plugins: [
+      // An app built with Xcode 27 aborts at launch unless it adopts the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-splash-screen',
         {
@@ -48,6 +63,8 @@ function createBaseConfig({ applicationId, assetDirectory, androidMapsKey }) {
         {
           savePhotosPermission: 'Dapple saves your edited photos to your library.',
           granularPermissions: [],
+          // The system picker shows every photo, so a prompt to select more of them has no use.
+          preventAutomaticLimitedAccessAlert: true,
         },
       ],
       [
@@ -57,11 +74,13 @@ function createBaseConfig({ applicationId, assetDirectory, androidMapsKey }) {
             'Dapple uses your location to show photos taken near you, and to tag a photo when you ask.',
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          // The library links Core Motion, so App Store Connect refuses a build without this text.
+          motionUsagePermission: 'Dapple does not read your motion or fitness activity.',
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
       ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
+      withLargerKeyValueStore,
     ],
   };
 }

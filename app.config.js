@@ -8,7 +8,12 @@ function readSetting(name) {
 }
 
 function readUrlSetting(name) {
-  return new URL(readSetting(name)).href.replace(/\/$/, '');
+  const value = readSetting(name);
+  // A release build refuses plain HTTP on both platforms.
+  if (URL.parse(value)?.protocol !== 'https:') {
+    throw new Error(`${name} must be an https:// URL, but is ${value}`);
+  }
+  return new URL(value).href.replace(/\/$/, '');
 }
 
 export default function createConfig() {

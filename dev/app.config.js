@@ -1,8 +1,8 @@
 import { createBaseConfig } from '../app.base.config.cjs';
 
+// Only Metro reads this. Every native build, for development too, is made from the root project.
 const baseConfig = createBaseConfig({
   applicationId: 'app.dapple.dev',
-  androidMapsKey: process.env.DAPPLE_ANDROID_MAPS_KEY,
   assetDirectory: '../assets',
 });
 
