@@ -30,6 +30,10 @@
       [tabindex]:not(:focus-visible) {
         outline: none;
       }
+      /* A multiline input grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       * {
         scrollbar-width: none;
         -webkit-tap-highlight-color: transparent;
