@@ -4,7 +4,7 @@ import { recordPicture } from '../render/recordPicture.js';
 import { requireResult } from '../runtime.js';
 import { withScope } from '../scope.js';
 import { getImageSize, getLongEdge, scaleToEdge } from '../sizes.js';
-import { FilterMode, ImageFormat, MipmapMode, TileMode } from '../skiaEnums.js';
+import { BlendMode, FilterMode, ImageFormat, MipmapMode, TileMode } from '../skiaEnums.js';
 import { inspectPhoto } from './inspectPhoto.js';
 
 // Skia rasterizes a larger picture shader at a reduced resolution.
@@ -41,16 +41,18 @@ function drawTileInSrgb(canvas, context, { image, size, x, y }) {
   };
   const sourceRect = { x: 0, y: 0, ...getImageSize(image) };
   const targetRect = { x: -x, y: -y, ...size };
-  const picture = recordPicture(context, tileSize, (tileCanvas) =>
+  const picture = recordPicture(context, tileSize, (tileCanvas) => {
+    tileCanvas.drawColor(Skia.Color('white'));
     tileCanvas.drawImageRectOptions(
       image,
       sourceRect,
       targetRect,
       FilterMode.Linear,
       MipmapMode.Linear,
-    ),
-  );
+    );
+  });
   const paint = own(Skia.Paint());
+  paint.setBlendMode(BlendMode.Src);
   paint.setShader(own(own(picture).makeShader(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest)));
   canvas.save();
   canvas.translate(x, y);
@@ -67,7 +69,6 @@ function createNormalizedImage(Skia, bytes) {
       requireResult(Skia.Surface.Make(size.width, size.height), 'create a surface'),
     );
     const canvas = surface.getCanvas();
-    canvas.clear(Skia.Color('white'));
     for (let y = 0; y < size.height; y += TILE_EDGE) {
       for (let x = 0; x < size.width; x += TILE_EDGE) {
         drawTileInSrgb(canvas, { Skia, own }, { image, size, x, y });

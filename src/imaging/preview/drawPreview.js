@@ -21,10 +21,14 @@ half4 main(float2 position) {
 /** Draws the selection as alpha, with the stroke in progress added to it or erased from it. */
 function drawCoverage(canvas, context, { images, earlierSteps, step, stroke }) {
   context.drawLayer(canvas, images.createLiveSelection(context, earlierSteps, step));
-  if (stroke) {
-    const isAdding = stroke.isEraser === isSelectionInverted(step);
-    const blendMode = isAdding ? BlendMode.SrcOver : BlendMode.DstOut;
-    drawGroup(canvas, context, { blendMode }, () => stroke.draw(canvas));
+  if (!stroke) {
+    return;
+  }
+  const isAdding = stroke.isEraser === isSelectionInverted(step);
+  if (isAdding) {
+    stroke.draw(canvas);
+  } else {
+    drawGroup(canvas, context, { blendMode: BlendMode.DstOut }, () => stroke.draw(canvas));
   }
 }
 
