@@ -1,4 +1,5 @@
 import { readPixels } from '../images.js';
+import { findMainColors, MAIN_COLOR_ANALYSIS_EDGE } from '../masks/findMainColors.js';
 import { findShades, SHADE_ANALYSIS_EDGE } from '../masks/findShades.js';
 import { sampleColor } from '../masks/sampleColor.js';
 import { findSelectionBounds } from '../masks/selectionBounds.js';
@@ -27,6 +28,14 @@ export function createMaskTools(session) {
     );
   }
 
+  function readImagePixels(image, edge) {
+    return readLayerPixels(edge, (context) => context.toLayer(image));
+  }
+
+  function readSourcePixels(edge) {
+    return readImagePixels(images.getGuideImage([], session.workingEdge), edge);
+  }
+
   return {
     sampleColor: (edit, { point, operationId }) =>
       sampleColor(getGuideImage(edit, operationId), point),
@@ -35,9 +44,18 @@ export function createMaskTools(session) {
     pickShades(edit, { point, operationId, tolerance }) {
       const guideImage = getGuideImage(edit, operationId);
       const rgb = sampleColor(guideImage, point);
-      const pixels = readLayerPixels(SHADE_ANALYSIS_EDGE, (context) => context.toLayer(guideImage));
+      const pixels = readImagePixels(guideImage, SHADE_ANALYSIS_EDGE);
       return [rgb, ...findShades(pixels, { point, rgb, tolerance })];
     },
+
+    // A distortion only moves colors, so these two read the source.
+    findMainColors: () => findMainColors(readSourcePixels(MAIN_COLOR_ANALYSIS_EDGE)),
+
+    /** Like pickShades, for an entry of findMainColors. */
+    pickMainColorShades: ({ rgb, point }, tolerance) => [
+      rgb,
+      ...findShades(readSourcePixels(SHADE_ANALYSIS_EDGE), { point, rgb, tolerance }),
+    ],
 
     // A pupil can be a few pixels wide, so this reads the source's full resolution.
     findRedEye: (edit, { point, operationId }) =>
