@@ -2,15 +2,10 @@ import { configureStore } from '@reduxjs/toolkit';
 import { createMemoryFileStore } from '../../dev/memoryFileStore.js';
 import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import { createMemoryKeyValueStore } from '../../tests/support/memoryKeyValueStore.js';
+import { resolveOperations } from '../imaging/edit.js';
 import { createMask, decodePixels, encodePng, runtime } from '../imaging/testSupport/testImages.js';
 import { setSelection } from './draftMasks.js';
-import {
-  draftsReducer,
-  selectDraft,
-  selectDraftOperations,
-  selectDrafts,
-  startDrafts,
-} from './draftsSlice.js';
+import { draftsReducer, selectDraft, selectDrafts, startDrafts } from './draftsSlice.js';
 import { createDraft, deleteDraft, updateDraft } from './draftThunks.js';
 import { appendStep, getNextOperationId, undoStep } from './editSession.js';
 import { exportDraft } from './exportDraft.js';
@@ -46,7 +41,8 @@ async function createBlackDraft(path, options) {
 }
 
 const changeDraft = (getNextDraft) => store.dispatch(updateDraft(draftId, getNextDraft));
-const getTools = () => selectDraftOperations(store.getState(), draftId).map(({ tool }) => tool);
+const getTools = () =>
+  resolveOperations(selectDraft(store.getState(), draftId)).map(({ tool }) => tool);
 const getFilePaths = () => [...services.fileStore.files.keys()];
 const readFirstPixel = (path) => decodePixels(services.fileStore.files.get(path)).getPixel(0, 0);
 

@@ -1,27 +1,26 @@
 import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit';
 import { CodedError, ErrorCode } from '../../functions/shared/errorCodes.js';
-import { resolveOperations } from '../imaging/edit.js';
 import { EXPORT_DIRECTORY } from './draftFiles.js';
 import { createDraftRecordStore } from './draftRecords.js';
 
-const adapter = createEntityAdapter({
+const draftsAdapter = createEntityAdapter({
   sortComparer: (first, second) => second.updatedAt - first.updatedAt,
 });
 
-const slice = createSlice({
+const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: adapter.getInitialState(),
+  initialState: draftsAdapter.getInitialState(),
   reducers: {
-    setDrafts: adapter.setAll,
-    setDraft: adapter.setOne,
-    removeDraft: adapter.removeOne,
+    setDrafts: draftsAdapter.setAll,
+    setDraft: draftsAdapter.setOne,
+    removeDraft: draftsAdapter.removeOne,
   },
 });
 
-export const draftsReducer = slice.reducer;
-export const { setDraft, removeDraft } = slice.actions;
+export const draftsReducer = draftsSlice.reducer;
+export const { setDraft, removeDraft } = draftsSlice.actions;
 
-export const { selectAll: selectAllDrafts, selectById: selectDraft } = adapter.getSelectors(
+export const { selectAll: selectAllDrafts, selectById: selectDraft } = draftsAdapter.getSelectors(
   (state) => state.drafts,
 );
 
@@ -40,13 +39,9 @@ export const selectDrafts = createSelector([selectAllDrafts], (drafts) =>
   drafts.filter((draft) => !isEmptyDraft(draft)),
 );
 
-export const selectDraftOperations = createSelector([selectDraft], (draft) =>
-  draft ? resolveOperations(draft) : [],
-);
-
 export async function startDrafts({ store, services }) {
   const drafts = await createDraftRecordStore(services.keyValueStore).loadAll();
-  store.dispatch(slice.actions.setDrafts(drafts));
+  store.dispatch(draftsSlice.actions.setDrafts(drafts));
   // A failed cleanup must not prevent the launch; the next launch repeats it.
   await services.fileStore.remove(EXPORT_DIRECTORY).catch(() => {});
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import { ConfirmDialogHost } from '../../components/ConfirmDialog.js';
 import { ErrorState } from '../../components/ErrorState.js';
 import { Screen } from '../../components/Screen.js';
 import { showErrorToast } from '../../components/Toasts.js';
@@ -19,6 +19,13 @@ export function EditorScreen({ navigation, route }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const closeEditor = () => navigation.goBack();
+  const errorActions = [
+    { label: 'Retry', onPress: retry },
+    {
+      label: 'Choose another photo',
+      onPress: () => navigation.popTo('LibraryPicker', { albumId }),
+    },
+  ];
 
   function openScreen(routeName) {
     updateThumbnail().catch(showErrorToast);
@@ -27,23 +34,25 @@ export function EditorScreen({ navigation, route }) {
 
   return (
     <DarkTheme>
-      <Screen style={{ paddingTop: insets.top }}>
-        {isFocused && <StatusBar style="light" />}
-        {draft && renderer ? (
-          <Workspace
-            draft={draft}
-            renderer={renderer}
-            onClose={closeEditor}
-            onSave={() => openScreen('Export')}
-            onShare={() => openScreen('Share')}
-          />
-        ) : (
-          <>
-            <TopBar closeLabel="Close editor" onClose={closeEditor} />
-            {error ? <ErrorState error={error} onRetry={retry} /> : <EditorSkeleton />}
-          </>
-        )}
-      </Screen>
+      {/* The app's own host would show a dialog in the system's theme. */}
+      <ConfirmDialogHost isActive={isFocused}>
+        <Screen style={{ paddingTop: insets.top }}>
+          {draft && renderer ? (
+            <Workspace
+              draft={draft}
+              renderer={renderer}
+              onClose={closeEditor}
+              onSave={() => openScreen('Export')}
+              onShare={() => openScreen('Share')}
+            />
+          ) : (
+            <>
+              <TopBar closeLabel="Close editor" onClose={closeEditor} />
+              {error ? <ErrorState error={error} actions={errorActions} /> : <EditorSkeleton />}
+            </>
+          )}
+        </Screen>
+      </ConfirmDialogHost>
     </DarkTheme>
   );
 }

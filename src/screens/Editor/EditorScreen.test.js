@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { pressControlAndFlush } from '../../../tests/support/pressControlAndFlush.js';
 import { clamp } from '../../imaging/sizes.js';
 import { encodePng } from '../../imaging/testSupport/testImages.js';
@@ -10,6 +11,7 @@ import {
   layOutStage,
   moveSlider,
   openStage,
+  performStageActions,
   pinchStage,
   tapStage,
   tickSlider,
@@ -35,7 +37,7 @@ describe('Effects', () => {
     await waitForColor(RED_POINT, NEGATIVE_RED);
   });
 
-  it('replaces the effect being tried', async () => {
+  it('replaces the active effect', async () => {
     await pressControlAndFlush('Sepia');
     expect(getTools(editor)).toEqual(['sepia']);
   });
@@ -46,7 +48,7 @@ describe('Effects', () => {
     expect(getTools(editor)).toEqual(['negative', 'sepia']);
   });
 
-  it('removes the effect being tried', async () => {
+  it('removes the active effect', async () => {
     await pressControlAndFlush('Remove this step');
     await waitForColor(RED_POINT, RED);
   });
@@ -99,12 +101,35 @@ describe('Effects', () => {
     expect(editor.getOperations()[0].params.color).toBe('#00FF00');
   });
 
+  it('keeps the color when the custom color sheet is confirmed unchanged', async () => {
+    await pressControlAndFlush('Tint');
+    await pressControlAndFlush('Tint color');
+    await pressControlAndFlush('Mint');
+    await pressControlAndFlush('Custom color');
+    await pressControlAndFlush('Use this color');
+    expect(editor.getOperations()[0].params.color).toBe('#94FEEC');
+  });
+
   it('keeps the undo history across a restart', async () => {
     await pressControlAndFlush('Sepia');
     await editor.restartEditor();
     await layOutStage();
     await pressControlAndFlush('Undo');
     await waitForColor(RED_POINT, NEGATIVE_RED);
+  });
+});
+
+describe('on a 320×568 screen', () => {
+  const regularWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...regularWindow, width: 320, height: 568 } }));
+  afterAll(() => Dimensions.set({ window: regularWindow }));
+
+  it('has the buttons of the omitted button row', async () => {
+    await renderEditor();
+    await pressControlAndFlush('Negative');
+    for (const name of ['1 step', /^Hold to compare/, 'Remove this step', /^Keep and add/]) {
+      expect(screen.getByLabelText(name)).toBeOnTheScreen();
+    }
   });
 });
 
@@ -192,6 +217,26 @@ describe('Fun', () => {
     expect(getParams().centers).toEqual([leftPoint, rightPoint]);
   });
 
+  it('moves the center with a screen reader action', async () => {
+    await pressControlAndFlush('Bulge');
+    await performStageActions('Move down');
+    expect(getParams().center).toEqual({ x: 0.5, y: expect.closeTo(0.6) });
+  });
+
+  it('adds a face warp push at the screen reader cursor', async () => {
+    await pressControlAndFlush('Face warp');
+    await performStageActions('Push left');
+    expect(getParams().pushes).toMatchObject([
+      { from: { x: 0.5, y: 0.5 }, to: { x: expect.closeTo(0.45), y: 0.5 } },
+    ]);
+  });
+
+  it('marks both eyes with the screen reader cursor', async () => {
+    await pressControlAndFlush('Big eyes');
+    await performStageActions('Mark an eye here', 'Move right', 'Mark an eye here');
+    expect(getParams().centers).toMatchObject([{ x: 0.5 }, { x: expect.closeTo(0.6) }]);
+  });
+
   it('mirrors in the chosen direction', async () => {
     await pressControlAndFlush('Mirror');
     await pressControlAndFlush('Mirror right to left');
@@ -211,6 +256,12 @@ describe('Red-eye', () => {
   it('darkens a tapped red pupil', async () => {
     await waitForColor(eyePoint, RED);
     await tapStage(eyePoint);
+    await waitFor(() => expect(getCanvasColor(eyePoint)[0]).toBeLessThan(40));
+  });
+
+  it('darkens the red pupil under the screen reader cursor', async () => {
+    await waitForColor(eyePoint, RED);
+    await performStageActions('Fix or restore the eye here');
     await waitFor(() => expect(getCanvasColor(eyePoint)[0]).toBeLessThan(40));
   });
 

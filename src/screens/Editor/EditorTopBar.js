@@ -1,25 +1,46 @@
 import Download from 'lucide-react-native/icons/download';
 import Send from 'lucide-react-native/icons/send';
-import { Button } from '../../components/Button.js';
-import { IconButton } from '../../components/IconButton.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { canRedo, canUndo } from '../../store/editSession.js';
+import { ActionButton } from './controls/ActionButton.js';
+import { CompareButton } from './controls/CompareButton.js';
 import { useEditor } from './editorContext.js';
+import { useIsShortScreen } from './useIsShortScreen.js';
+import { StepsButton } from './steps/StepsButton.js';
 import { TopBar } from './TopBar.js';
-import { useIsNarrowScreen } from './useIsNarrowScreen.js';
 
 export function EditorTopBar({ onClose, onSave, onShare }) {
   const { draft, undoStep, redoStep } = useEditor();
   const isNarrowScreen = useIsNarrowScreen();
+  const isShortScreen = useIsShortScreen();
   const history = { canUndo: canUndo(draft), canRedo: canRedo(draft), undoStep, redoStep };
 
+  const actions = (
+    <>
+      <ActionButton
+        label="Save"
+        icon={Download}
+        isIconOnly={isNarrowScreen || isShortScreen}
+        onPress={onSave}
+      />
+      <ActionButton
+        label="Share"
+        icon={Send}
+        variant="primary"
+        isIconOnly={isShortScreen}
+        onPress={onShare}
+      />
+    </>
+  );
+
   return (
-    <TopBar closeLabel="Close editor" onClose={onClose} history={history}>
-      {isNarrowScreen ? (
-        <IconButton label="Save" icon={Download} isFilled onPress={onSave} />
-      ) : (
-        <Button label="Save" icon={Download} variant="secondary" size="small" onPress={onSave} />
+    <TopBar closeLabel="Close editor" onClose={onClose} history={history} trailing={actions}>
+      {isShortScreen && (
+        <>
+          <StepsButton isCompact />
+          <CompareButton />
+        </>
       )}
-      <Button label="Share" icon={Send} size="small" onPress={onShare} />
     </TopBar>
   );
 }

@@ -1,12 +1,14 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText.js';
+import { TAB_LIST_PROPS } from '../../components/tabListProps.js';
 import { Touchable } from '../../components/Touchable.js';
 import { darkColors } from '../../styles/palette.js';
 import { fontFamilies, spacing } from '../../styles/tokens.js';
 import { OptionStrip } from './controls/OptionStrip.js';
 import { useEditor } from './editorContext.js';
 import { RAILS } from './rails.js';
+import { useIsShortScreen } from './useIsShortScreen.js';
 
 const MIN_TAB_WIDTH = 56;
 
@@ -19,12 +21,13 @@ function getTabWidth(windowWidth) {
 export function ToolRail() {
   const { rail: selectedRail, openRail } = useEditor();
   const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   const tabWidth = getTabWidth(useWindowDimensions().width);
 
   return (
     <View style={[styles.rail, { paddingBottom: insets.bottom }]}>
       <OptionStrip
-        role="tablist"
+        {...TAB_LIST_PROPS}
         centeredOffset={(RAILS.indexOf(selectedRail) + 0.5) * tabWidth}
         contentContainerStyle={styles.tabs}
       >
@@ -38,9 +41,9 @@ export function ToolRail() {
               label={rail.label}
               aria-selected={isSelected}
               onPress={() => openRail(rail)}
-              style={[styles.tab, { minWidth: tabWidth }]}
+              style={[styles.tab, isShortScreen && styles.shortTab, { minWidth: tabWidth }]}
             >
-              <rail.icon size={24} color={darkColors[color]} />
+              <rail.icon size={isShortScreen ? 20 : 24} color={darkColors[color]} />
               <AppText variant="tab" color={color} style={isSelected && styles.selectedLabel}>
                 {rail.label}
               </AppText>
@@ -56,5 +59,6 @@ const styles = StyleSheet.create({
   rail: { borderTopWidth: 1, borderColor: darkColors.border, backgroundColor: darkColors.surface },
   tabs: { gap: 0, paddingHorizontal: 0 },
   tab: { alignItems: 'center', gap: 2, paddingTop: spacing.sm, paddingBottom: 6 },
+  shortTab: { gap: 1, paddingTop: 5, paddingBottom: spacing.xs },
   selectedLabel: { fontFamily: fontFamilies.bold },
 });

@@ -2,14 +2,14 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText.js';
 import { IconButton } from '../../components/IconButton.js';
 import { spacing } from '../../styles/tokens.js';
+import { ButtonGroup } from './controls/ButtonGroup.js';
 
 export const TOP_BAR_HEIGHT = 52;
 
-/** `history` is `{ canUndo, canRedo, undoStep, redoStep }`. `children` are the trailing buttons. */
-export function TopBar({ title, closeLabel, onClose, history, children }) {
+/** `history` is `{ canUndo, canRedo, undoStep, redoStep }`. `trailing` holds ActionButtons. */
+export function TopBar({ closeLabel, onClose, history, trailing, children }) {
   return (
     <View style={styles.bar}>
       <IconButton icon={X} label={closeLabel} onPress={onClose} />
@@ -29,14 +29,8 @@ export function TopBar({ title, closeLabel, onClose, history, children }) {
           />
         </>
       )}
-      <View style={styles.trailing}>
-        {title && (
-          <AppText role="heading" variant="bar" numberOfLines={1} style={styles.title}>
-            {title}
-          </AppText>
-        )}
-        {children}
-      </View>
+      <View style={styles.middle}>{children}</View>
+      <ButtonGroup>{trailing}</ButtonGroup>
     </View>
   );
 }
@@ -49,12 +43,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
   },
-  trailing: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-  },
-  title: { flex: 1, textAlign: 'center' },
+  middle: { flex: 1, flexDirection: 'row', justifyContent: 'center', paddingRight: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PictureView } from './canvas/PictureView.js';
 import { useCanvas } from './canvas/useCanvas.js';
@@ -16,6 +16,7 @@ import { useSelectionActions } from './useSelectionActions.js';
 /** The canvas has a fixed size and lies behind the open tool, whose Stage decides the photo's fit. */
 export function Workspace({ draft, renderer, onClose, onSave, onShare }) {
   const [areStepsVisible, setAreStepsVisible] = useState(false);
+  const [isComparing, setIsComparing] = useState(false);
   const zoom = useZoom();
   const { liveZoom, resetZoom } = zoom;
   const { canvas, picture, transform } = useCanvas(renderer, liveZoom);
@@ -25,11 +26,12 @@ export function Workspace({ draft, renderer, onClose, onSave, onShare }) {
   const { isMaskToolOpen } = selectionActions;
   const viewport = useScene({ canvas, draft, operations, rail, zoom });
   const openSteps = () => setAreStepsVisible(true);
+  const workspace = { draft, renderer, canvas, openSteps, isComparing, setIsComparing };
+
+  useLayoutEffect(() => canvas.setIsOriginal(isComparing), [canvas, isComparing]);
 
   return (
-    <EditorContext
-      value={{ draft, renderer, canvas, openSteps, ...editState, ...selectionActions }}
-    >
+    <EditorContext value={{ ...workspace, ...editState, ...selectionActions }}>
       <ViewportContext value={viewport}>
         <View style={styles.fill}>
           <View style={styles.canvas}>

@@ -15,6 +15,7 @@ import {
   layOutStage,
   moveSlider,
   openStage,
+  performStageActions,
   pinchStage,
   STAGE_SIZE,
   tapStage,
@@ -117,6 +118,15 @@ describe('Text', () => {
 
     await waitForColor({ x: 0.5, y: 0.25 }, WHITE);
   });
+
+  it('points the tail up with a screen reader action', async () => {
+    const { getOperations } = await renderRail('Text');
+    await enterTextAt(CENTER, 'Hello');
+
+    await performStageActions('Point the tail up');
+
+    expect(getOperations()[0].params.tail.angle).toBeCloseTo(-Math.PI / 2);
+  });
 });
 
 describe('Stickers', () => {
@@ -139,6 +149,18 @@ describe('Stickers', () => {
     await pinchStage({ scale: 2, rotation: 0.5 });
 
     expect(getOperations()[0].params).toMatchObject({ size: 2 * size, rotation: 0.5 });
+  });
+
+  it.each([
+    ['Move right', { center: { x: expect.closeTo(0.6), y: expect.closeTo(0.5) } }],
+    ['Rotate clockwise', { rotation: expect.closeTo((15 * Math.PI) / 180) }],
+  ])('applies the screen reader action "%s" to the sticker', async (label, expectedParams) => {
+    const { getOperations } = await renderRail('Stickers');
+    await addHeart();
+
+    await performStageActions(label);
+
+    expect(getOperations()[0].params).toMatchObject(expectedParams);
   });
 
   it('deletes the selected sticker', async () => {
@@ -232,12 +254,29 @@ describe('Crop', () => {
     expect(screen.getByText('96 × 96')).toBeOnTheScreen();
   });
 
-  it('stops a dragged corner at the photo edge and at 64 pixels', async () => {
+  it('stops a dragged corner at the edge of the photo', async () => {
     await renderRail('Crop');
 
-    await dragOnStage({ x: CROP_MARGIN, y: CROP_MARGIN }, { x: 1, y: 0 });
+    await dragOnStage({ x: CROP_MARGIN, y: CROP_MARGIN }, { x: 76 / STAGE_SIZE, y: 0 });
+
+    expect(screen.getByText('96 × 128')).toBeOnTheScreen();
+  });
+
+  it('keeps the box at least 64 pixels wide', async () => {
+    await renderRail('Crop');
+
+    await dragOnStage({ x: CROP_MARGIN, y: CROP_MARGIN }, { x: 1, y: CROP_MARGIN });
 
     expect(screen.getByText('64 × 128')).toBeOnTheScreen();
+  });
+
+  it('moves the corner that a screen reader action chooses', async () => {
+    const { getOperations } = await renderRail('Crop');
+
+    await performStageActions('Switch to the bottom right corner', 'Move left');
+
+    const { box } = getOperations()[0].params;
+    expect(box).toMatchObject({ x: expect.closeTo(0), width: expect.closeTo(0.9) });
   });
 
   it('mirrors the rotated photo from left to right', async () => {

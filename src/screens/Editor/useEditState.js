@@ -72,7 +72,7 @@ export function useEditState({ draft, canvas, resetZoom }) {
   }
 
   /** Commits `tool` in place of the active operation, or as a new one when none is active. */
-  function tryTool(tool, params) {
+  function replaceActiveTool(tool, params) {
     if (tool === activeOperation?.tool) return;
     const operation = createOperation(tool, params);
     commitOperation({ ...operation, id: activeOperation?.id ?? operation.id });
@@ -97,7 +97,7 @@ export function useEditState({ draft, canvas, resetZoom }) {
       canvas.setOverride({ operation, liveOperationId: operation.id }),
     cancelPreview,
     commitOperation,
-    tryTool,
+    replaceActiveTool,
     removeOperation,
     changeDraft,
     undoStep: () => changeHistory(undoStep),

@@ -9,11 +9,10 @@ import Triangle from 'lucide-react-native/icons/triangle';
 import { useState } from 'react';
 import { getTool } from '../../../imaging/tools/registry.js';
 import { Stage } from '../canvas/Stage.js';
-import { ApplyToRow } from '../controls/ApplyToRow.js';
+import { ActiveOperationActions } from '../controls/ActiveOperationActions.js';
 import { ParamSlider } from '../controls/ParamSlider.js';
-import { ToolPanel } from '../controls/ToolPanel.js';
+import { ToolControls } from '../controls/ToolControls.js';
 import { ToolStrip } from '../controls/ToolStrip.js';
-import { TrialActions } from '../controls/TrialActions.js';
 import { useEditor } from '../editorContext.js';
 
 export const ADJUSTMENTS = [
@@ -60,12 +59,11 @@ export function AdjustTool() {
 
   return (
     <>
-      <Stage actions={<TrialActions />} />
-      <ToolPanel>
-        <ApplyToRow />
+      <Stage />
+      <ToolControls actions={activeOperation && <ActiveOperationActions />}>
         <ToolStrip options={options} selectedTool={selectedTool} onSelect={selectTool} />
         <ParamSlider key={selectedTool} operation={operation} detent={neutralStrength} />
-      </ToolPanel>
+      </ToolControls>
     </>
   );
 }

@@ -3,7 +3,7 @@ import { AppText } from '../../../components/AppText.js';
 import { radii, spacing } from '../../../styles/tokens.js';
 
 // Opaque enough to give white text a contrast of 4.5 over a white photo.
-export const STAGE_FILL_COLOR = 'rgba(44, 38, 47, 0.82)';
+const FILL_COLOR = 'rgba(44, 38, 47, 0.82)';
 
 /** A caption centered at the top of a picture. */
 export function StageLabel({ style, children }) {
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
-    backgroundColor: STAGE_FILL_COLOR,
+    backgroundColor: FILL_COLOR,
     pointerEvents: 'none',
   },
   text: { textAlign: 'center' },

@@ -1,7 +1,4 @@
-/**
- * The photo is centered in the square at the top of a taller stage, so it does not move when a
- * panel below changes its height.
- */
+/** Returns the largest rectangle with the aspect ratio of `outputSize`, centered on the stage. */
 export function getFitRect(outputSize, { width: stageWidth, height: stageHeight, padding }) {
   const scale = Math.min(
     Math.max(1, stageWidth - 2 * padding) / outputSize.width,
@@ -9,6 +6,5 @@ export function getFitRect(outputSize, { width: stageWidth, height: stageHeight,
   );
   const width = outputSize.width * scale;
   const height = outputSize.height * scale;
-  const areaHeight = Math.min(stageHeight, Math.max(stageWidth, height + 2 * padding));
-  return { x: (stageWidth - width) / 2, y: (areaHeight - height) / 2, width, height };
+  return { x: (stageWidth - width) / 2, y: (stageHeight - height) / 2, width, height };
 }

@@ -30,6 +30,15 @@ export function createViewport(geometry, stageLayout, zoom) {
     return { x: (x - imageRect.x) / imageRect.width, y: (y - imageRect.y) / imageRect.height };
   }
 
+  function toTouch(screenPoint) {
+    const { x, y } = toOutputFractions(screenPoint);
+    return {
+      screen: screenPoint,
+      source: toSourcePoint(geometry, { x, y }),
+      isOnPhoto: x >= 0 && x <= 1 && y >= 0 && y <= 1,
+    };
+  }
+
   return {
     stageSize: { width: stageLayout.width, height: stageLayout.height },
     fitRect,
@@ -41,9 +50,7 @@ export function createViewport(geometry, stageLayout, zoom) {
       const { x, y } = toOutputPoint(geometry, sourcePoint);
       return { x: imageRect.x + x * imageRect.width, y: imageRect.y + y * imageRect.height };
     },
-    isOnPhoto(screenPoint) {
-      const { x, y } = toOutputFractions(screenPoint);
-      return x >= 0 && x <= 1 && y >= 0 && y <= 1;
-    },
+    toOutputFractions,
+    toTouch,
   };
 }

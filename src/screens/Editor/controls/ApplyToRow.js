@@ -1,16 +1,15 @@
 import Brush from 'lucide-react-native/icons/brush';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
-import { Chip } from '../../../components/Chip.js';
-import { IconButton } from '../../../components/IconButton.js';
-import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { Toggle } from '../../../components/Toggle.js';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen.js';
 import { useEditor } from '../editorContext.js';
 import { isInvertedByDefault } from '../maskTarget.js';
-import { useIsNarrowScreen } from '../useIsNarrowScreen.js';
+import { ActionButton } from './ActionButton.js';
 import { PanelRow } from './PanelRow.js';
+import { PanelSegments } from './PanelSegments.js';
 
-const OPTIONS = [
+const TARGET_OPTIONS = [
   { value: 'whole', label: 'Whole' },
   { value: 'selection', label: 'Selection' },
 ];
@@ -19,7 +18,9 @@ const OPTIONS = [
 export function ApplyToRow({ trailing, onSelectMask }) {
   const editor = useEditor();
   const { maskId, isMaskInverted } = editor.maskTarget;
-  const isCompact = useIsNarrowScreen() || Boolean(trailing);
+  const isNarrowScreen = useIsNarrowScreen();
+  // With any two of these, the row has no room for its label or the edit button's.
+  const isCompact = [isNarrowScreen, maskId, trailing].filter(Boolean).length >= 2;
   const value = maskId ? 'selection' : 'whole';
   const switchLabel = isInvertedByDefault(editor.activeOperation?.tool)
     ? 'Keep selection in color'
@@ -35,32 +36,29 @@ export function ApplyToRow({ trailing, onSelectMask }) {
     editor.openMaskTool(editor.activeOperation, onSelectMask);
   }
 
-  const editButton = isCompact ? (
-    <IconButton icon={Brush} label="Edit selection" isFilled onPress={editSelection} />
-  ) : (
-    <Chip icon={Brush} label="Edit" accessibilityLabel="Edit selection" onPress={editSelection} />
-  );
-
   return (
     <View>
       <PanelRow>
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={1}
-          style={isCompact ? styles.compactLabel : styles.label}
-        >
-          Apply to
-        </AppText>
-        <SegmentedControl
+        {!isCompact && (
+          <AppText variant="caption" color="textSecondary" style={styles.label}>
+            Apply to
+          </AppText>
+        )}
+        <PanelSegments
           label="Apply to"
-          options={OPTIONS}
+          options={TARGET_OPTIONS}
           value={value}
           onChange={changeTarget}
-          trackColor="background"
-          style={styles.control}
         />
-        {maskId && editButton}
+        {maskId && (
+          <ActionButton
+            icon={Brush}
+            label="Edit"
+            accessibilityLabel="Edit selection"
+            isIconOnly={isCompact}
+            onPress={editSelection}
+          />
+        )}
         {trailing}
       </PanelRow>
       {maskId && !onSelectMask && (
@@ -75,7 +73,5 @@ export function ApplyToRow({ trailing, onSelectMask }) {
 
 const styles = StyleSheet.create({
   label: { minWidth: 62 },
-  compactLabel: { flexShrink: 1 },
-  control: { flex: 1, minWidth: 160 },
   switchRow: { justifyContent: 'space-between', minHeight: 36 },
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { darkColors } from '../../../styles/palette.js';
 import { CustomColorSheet } from './CustomColorSheet.js';
 import { OptionStrip } from './OptionStrip.js';
-import { Swatch } from './Swatch.js';
+import { getSwatchOffset, Swatch } from './Swatch.js';
 
 const COLORS = {
   White: '#FFFFFF',
@@ -21,10 +21,11 @@ const COLORS = {
 };
 
 /** Chooses a `#RRGGBB` color from a palette, or any other through a sheet titled `label`. */
-export function ColorStrip({ label = 'Color', value, onChange, style }) {
+export function ColorStrip({ label, value, onChange }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectedColor = value.toUpperCase();
-  const isCustom = !Object.values(COLORS).includes(selectedColor);
+  const paletteIndex = Object.values(COLORS).indexOf(selectedColor);
+  const isCustom = paletteIndex < 0;
   const customColor = isCustom ? selectedColor : darkColors.fill;
 
   function chooseCustomColor(color) {
@@ -34,7 +35,7 @@ export function ColorStrip({ label = 'Color', value, onChange, style }) {
 
   return (
     <>
-      <OptionStrip aria-label={label} style={style}>
+      <OptionStrip aria-label={label} centeredOffset={getSwatchOffset(paletteIndex + 1)}>
         <Swatch
           label="Custom color"
           color={customColor}

@@ -15,8 +15,8 @@ const CHANNELS = [
   { name: 'lightness', label: 'Lightness', maximum: 100 },
 ];
 // The hue slider has no visible effect on a gray, so mixing starts from this color instead.
-const VIVID_CHANNELS = { hue: 200, saturation: 85, lightness: 55 };
-const MIN_VISIBLE_SATURATION = 0.15;
+const VIVID_COLOR = '#2BADEE';
+const MIN_VISIBLE_SATURATION = 15;
 const TRACK_SEGMENT_COUNT = 6;
 
 function toHexColor({ hue, saturation, lightness }) {
@@ -29,21 +29,21 @@ function getTrackColors(channels, { name, maximum }) {
   );
 }
 
-function getInitialChannels(color) {
-  const [hue, saturation, lightness] = parseToHsla(color);
-  if (saturation < MIN_VISIBLE_SATURATION) return VIVID_CHANNELS;
-  return {
-    hue: Math.round(hue),
-    saturation: Math.round(saturation * 100),
-    lightness: Math.round(lightness * 100),
-  };
+function getStartColor(color) {
+  return toChannels(color).saturation < MIN_VISIBLE_SATURATION ? VIVID_COLOR : color;
 }
 
-function ColorMixer({ initialColor, onChoose }) {
-  const [channels, setChannels] = useState(() => getInitialChannels(initialColor));
+function toChannels(color) {
+  const [hue, saturation, lightness] = parseToHsla(color);
+  return { hue, saturation: saturation * 100, lightness: lightness * 100 };
+}
+
+function ColorMixer({ startColor, onChoose }) {
+  const [channels, setChannels] = useState(() => toChannels(startColor));
   const [draggedChannel, setDraggedChannel] = useState(null);
   const liveChannels = { ...channels, ...draggedChannel };
-  const color = toHexColor(liveChannels);
+  // toHexColor rounds the channels, which would change a color that the user did not adjust.
+  const color = draggedChannel ? toHexColor(liveChannels) : startColor;
 
   return (
     <View>
@@ -57,7 +57,7 @@ function ColorMixer({ initialColor, onChoose }) {
           key={name}
           label={label}
           maximum={maximum}
-          value={channels[name]}
+          value={Math.round(channels[name])}
           track={
             <GradientTrack id={name} colors={getTrackColors(liveChannels, { name, maximum })} />
           }
@@ -73,7 +73,7 @@ function ColorMixer({ initialColor, onChoose }) {
 export function CustomColorSheet({ initialColor, onChoose, ...sheetProps }) {
   return (
     <Sheet {...sheetProps}>
-      <ColorMixer initialColor={initialColor} onChoose={onChoose} />
+      <ColorMixer startColor={getStartColor(initialColor)} onChoose={onChoose} />
     </Sheet>
   );
 }

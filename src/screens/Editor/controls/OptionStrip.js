@@ -1,17 +1,30 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { spacing, TOUCH_TARGET_SIZE } from '../../../styles/tokens.js';
 
-/** A full-width horizontal scroller. It scrolls the content offset `centeredOffset` to its middle. */
-export function OptionStrip({ centeredOffset, style, contentContainerStyle, ...scrollViewProps }) {
+/** A horizontal scroller. It scrolls the content offset `centeredOffset` to its middle. */
+export function OptionStrip({
+  centeredOffset,
+  contentContainerStyle,
+  onLayout,
+  ...scrollViewProps
+}) {
   const scrollView = useRef(null);
-  const { width } = useWindowDimensions();
-  const [isMeasured, setIsMeasured] = useState(false);
+  const isMotionReduced = useReducedMotion();
+  const [width, setWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
 
   useEffect(() => {
-    if (!isMeasured || centeredOffset === undefined) return;
-    scrollView.current.scrollTo({ x: Math.max(0, centeredOffset - width / 2) });
-  }, [isMeasured, centeredOffset, width]);
+    if (width === 0 || contentWidth === 0 || centeredOffset === undefined) return;
+    const x = Math.max(0, centeredOffset - width / 2);
+    scrollView.current.scrollTo({ x, animated: !isMotionReduced });
+  }, [centeredOffset, width, contentWidth, isMotionReduced]);
+
+  function measureStrip(event) {
+    setWidth(event.nativeEvent.layout.width);
+    onLayout?.(event);
+  }
 
   return (
     <ScrollView
@@ -19,9 +32,10 @@ export function OptionStrip({ centeredOffset, style, contentContainerStyle, ...s
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.strip, style]}
+      style={styles.strip}
       contentContainerStyle={[styles.content, contentContainerStyle]}
-      onContentSizeChange={() => setIsMeasured(true)}
+      onLayout={measureStrip}
+      onContentSizeChange={(nextWidth) => setContentWidth(nextWidth)}
       {...scrollViewProps}
     />
   );

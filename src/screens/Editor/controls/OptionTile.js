@@ -3,7 +3,7 @@ import { AppText } from '../../../components/AppText.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { darkColors } from '../../../styles/palette.js';
 import { fontFamilies, radii, spacing } from '../../../styles/tokens.js';
-import { useIsNarrowScreen } from '../useIsNarrowScreen.js';
+import { useIsShortScreen } from '../useIsShortScreen.js';
 
 export const TILE_SIZE = 56;
 export const TILE_PITCH = TILE_SIZE + spacing.sm;
@@ -23,7 +23,7 @@ export function OptionTile({
   onPress,
   children,
 }) {
-  const isCompact = useIsNarrowScreen() && Boolean(Icon);
+  const isShortScreen = useIsShortScreen();
   return (
     <Touchable
       label={accessibilityLabel}
@@ -32,7 +32,7 @@ export function OptionTile({
       style={styles.tile}
     >
       <View>
-        <View style={[styles.content, isCompact && styles.compactContent]}>
+        <View style={[styles.content, isShortScreen && styles.shortContent]}>
           {Icon ? <Icon size={24} color={darkColors[isSelected ? 'accent' : 'text']} /> : children}
         </View>
         {hasBadge && <View style={styles.badge} />}
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: darkColors.fill,
   },
-  compactContent: { height: 36 },
+  shortContent: { height: 36 },
   ring: {
     position: 'absolute',
     inset: -spacing.xs,

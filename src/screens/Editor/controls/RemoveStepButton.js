@@ -1,13 +1,14 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { StageButton } from '../canvas/StageButton.js';
 import { useEditor } from '../editorContext.js';
+import { ActionButton } from './ActionButton.js';
 
 export function RemoveStepButton() {
   const { activeOperation, removeOperation } = useEditor();
   return (
-    <StageButton
+    <ActionButton
       icon={Trash2}
       label="Remove this step"
+      isIconOnly
       onPress={() => removeOperation(activeOperation.id)}
     />
   );

@@ -3,7 +3,12 @@ import Palette from 'lucide-react-native/icons/palette';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/Touchable.js';
 import { darkColors } from '../../../styles/palette.js';
-import { radii } from '../../../styles/tokens.js';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../../../styles/tokens.js';
+
+/** Returns the `centeredOffset` of an OptionStrip for the swatch at `index`. */
+export function getSwatchOffset(index) {
+  return spacing.lg + (index + 0.5) * TOUCH_TARGET_SIZE;
+}
 
 export function Swatch({ color, isSelected = false, hasPaletteIcon = false, ...touchableProps }) {
   return (

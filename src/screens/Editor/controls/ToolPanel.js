@@ -2,13 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { darkColors } from '../../../styles/palette.js';
 import { radii, spacing } from '../../../styles/tokens.js';
+import { useIsShortScreen } from '../useIsShortScreen.js';
 
 const FADE_IN = FadeIn.duration(180);
 
 export function ToolPanel({ style, children }) {
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={[styles.panel, style]}>
-      <Animated.View entering={FADE_IN} style={styles.rows}>
+      <Animated.View entering={FADE_IN} style={!isShortScreen && styles.spacedRows}>
         {children}
       </Animated.View>
     </View>
@@ -17,10 +19,10 @@ export function ToolPanel({ style, children }) {
 
 const styles = StyleSheet.create({
   panel: {
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xs,
     borderTopLeftRadius: radii.photo,
     borderTopRightRadius: radii.photo,
     backgroundColor: darkColors.surface,
   },
-  rows: { gap: spacing.xs },
+  spacedRows: { gap: spacing.xs, paddingTop: spacing.xs },
 });

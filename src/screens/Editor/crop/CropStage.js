@@ -6,28 +6,33 @@ import { getLongEdge } from '../../../imaging/sizes.js';
 import { spacing, TOUCH_TARGET_SIZE } from '../../../styles/tokens.js';
 import { Stage } from '../canvas/Stage.js';
 import { useEditor, useViewport } from '../editorContext.js';
+import { useIsShortScreen } from '../useIsShortScreen.js';
 import { CropOverlay } from './CropOverlay.js';
 import { getAspectRatio, getStageRect, setStageRect } from './cropParams.js';
 import { dragCropRect, findCropHandle } from './cropRect.js';
+import { useCropTarget } from './useCropTarget.js';
 
 /** Shows the crop box over the whole photo. `onChange(patch)` is called when a drag ends. */
 export function CropStage({ params, onChange }) {
   const { draft } = useEditor();
   const viewport = useViewport();
   const { imageRect } = viewport;
+  const isShortScreen = useIsShortScreen();
   const dragRef = useRef(null);
   const [livePatch, setLivePatch] = useState(null);
   const liveParams = { ...params, ...livePatch };
   const storedRect = getStageRect(params, imageRect);
+  const outputSize = getCropGeometry(liveParams, draft);
+  const screenReaderTarget = useCropTarget({ rect: storedRect, outputSize, onDrag: commitDrag });
 
   function startDrag({ screen: startPoint }) {
     const handle = findCropHandle(storedRect, startPoint);
     dragRef.current = handle && { handle, startPoint };
   }
 
-  function getDragPatch({ screen: point }) {
-    if (!dragRef.current) return null;
-    const { handle, startPoint } = dragRef.current;
+  function getDragPatch(drag, point) {
+    if (!drag) return null;
+    const { handle, startPoint } = drag;
     const pointsPerPixel = getLongEdge(imageRect) / getLongEdge(draft);
     const rect = dragCropRect(storedRect, {
       handle,
@@ -39,25 +44,25 @@ export function CropStage({ params, onChange }) {
     return setStageRect(params, rect, imageRect);
   }
 
-  function commitDrag(touch) {
-    const patch = getDragPatch(touch);
+  function commitDrag(drag, point) {
+    const patch = getDragPatch(drag, point);
     setLivePatch(null);
     if (patch) onChange(patch);
   }
 
   return (
     <Stage
-      padding={spacing.xl}
-      hasButtons={false}
+      padding={isShortScreen ? spacing.md : spacing.xl}
+      screenReaderTarget={screenReaderTarget}
       onDragStart={startDrag}
-      onDragMove={(touch) => setLivePatch(getDragPatch(touch))}
-      onDragEnd={commitDrag}
+      onDragMove={(touch) => setLivePatch(getDragPatch(dragRef.current, touch.screen))}
+      onDragEnd={(touch) => commitDrag(dragRef.current, touch.screen)}
       onDragCancel={() => setLivePatch(null)}
     >
       <CropOverlay
         rect={getStageRect(liveParams, imageRect)}
         viewport={viewport}
-        outputSize={getCropGeometry(liveParams, draft)}
+        outputSize={outputSize}
       />
     </Stage>
   );

@@ -1,20 +1,18 @@
 import FlipHorizontal from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip.js';
-import { IconButton } from '../../../components/IconButton.js';
 import { showErrorToast, showToast } from '../../../components/Toasts.js';
 import { FULL_BOX } from '../../../imaging/geometry/cropGeometry.js';
 import { MAX_STRAIGHTEN_DEGREES } from '../../../imaging/tools/objects/crop.js';
 import { withParams } from '../../../store/editSession.js';
+import { ActionButton } from '../controls/ActionButton.js';
 import { ApplyToRow } from '../controls/ApplyToRow.js';
 import { OptionStrip } from '../controls/OptionStrip.js';
 import { ParamSlider } from '../controls/ParamSlider.js';
 import { ToolPanel } from '../controls/ToolPanel.js';
 import { useEditor } from '../editorContext.js';
-import { useIsNarrowScreen } from '../useIsNarrowScreen.js';
 import { fitToSelection, flipHorizontally, setAspect, turnClockwise } from './cropParams.js';
 import { CropStage } from './CropStage.js';
 
@@ -58,7 +56,6 @@ export function CropTool() {
     useEditor();
   const operation = activeOperation ?? createOperation('crop');
   const { params } = operation;
-  const isNarrowScreen = useIsNarrowScreen();
   const [resizedOperation, setResizedOperation] = useState(null);
 
   function changeCrop(patch, maskId = operation.maskId) {
@@ -78,20 +75,20 @@ export function CropTool() {
   }
 
   const orientationButtons = (
-    <View style={styles.buttons}>
-      <IconButton
+    <>
+      <ActionButton
         icon={RotateCw}
         label="Rotate"
-        isFilled
+        isIconOnly
         onPress={() => changeCrop(turnClockwise(params))}
       />
-      <IconButton
+      <ActionButton
         icon={FlipHorizontal}
         label="Flip"
-        isFilled
+        isIconOnly
         onPress={() => changeCrop(flipHorizontally(params))}
       />
-    </View>
+    </>
   );
 
   return (
@@ -102,11 +99,10 @@ export function CropTool() {
       />
       <ToolPanel>
         <ApplyToRow
-          trailing={!isNarrowScreen && orientationButtons}
+          trailing={orientationButtons}
           onSelectMask={(mask) => fitBoxToMask(mask).catch(showErrorToast)}
         />
         <OptionStrip>
-          {isNarrowScreen && orientationButtons}
           {ASPECTS.map((aspect) => (
             <Chip
               key={aspect}
@@ -127,7 +123,3 @@ export function CropTool() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row' },
-});

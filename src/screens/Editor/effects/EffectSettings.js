@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/Chip.js';
 import { withParams } from '../../../store/editSession.js';
 import { ColorStrip } from '../controls/ColorStrip.js';
-import { PanelRow } from '../controls/PanelRow.js';
 import { ParamSlider } from '../controls/ParamSlider.js';
+import { StripRow } from '../controls/StripRow.js';
 import { Swatch } from '../controls/Swatch.js';
 import { useEditor } from '../editorContext.js';
 import { EFFECTS } from './effects.js';
@@ -18,15 +17,13 @@ export function EffectSettings({ operation }) {
   if (openColorParam) {
     const { param, label } = openColorParam;
     return (
-      <PanelRow style={styles.paletteRow}>
+      <StripRow trailing={<Chip label="Done" onPress={() => setOpenColorParam(null)} />}>
         <ColorStrip
           label={label}
           value={operation.params[param]}
-          style={styles.palette}
           onChange={(color) => commitOperation(withParams(operation, { [param]: color }))}
         />
-        <Chip label="Done" onPress={() => setOpenColorParam(null)} />
-      </PanelRow>
+      </StripRow>
     );
   }
 
@@ -41,8 +38,3 @@ export function EffectSettings({ operation }) {
   ));
   return <ParamSlider operation={operation} trailing={swatches} />;
 }
-
-const styles = StyleSheet.create({
-  paletteRow: { paddingLeft: 0 },
-  palette: { flexGrow: 1, flexBasis: 0 },
-});

@@ -32,7 +32,7 @@ function useThumbnails(renderer, thumbnailCount) {
 }
 
 export function EffectStrip() {
-  const { renderer, activeOperation, tryTool } = useEditor();
+  const { renderer, activeOperation, replaceActiveTool } = useEditor();
   const { width: windowWidth } = useWindowDimensions();
   const [thumbnailCount, setThumbnailCount] = useState(0);
   const thumbnails = useThumbnails(renderer, thumbnailCount);
@@ -56,7 +56,7 @@ export function EffectStrip() {
           label={tileLabel}
           accessibilityLabel={label}
           isSelected={index === selectedIndex}
-          onPress={() => tryTool(tool)}
+          onPress={() => replaceActiveTool(tool)}
         >
           <Image
             source={thumbnails[index]}

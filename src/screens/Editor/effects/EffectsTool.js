@@ -1,8 +1,7 @@
 import { Stage } from '../canvas/Stage.js';
-import { ApplyToRow } from '../controls/ApplyToRow.js';
+import { ActiveOperationActions } from '../controls/ActiveOperationActions.js';
 import { PanelHint } from '../controls/PanelHint.js';
-import { ToolPanel } from '../controls/ToolPanel.js';
-import { TrialActions } from '../controls/TrialActions.js';
+import { ToolControls } from '../controls/ToolControls.js';
 import { useEditor } from '../editorContext.js';
 import { EffectSettings } from './EffectSettings.js';
 import { EffectStrip } from './EffectStrip.js';
@@ -18,16 +17,15 @@ export function EffectsTool() {
   const { activeOperation } = editor;
   return (
     <>
-      <Stage actions={<TrialActions />} />
-      <ToolPanel>
-        <ApplyToRow />
+      <Stage />
+      <ToolControls actions={activeOperation && <ActiveOperationActions />}>
         <EffectStrip />
         {activeOperation ? (
           <EffectSettings key={activeOperation.tool} operation={activeOperation} />
         ) : (
           <PanelHint>{getHint(editor)}</PanelHint>
         )}
-      </ToolPanel>
+      </ToolControls>
     </>
   );
 }

@@ -8,18 +8,19 @@ import { spacing } from '../../../styles/tokens.js';
 import { CircleOutlines } from '../canvas/CircleOutlines.js';
 import { clampToSource, getCenterSourcePoint } from '../canvas/points.js';
 import { Stage } from '../canvas/Stage.js';
-import { StageButton } from '../canvas/StageButton.js';
 import { StageLabel } from '../canvas/StageLabel.js';
-import { ApplyToRow } from '../controls/ApplyToRow.js';
+import { ActionButton } from '../controls/ActionButton.js';
 import { PanelRow } from '../controls/PanelRow.js';
 import { ParamSlider } from '../controls/ParamSlider.js';
 import { RemoveStepButton } from '../controls/RemoveStepButton.js';
-import { ToolPanel } from '../controls/ToolPanel.js';
+import { ToolControls } from '../controls/ToolControls.js';
 import { useEditor, useViewport } from '../editorContext.js';
+import { useIsShortScreen } from '../useIsShortScreen.js';
 import { DetailView } from './DetailView.js';
 
 const MARKER_RADIUS = 16;
 const DETAIL_HEIGHT_FRACTION = 0.15;
+const SHORT_DETAIL_HEIGHT = 64;
 const BLUR_SIGMA_PER_EDGE_PIXEL = 1 / 1600;
 // The slider counts tenths of a source pixel.
 const BLUR_SIZE_SLIDER = {
@@ -42,6 +43,7 @@ export function FocusTool() {
   const { draft, activeOperation, createOperation, commitOperation } = useEditor();
   const viewport = useViewport();
   const windowSize = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const [chosenPoint, setChosenPoint] = useState(null);
   const markers = useSharedValue([]);
   const beforeView = useRef(null);
@@ -54,8 +56,11 @@ export function FocusTool() {
   const operation = activeOperation ?? neutralOperation;
   const detailSize = {
     width: (windowSize.width - 2 * spacing.lg - spacing.sm) / 2,
-    height: Math.round(windowSize.height * DETAIL_HEIGHT_FRACTION),
+    height: isShortScreen
+      ? SHORT_DETAIL_HEIGHT
+      : Math.round(windowSize.height * DETAIL_HEIGHT_FRACTION),
   };
+  const detail = { point, size: detailSize };
 
   function moveMarker(sourcePoint) {
     markers.set([{ ...viewport.toScreenPoint(sourcePoint), radius: MARKER_RADIUS }]);
@@ -73,11 +78,10 @@ export function FocusTool() {
   const action = activeOperation ? (
     <RemoveStepButton />
   ) : (
-    <StageButton
-      icon={Focus}
-      label="Restore focus"
-      text="Restore focus"
-      isAccented
+    <ActionButton
+      icon={isShortScreen ? undefined : Focus}
+      label={isShortScreen ? 'Fix' : 'Restore focus'}
+      variant="accent"
       onPress={() => commitOperation(defaultOperation)}
     />
   );
@@ -85,7 +89,11 @@ export function FocusTool() {
   return (
     <>
       <Stage
-        actions={action}
+        screenReaderTarget={{
+          description: 'Magnified detail',
+          point: viewport.toScreenPoint(point),
+          onMove: choosePoint,
+        }}
         onTap={choosePoint}
         onDragMove={(touch) => previewPoint(clampToSource(touch.source))}
         onDragEnd={choosePoint}
@@ -94,23 +102,10 @@ export function FocusTool() {
         <CircleOutlines circles={markers} />
         {!chosenPoint && <StageLabel>Tap a detail to see it up close</StageLabel>}
       </Stage>
-      <ToolPanel>
-        <ApplyToRow />
+      <ToolControls actions={action}>
         <PanelRow>
-          <DetailView
-            ref={beforeView}
-            label="Before"
-            operation={neutralOperation}
-            point={point}
-            size={detailSize}
-          />
-          <DetailView
-            ref={afterView}
-            label="After"
-            operation={operation}
-            point={point}
-            size={detailSize}
-          />
+          <DetailView ref={beforeView} label="Before" operation={neutralOperation} {...detail} />
+          <DetailView ref={afterView} label="After" operation={operation} {...detail} />
         </PanelRow>
         <ParamSlider
           operation={defaultOperation}
@@ -119,7 +114,7 @@ export function FocusTool() {
           {...BLUR_SIZE_SLIDER}
         />
         <ParamSlider operation={operation} onPreview={previewDetail} />
-      </ToolPanel>
+      </ToolControls>
     </>
   );
 }

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { FRAME_STYLES, FRAME_UNIT_COUNT } from '../../../imaging/frames/frameStyles.js';
-import { TILE_SIZE } from '../controls/OptionTile.js';
 
 const FRAME_RECT = { x: 0, y: 0, width: FRAME_UNIT_COUNT, height: FRAME_UNIT_COUNT };
 // The bottom left corner, magnified so that the ornament is legible in a tile.
@@ -15,8 +14,8 @@ export const FrameThumbnail = memo(function FrameThumbnail({ frameStyle, color, 
   return (
     <>
       <Image source={photoUri} cachePolicy="memory" blurRadius={6} style={styles.photo} />
-      <View>
-        <Svg width={TILE_SIZE} height={TILE_SIZE} viewBox={VIEW_BOX}>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="xMinYMax slice">
           {createShapes(FRAME_RECT, color ?? defaultColor).map((shape, index) => (
             <Path key={index} fill="none" {...shape} />
           ))}

@@ -5,12 +5,11 @@ import { FRAME_STYLES } from '../../../imaging/frames/frameStyles.js';
 import { withParams } from '../../../store/editSession.js';
 import { darkColors } from '../../../styles/palette.js';
 import { Stage } from '../canvas/Stage.js';
-import { ApplyToRow } from '../controls/ApplyToRow.js';
 import { ColorStrip } from '../controls/ColorStrip.js';
 import { OptionStrip } from '../controls/OptionStrip.js';
 import { getTileOffset, OptionTile } from '../controls/OptionTile.js';
 import { ParamSlider } from '../controls/ParamSlider.js';
-import { ToolPanel } from '../controls/ToolPanel.js';
+import { ToolControls } from '../controls/ToolControls.js';
 import { useEditor } from '../editorContext.js';
 import { FrameThumbnail } from './FrameThumbnail.js';
 
@@ -51,8 +50,7 @@ export function FramesTool() {
   return (
     <>
       <Stage />
-      <ToolPanel>
-        <ApplyToRow />
+      <ToolControls>
         <OptionStrip
           centeredOffset={getTileOffset(Object.keys(FRAME_LABELS).indexOf(selectedStyle) + 1)}
         >
@@ -76,7 +74,7 @@ export function FramesTool() {
           onChange={(nextColor) => changeFrame({ color: nextColor })}
         />
         <ParamSlider operation={activeOperation} />
-      </ToolPanel>
+      </ToolControls>
     </>
   );
 }

@@ -4,18 +4,18 @@ import { CircleOutlines } from '../canvas/CircleOutlines.js';
 import { getCenterSourcePoint } from '../canvas/points.js';
 import { Stage } from '../canvas/Stage.js';
 import { StageLabel } from '../canvas/StageLabel.js';
-import { ApplyToRow } from '../controls/ApplyToRow.js';
+import { ActiveOperationActions } from '../controls/ActiveOperationActions.js';
 import { PanelHint } from '../controls/PanelHint.js';
 import { ParamSlider } from '../controls/ParamSlider.js';
 import { SliderRow } from '../controls/SliderRow.js';
-import { ToolPanel } from '../controls/ToolPanel.js';
+import { ToolControls } from '../controls/ToolControls.js';
 import { ToolStrip } from '../controls/ToolStrip.js';
-import { TrialActions } from '../controls/TrialActions.js';
 import { useEditor, useViewport } from '../editorContext.js';
 import { MIN_RADIUS } from './distortionParams.js';
 import { DISTORTIONS } from './distortions.js';
 import { MirrorDirections } from './MirrorDirections.js';
 import { useDistortionGestures } from './useDistortionGestures.js';
+import { useDistortionTarget } from './useDistortionTarget.js';
 
 const DEFAULT_PUSH_SIZE = 50;
 const SEGMENT_SLIDER = { label: 'Segments', param: 'segmentCount', minimum: 3, maximum: 12 };
@@ -34,11 +34,12 @@ function getInitialParams(tool, viewport) {
 }
 
 export function FunTool() {
-  const { activeOperation: operation, tryTool } = useEditor();
+  const { activeOperation: operation, replaceActiveTool } = useEditor();
   const viewport = useViewport();
   const [pushSize, setPushSize] = useState(DEFAULT_PUSH_SIZE);
   const [touchedDistortion, setTouchedDistortion] = useState(null);
   const gestures = useDistortionGestures(pushSize);
+  const screenReaderTarget = useDistortionTarget(gestures.handlers);
   const distortion = DISTORTIONS.find(({ tool }) => tool === operation?.tool);
   const isHintVisible = distortion && distortion !== touchedDistortion;
 
@@ -75,23 +76,22 @@ export function FunTool() {
   return (
     <>
       <Stage
-        actions={<TrialActions />}
+        screenReaderTarget={screenReaderTarget}
         onPress={() => setTouchedDistortion(distortion)}
         {...gestures.handlers}
       >
         <CircleOutlines circles={gestures.circles} />
         {isHintVisible && <StageLabel>{distortion.hint}</StageLabel>}
       </Stage>
-      <ToolPanel>
-        <ApplyToRow />
+      <ToolControls actions={operation && <ActiveOperationActions />}>
         <ToolStrip
           options={DISTORTIONS}
           selectedTool={operation?.tool}
-          onSelect={(tool) => tryTool(tool, getInitialParams(tool, viewport))}
+          onSelect={(tool) => replaceActiveTool(tool, getInitialParams(tool, viewport))}
         />
         {renderShapeControl()}
         <ParamSlider operation={operation} />
-      </ToolPanel>
+      </ToolControls>
     </>
   );
 }

@@ -2,31 +2,31 @@ import Brush from 'lucide-react-native/icons/brush';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Magnet from 'lucide-react-native/icons/magnet';
 import { Chip } from '../../../components/Chip.js';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen.js';
 import { SliderRow } from '../controls/SliderRow.js';
-import { useIsNarrowScreen } from '../useIsNarrowScreen.js';
 import { ChipRow } from './ChipRow.js';
 
 export function BrushControls({ brush: { settings, changeSettings, previewSize } }) {
   const { size, softness, isEraser, shouldSnapToEdges } = settings;
-  const isNarrowScreen = useIsNarrowScreen();
+  const hasIcons = !useIsNarrowScreen();
   return (
     <>
       <ChipRow>
         <Chip
           label="Paint"
-          icon={Brush}
+          icon={hasIcons && Brush}
           isSelected={!isEraser}
           onPress={() => changeSettings({ isEraser: false })}
         />
         <Chip
           label="Erase"
-          icon={Eraser}
+          icon={hasIcons && Eraser}
           isSelected={isEraser}
           onPress={() => changeSettings({ isEraser: true })}
         />
         <Chip
           label="Snap to edges"
-          icon={isNarrowScreen ? undefined : Magnet}
+          icon={hasIcons && Magnet}
           isSelected={shouldSnapToEdges}
           onPress={() => changeSettings({ shouldSnapToEdges: !shouldSnapToEdges })}
         />

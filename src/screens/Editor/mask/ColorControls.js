@@ -1,57 +1,74 @@
 import Blend from 'lucide-react-native/icons/blend';
-import Pipette from 'lucide-react-native/icons/pipette';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Chip } from '../../../components/Chip.js';
-import { darkColors } from '../../../styles/palette.js';
-import { radii } from '../../../styles/tokens.js';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen.js';
+import { getColorName } from '../../../imaging/masks/getColorName.js';
+import { ActionButton } from '../controls/ActionButton.js';
 import { OptionStrip } from '../controls/OptionStrip.js';
 import { PanelRow } from '../controls/PanelRow.js';
 import { SliderRow } from '../controls/SliderRow.js';
-import { Swatch } from '../controls/Swatch.js';
+import { StripRow } from '../controls/StripRow.js';
+import { getSwatchOffset, Swatch } from '../controls/Swatch.js';
 import { formatRgb } from './formatRgb.js';
+import { MainColorStrip } from './MainColorStrip.js';
+
+function SwatchStrip({ picking: { swatches, selectedSwatch, selectSwatch } }) {
+  if (!selectedSwatch) {
+    return (
+      <PanelRow>
+        <AppText variant="caption" color="textSecondary">
+          Tap or drag over colors on the photo.
+        </AppText>
+      </PanelRow>
+    );
+  }
+  return (
+    <OptionStrip centeredOffset={getSwatchOffset(swatches.indexOf(selectedSwatch))}>
+      {swatches.map((swatch, index) => (
+        <Swatch
+          key={swatch.swatchId}
+          label={`Picked color ${index + 1}`}
+          aria-valuetext={getColorName(swatch.rgb)}
+          color={formatRgb(swatch.rgb)}
+          isSelected={swatch === selectedSwatch}
+          onPress={() => selectSwatch(swatch.swatchId)}
+        />
+      ))}
+    </OptionStrip>
+  );
+}
 
 export function ColorControls({ picking }) {
-  const { swatches, selectedSwatch, shouldPickShades } = picking;
-  return (
+  const { selectedSwatch, shouldPickShades } = picking;
+  const isNarrowScreen = useIsNarrowScreen();
+
+  const swatchActions = (
     <>
-      <PanelRow>
-        <AppText variant="caption" color="textSecondary" style={styles.flexible}>
-          Tap or drag over the colors you want.
-        </AppText>
-        <Chip
-          label="Shades"
-          accessibilityHint="A tap also picks the lighter and darker shades next to it"
-          icon={Blend}
-          isSelected={shouldPickShades}
-          onPress={() => picking.setShouldPickShades(!shouldPickShades)}
-        />
-      </PanelRow>
-      <PanelRow style={styles.swatchRow}>
-        <OptionStrip style={styles.flexible}>
-          {swatches.map((swatch, index) => (
-            <Swatch
-              key={swatch.swatchId}
-              label={`Picked color ${index + 1}`}
-              color={formatRgb(swatch.rgb)}
-              isSelected={swatch === selectedSwatch}
-              onPress={() => picking.selectSwatch(swatch.swatchId)}
-            />
-          ))}
-          {!selectedSwatch && (
-            <View style={styles.emptySwatch}>
-              <Pipette size={16} color={darkColors.textSecondary} />
-            </View>
-          )}
-        </OptionStrip>
-        <Chip
+      {selectedSwatch && (
+        <ActionButton
           label="Remove"
           icon={Trash2}
-          isDisabled={!selectedSwatch}
+          isIconOnly={isNarrowScreen}
           onPress={picking.removeSelectedSwatch}
         />
-      </PanelRow>
+      )}
+      <Chip
+        label="Shades"
+        accessibilityHint="A tap also picks the lighter and darker shades next to it"
+        icon={isNarrowScreen ? undefined : Blend}
+        isSelected={shouldPickShades}
+        onPress={() => picking.setShouldPickShades(!shouldPickShades)}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <MainColorStrip picking={picking} />
+      <StripRow trailing={swatchActions}>
+        <SwatchStrip picking={picking} />
+      </StripRow>
       <SliderRow
         label="Tolerance"
         value={picking.tolerance}
@@ -61,18 +78,3 @@ export function ColorControls({ picking }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  flexible: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
-  swatchRow: { paddingLeft: 0 },
-  emptySwatch: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 34,
-    height: 34,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderRadius: radii.pill,
-    borderColor: darkColors.textSecondary,
-  },
-});

@@ -9,7 +9,7 @@ import { usePicture } from '../canvas/usePicture.js';
 import { useEditor, useViewport } from '../editorContext.js';
 import { formatRgb } from './formatRgb.js';
 
-const SIZE = 108;
+const RING_SIZE = 108;
 const LENS_SIZE = 80;
 const MAGNIFICATION = 3;
 const FINGER_CLEARANCE = 40;
@@ -18,9 +18,12 @@ const CROSSHAIR_PATH = 'M8 2v12M2 8h12';
 
 /** Above the finger, or beside it near the top of the stage. */
 function getPosition({ x, y }, stageWidth) {
-  const top = y - FINGER_CLEARANCE - SIZE;
-  if (top >= 0) return { left: clamp(x - SIZE / 2, 0, stageWidth - SIZE), top };
-  return { left: x > stageWidth / 2 ? x - FINGER_CLEARANCE - SIZE : x + FINGER_CLEARANCE, top: 0 };
+  const top = y - FINGER_CLEARANCE - RING_SIZE;
+  if (top >= 0) return { left: clamp(x - RING_SIZE / 2, 0, stageWidth - RING_SIZE), top };
+  return {
+    left: x > stageWidth / 2 ? x - FINGER_CLEARANCE - RING_SIZE : x + FINGER_CLEARANCE,
+    top: 0,
+  };
 }
 
 /** Returns the `magnifier` prop of Magnifier. Moving it causes no React render. */
@@ -76,8 +79,8 @@ const styles = StyleSheet.create({
   ring: {
     ...circle,
     position: 'absolute',
-    width: SIZE,
-    height: SIZE,
+    width: RING_SIZE,
+    height: RING_SIZE,
     borderWidth: 3,
     borderColor: darkColors.text,
     pointerEvents: 'none',

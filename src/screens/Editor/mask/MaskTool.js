@@ -2,33 +2,27 @@ import Check from 'lucide-react-native/icons/check';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
-import { Button } from '../../../components/Button.js';
+import { AppText } from '../../../components/AppText.js';
 import { requestConfirmation } from '../../../components/ConfirmDialog.js';
-import { SegmentedControl } from '../../../components/SegmentedControl.js';
-import { spacing } from '../../../styles/tokens.js';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen.js';
 import { CircleOutlines } from '../canvas/CircleOutlines.js';
 import { GestureArea } from '../canvas/GestureArea.js';
-import { ToolPanel } from '../controls/ToolPanel.js';
+import { ActionButton } from '../controls/ActionButton.js';
 import { useEditor } from '../editorContext.js';
 import { TopBar } from '../TopBar.js';
-import { useIsNarrowScreen } from '../useIsNarrowScreen.js';
 import { BrushControls } from './BrushControls.js';
 import { ColorControls } from './ColorControls.js';
+import { getMaskActions } from './getMaskActions.js';
 import { Magnifier } from './Magnifier.js';
-import { MaskActions } from './MaskActions.js';
 import { isEmptyMask } from './maskChanges.js';
+import { MaskPanel } from './MaskPanel.js';
 import { useBrush } from './useBrush.js';
 import { useColorPicking } from './useColorPicking.js';
 import { useMaskAutosave } from './useMaskAutosave.js';
 import { useMaskHistory } from './useMaskHistory.js';
+import { useMaskTargets } from './useMaskTargets.js';
 import { useSelectionDrawing } from './useSelectionDrawing.js';
-
-const MODES = [
-  { value: 'brush', label: 'Brush' },
-  { value: 'color', label: 'Color' },
-];
 
 const DISCARD_CONFIRMATION = {
   title: 'Discard these changes?',
@@ -40,7 +34,6 @@ const DISCARD_CONFIRMATION = {
 
 export function MaskTool() {
   const { draft, findOperation, finishMaskTool, cancelMaskTool } = useEditor();
-  const insets = useSafeAreaInsets();
   const isNarrowScreen = useIsNarrowScreen();
   const history = useMaskHistory();
   const { mask, getLatestMask, commitMask } = history;
@@ -53,6 +46,7 @@ export function MaskTool() {
   const modeOptions = { operationId, getLatestMask, commitMask, drawSelection };
   const brush = useBrush({ ...modeOptions, onPaint: restartSaveTimer });
   const picking = useColorPicking({ ...modeOptions, mask });
+  const screenReaderTargets = useMaskTargets({ operationId, brush, picking });
   const isBrushMode = mode === 'brush';
 
   async function finishSelection() {
@@ -76,24 +70,36 @@ export function MaskTool() {
     }, [cancelSelection]),
   );
 
+  const doneButton = (
+    <ActionButton
+      label="Done"
+      icon={Check}
+      variant="primary"
+      isIconOnly={isNarrowScreen}
+      onPress={finishSelection}
+    />
+  );
+
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View
+      collapsable={false}
+      onAccessibilityEscape={cancelSelection}
+      style={StyleSheet.absoluteFill}
+    >
       <TopBar
-        title="Selection"
         closeLabel="Cancel selection"
         onClose={cancelSelection}
         history={history}
+        trailing={doneButton}
       >
-        <Button
-          label="Done"
-          icon={isNarrowScreen ? undefined : Check}
-          size="small"
-          onPress={finishSelection}
-        />
+        <AppText role="heading" variant="bar" numberOfLines={1}>
+          Selection
+        </AppText>
       </TopBar>
       <GestureArea
         testID="selection stage"
         handlers={isBrushMode ? brush.handlers : picking.handlers}
+        screenReaderTarget={screenReaderTargets[mode]}
       >
         {isBrushMode ? (
           <CircleOutlines circles={brush.outlines} />
@@ -101,27 +107,13 @@ export function MaskTool() {
           <Magnifier magnifier={picking.magnifier} />
         )}
       </GestureArea>
-      <ToolPanel style={{ paddingBottom: Math.max(insets.bottom, spacing.sm) }}>
-        <SegmentedControl
-          label="Selection mode"
-          options={MODES}
-          value={mode}
-          onChange={setMode}
-          trackColor="background"
-          style={styles.modes}
-        />
+      <MaskPanel
+        mode={mode}
+        onModeChange={setMode}
+        actions={getMaskActions({ mask, commitMask, isOverlayVisible, setIsOverlayVisible })}
+      >
         {isBrushMode ? <BrushControls brush={brush} /> : <ColorControls picking={picking} />}
-        <MaskActions
-          mask={mask}
-          commitMask={commitMask}
-          isOverlayVisible={isOverlayVisible}
-          setIsOverlayVisible={setIsOverlayVisible}
-        />
-      </ToolPanel>
+      </MaskPanel>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  modes: { marginTop: spacing.xs, marginHorizontal: spacing.lg },
-});

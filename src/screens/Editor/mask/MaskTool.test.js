@@ -1,12 +1,15 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { pressControlAndFlush } from '../../../../tests/support/pressControlAndFlush.js';
 import {
   beginDrag,
   dragOnStage,
   getCanvasColor,
+  getStage,
   layOutStage,
   moveSlider,
   openStage,
+  performStageActions,
   pinchStage,
   tapStage,
   waitForColor,
@@ -90,6 +93,51 @@ describe('Color mode', () => {
   });
 });
 
+describe('main colors', () => {
+  beforeEach(() => pressControlAndFlush('Blue'));
+
+  it('selects only the color whose name is pressed', async () => {
+    await pressControlAndFlush('Done');
+    await waitForColor(BLUE_POINT, NEGATIVE_BLUE);
+    expect(getCanvasColor(RED_POINT)).toEqual(RED);
+  });
+
+  it('removes the color when its name is pressed again', async () => {
+    await pressControlAndFlush('Blue');
+    expect(screen.getByLabelText('Clear')).toBeDisabled();
+  });
+});
+
+describe('with a screen reader', () => {
+  it('announces the color and the position of the moved cursor', async () => {
+    await performStageActions('Move right', 'Move in small steps', 'Move up');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Cursor on blue, 0 colors picked, 60% from the left, 48% from the top',
+    );
+  });
+
+  it('stops the cursor at the edge of the photo', async () => {
+    await performStageActions(...Array(6).fill('Move left'), 'Move right');
+    expect(getStage()).toHaveAccessibilityValue({ text: /, 10% from the left/ });
+  });
+
+  it('picks the color under the cursor on a double tap', async () => {
+    await performStageActions('Move left');
+    await fireEventAsync(getStage(), 'accessibilityTap');
+    await pressControlAndFlush('Done');
+    expect(editor.getDraft().masks[0].colors).toMatchObject([{ rgb: RED }]);
+  });
+
+  it('paints a line between two cursor positions', async () => {
+    await pressControlAndFlush('Brush');
+    await performStageActions('Paint here', ...Array(4).fill('Move left'));
+    await performStageActions('Paint a line from the last spot');
+    await pressControlAndFlush('Done');
+    await waitForColor(RED_POINT, NEGATIVE_RED);
+    expect(getCanvasColor(CORNER_POINT)).toEqual(RED);
+  });
+});
+
 describe('Brush mode', () => {
   const waitForSavedStroke = () =>
     waitFor(() => expect(editor.getDraft().brushPaths).toHaveLength(1));
@@ -106,7 +154,7 @@ describe('Brush mode', () => {
     await pressControlAndFlush('Overlay');
     editor.onRender.mockClear();
     const drag = await beginDrag(RED_POINT);
-    await drag.moveFinger(BLUE_POINT);
+    await drag.moveTouch(BLUE_POINT);
     await waitForColor(BLUE_POINT, NEGATIVE_BLUE);
     expect(editor.onRender).not.toHaveBeenCalled();
   });
@@ -160,11 +208,11 @@ describe('Brush mode', () => {
     expect(getCanvasColor(BLUE_POINT)).toEqual(BLUE);
   });
 
-  it('paints nothing when a second finger lands during a stroke', async () => {
+  it('paints nothing when a second touch begins during a stroke', async () => {
     const drag = await beginDrag(RED_POINT);
-    await drag.addSecondFinger();
-    await drag.moveFinger(BLUE_POINT);
-    await drag.liftFingers();
+    await drag.addSecondTouch();
+    await drag.moveTouch(BLUE_POINT);
+    await drag.endTouches();
     expect(screen.getByLabelText('Undo')).toBeDisabled();
   });
 

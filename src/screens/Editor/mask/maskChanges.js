@@ -15,7 +15,7 @@ export function changeMask(mask, changes) {
   return { ...mask, ...changes, id: createId() };
 }
 
-/** A swatch stands for the colors of one tap or drag. Returns the first color entry of each. */
+/** A swatch groups the colors with one `swatchId`. Returns the first color entry of each. */
 export function getSwatches({ colors }) {
   return colors.filter(
     (color, index) => index === colors.findIndex(({ swatchId }) => swatchId === color.swatchId),

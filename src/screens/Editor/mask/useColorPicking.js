@@ -4,16 +4,18 @@ import { MAX_MASK_COLOR_COUNT } from '../../../imaging/limits.js';
 import { isDistinctColor } from '../../../imaging/masks/colorDistance.js';
 import { createId } from '../../../utilities/createId.js';
 import { useEditor } from '../editorContext.js';
+import { runWithErrorToast } from '../runWithErrorToast.js';
 import { useMagnifier } from './Magnifier.js';
 import { addColors, getSwatches, removeSwatch, setSwatchTolerance } from './maskChanges.js';
 
 const DEFAULT_TOLERANCE = 30;
 
-/** Color mode. One tap or drag adds one swatch and is one undo step. */
+/** Color mode. One tap, drag or main color adds one swatch and is one undo step. */
 export function useColorPicking({ mask, operationId, getLatestMask, commitMask, drawSelection }) {
   const { draft, renderer } = useEditor();
   const { haptics } = useServices();
   const magnifier = useMagnifier(operationId);
+  const [mainColors] = useState(renderer.findMainColors);
   const [shouldPickShades, setShouldPickShades] = useState(true);
   const [nextTolerance, setNextTolerance] = useState(DEFAULT_TOLERANCE);
   const [selectedSwatchId, setSelectedSwatchId] = useState(null);
@@ -60,14 +62,17 @@ export function useColorPicking({ mask, operationId, getLatestMask, commitMask, 
     extendPick(touch);
   }
 
+  function commitSwatch(swatchId, pickedMask) {
+    haptics.playSelection();
+    setSelectedSwatchId(swatchId);
+    commitMask(pickedMask);
+  }
+
   function commitPick() {
     const pick = activePick.current;
     activePick.current = null;
     magnifier.hidePoint();
-    if (!pick || pick.pickedMask === getLatestMask()) return;
-    haptics.playSelection();
-    setSelectedSwatchId(pick.swatchId);
-    commitMask(pick.pickedMask);
+    if (pick && pick.pickedMask !== getLatestMask()) commitSwatch(pick.swatchId, pick.pickedMask);
   }
 
   function cancelPick() {
@@ -78,6 +83,19 @@ export function useColorPicking({ mask, operationId, getLatestMask, commitMask, 
   function pickColor(touch) {
     beginPick(touch);
     commitPick();
+  }
+
+  // The swatch of a main color has the color's name as its id.
+  const hasMainColor = ({ name }) => swatches.some(({ swatchId }) => swatchId === name);
+
+  function toggleMainColor(mainColor) {
+    const swatchId = mainColor.name;
+    if (hasMainColor(mainColor)) {
+      commitMask(removeSwatch(mask, swatchId));
+      return;
+    }
+    const rgbs = renderer.pickMainColorShades(mainColor, nextTolerance);
+    commitSwatch(swatchId, addColors(mask, rgbs, { swatchId, tolerance: nextTolerance }));
   }
 
   function previewTolerance(tolerance) {
@@ -95,6 +113,9 @@ export function useColorPicking({ mask, operationId, getLatestMask, commitMask, 
 
   return {
     magnifier,
+    mainColors,
+    hasMainColor,
+    toggleMainColor: (mainColor) => runWithErrorToast(() => toggleMainColor(mainColor)),
     swatches,
     selectedSwatch,
     selectSwatch: setSelectedSwatchId,

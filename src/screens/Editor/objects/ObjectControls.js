@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { clamp } from '../../../imaging/sizes.js';
 import { ApplyToRow } from '../controls/ApplyToRow.js';
 import { PanelHint } from '../controls/PanelHint.js';
 import { PanelRow } from '../controls/PanelRow.js';
+import { PanelSegments } from '../controls/PanelSegments.js';
 import { ParamSlider } from '../controls/ParamSlider.js';
 import { useEditor, useViewport } from '../editorContext.js';
 import { getMaxSize, MIN_SIZE_PERCENT } from './objectTransforms.js';
@@ -47,20 +46,9 @@ export function ObjectControls({ hint, onAdjustingChange }) {
   return (
     <>
       <PanelRow>
-        <SegmentedControl
-          label="Setting"
-          options={SETTINGS}
-          value={setting}
-          onChange={setSetting}
-          trackColor="background"
-          style={styles.settings}
-        />
+        <PanelSegments label="Setting" options={SETTINGS} value={setting} onChange={setSetting} />
       </PanelRow>
       {renderSetting()}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  settings: { flex: 1 },
-});

@@ -7,6 +7,7 @@ import { getTool } from '../../../imaging/tools/registry.js';
 import { withParams } from '../../../store/editSession.js';
 import { Stage } from '../canvas/Stage.js';
 import { useEditor, useViewport } from '../editorContext.js';
+import { getObjectTarget } from './getObjectTarget.js';
 import { ObjectHandles } from './ObjectHandles.js';
 import { containsPoint, isOnHandle } from './objectLayout.js';
 import { dragObject } from './objectTransforms.js';
@@ -16,13 +17,7 @@ import { useObjectLayout } from './useObjectLayout.js';
 const DUPLICATE_OFFSET = { from: { x: 0, y: 0 }, to: { x: 32, y: 32 } };
 
 /** Selects and transforms text and stickers. `onTapPhoto(point)` is a tap with nothing selected. */
-export function ObjectStage({
-  areHandlesVisible,
-  actions,
-  onAdjustingChange,
-  onEditText,
-  onTapPhoto,
-}) {
+export function ObjectStage({ areHandlesVisible, onAdjustingChange, onEditText, onTapPhoto }) {
   const editor = useEditor();
   const { operations, activeOperation, activateOperation, commitOperation } = editor;
   const viewport = useViewport();
@@ -51,8 +46,12 @@ export function ObjectStage({
     else if (!operation && isOnPhoto) onTapPhoto?.(point);
   }
 
+  function changeActiveObject(patch) {
+    commitOperation(withParams(activeOperation, patch));
+  }
+
   function flipSticker() {
-    commitOperation(withParams(activeOperation, { isFlipped: !activeOperation.params.isFlipped }));
+    changeActiveObject({ isFlipped: !activeOperation.params.isFlipped });
   }
 
   function duplicateSticker() {
@@ -82,7 +81,13 @@ export function ObjectStage({
   }
 
   return (
-    <Stage actions={actions} onTap={selectAtTouch} {...gestureHandlers}>
+    <Stage
+      screenReaderTarget={
+        activeLayout && getObjectTarget(activeLayout, viewport, changeActiveObject)
+      }
+      onTap={selectAtTouch}
+      {...gestureHandlers}
+    >
       {activeLayout && areHandlesVisible && (
         <ObjectHandles layout={activeLayout} buttons={getCornerButtons(activeOperation)} />
       )}

@@ -3,10 +3,12 @@ import { useState } from 'react';
 
 import { getDefaultParams } from '../../../imaging/tools/registry.js';
 import { withParams } from '../../../store/editSession.js';
-import { StageButton } from '../canvas/StageButton.js';
+import { ActionButton } from '../controls/ActionButton.js';
 import { ColorStrip } from '../controls/ColorStrip.js';
-import { ToolPanel } from '../controls/ToolPanel.js';
+import { StripRow } from '../controls/StripRow.js';
+import { ToolControls } from '../controls/ToolControls.js';
 import { useEditor, useViewport } from '../editorContext.js';
+import { useIsShortScreen } from '../useIsShortScreen.js';
 import { StickerPicker } from '../stickers/StickerPicker.js';
 import { BubbleStylePicker } from '../text/BubbleStylePicker.js';
 import { TextComposer } from '../text/TextComposer.js';
@@ -19,6 +21,7 @@ import { findVacantPoint, getInitialPlacement } from './objectTransforms.js';
 export function ObjectTool({ railId }) {
   const { draft, operations, activeOperation, createOperation, commitOperation } = useEditor();
   const viewport = useViewport();
+  const isShortScreen = useIsShortScreen();
   const composer = useTextComposer();
   const [isAdjusting, setIsAdjusting] = useState(false);
   const [newTextParams, setNewTextParams] = useState({ ...getDefaultParams('text'), text: '' });
@@ -45,40 +48,52 @@ export function ObjectTool({ railId }) {
     if (activeOperation) commitOperation(withParams(activeOperation, patch));
   }
 
+  function renderPicker(trailing) {
+    if (!isTextRail) return <StickerPicker onChoose={addSticker} />;
+    return (
+      <StripRow trailing={trailing}>
+        <BubbleStylePicker
+          value={textParams.style}
+          onChange={(style) => changeTextParams({ style })}
+        />
+      </StripRow>
+    );
+  }
+
+  const addTextButton = (
+    <ActionButton
+      icon={Plus}
+      label="Add text"
+      isIconOnly={isShortScreen}
+      onPress={() => addText()}
+    />
+  );
+
   return (
     <>
       <ObjectStage
         areHandlesVisible={!isAdjusting && !composer.isOpen}
-        actions={
-          isTextRail && (
-            <StageButton icon={Plus} label="Add text" text="Add text" onPress={() => addText()} />
-          )
-        }
         onAdjustingChange={setIsAdjusting}
         onEditText={composer.openComposer}
         onTapPhoto={isTextRail ? addText : undefined}
       />
-      <ToolPanel>
-        {isTextRail ? (
-          <>
-            <BubbleStylePicker
-              value={textParams.style}
-              onChange={(style) => changeTextParams({ style })}
-            />
-            <ColorStrip
-              label="Text color"
-              value={textParams.color}
-              onChange={(color) => changeTextParams({ color })}
-            />
-          </>
-        ) : (
-          <StickerPicker onChoose={addSticker} />
+      <ToolControls
+        key={railId}
+        actions={isTextRail && addTextButton}
+        renderFirstRow={renderPicker}
+      >
+        {isTextRail && (
+          <ColorStrip
+            label="Text color"
+            value={textParams.color}
+            onChange={(color) => changeTextParams({ color })}
+          />
         )}
         <ObjectControls
           hint={isTextRail ? 'Tap the photo to place a bubble.' : 'Tap a sticker to add it.'}
           onAdjustingChange={setIsAdjusting}
         />
-      </ToolPanel>
+      </ToolControls>
       <TextComposer {...composer} />
     </>
   );

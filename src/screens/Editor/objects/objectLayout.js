@@ -10,11 +10,10 @@ import {
 } from '../../../imaging/geometry/affineMatrix.js';
 import { getPlacementMatrix } from '../../../imaging/geometry/objectPlacement.js';
 import { withScope } from '../../../imaging/scope.js';
-import { getCenteredRect } from '../../../imaging/shapes/pathData.js';
-import { clamp } from '../../../imaging/sizes.js';
+import { getCenteredRect, insetRect } from '../../../imaging/shapes/pathData.js';
 import { getTool } from '../../../imaging/tools/registry.js';
 import { TOUCH_TARGET_SIZE } from '../../../styles/tokens.js';
-import { getDistance } from '../canvas/points.js';
+import { clampToRect, getDistance } from '../canvas/points.js';
 
 const HANDLE_RADIUS = TOUCH_TARGET_SIZE / 2;
 const BOX_PADDING = 8;
@@ -42,18 +41,11 @@ export function getStageMatrix(viewport, sourceSize) {
   );
 }
 
-function clampToArea({ x, y }, { width, height }) {
-  return {
-    x: clamp(x, HANDLE_RADIUS, width - HANDLE_RADIUS),
-    y: clamp(y, HANDLE_RADIUS, height - HANDLE_RADIUS),
-  };
-}
-
 /**
  * `matrix` maps object units, which `box` and `body` are in, to stage points. The `handles` stay
- * within `handleArea`, the size of the uncovered part of the stage.
+ * within the stage.
  */
-export function getObjectLayout(operation, { runtime, viewport, sourceSize, handleArea }) {
+export function getObjectLayout(operation, { runtime, viewport, sourceSize }) {
   const { tool, params } = operation;
   const { width, height, body } = withScope((own) =>
     getTool(tool).measure(params, { Skia: runtime.Skia, ...runtime.getAssets(), own }),
@@ -66,12 +58,13 @@ export function getObjectLayout(operation, { runtime, viewport, sourceSize, hand
   const padEdge = (edge) => Math.max(MIN_BOX_EDGE, edge * scale + 2 * BOX_PADDING) / scale;
   const box = getCenteredRect({ width: padEdge(width), height: padEdge(height) });
   const corners = getRectCorners(box).map((corner) => transformPoint(matrix, corner));
+  const handleArea = insetRect({ ...ORIGIN, ...viewport.stageSize }, HANDLE_RADIUS);
   const [topLeft, topRight, bottomRight, bottomLeft] = corners.map((corner) =>
-    clampToArea(corner, handleArea),
+    clampToRect(corner, handleArea),
   );
   const handles = { topLeft, topRight, bottomRight, bottomLeft };
   if (tool === 'text' && BUBBLE_STYLES[params.style].createTailPath) {
-    handles.tail = clampToArea(transformPoint(matrix, getTailTip(body, params.tail)), handleArea);
+    handles.tail = clampToRect(transformPoint(matrix, getTailTip(body, params.tail)), handleArea);
   }
   return { operation, matrix, box, body, corners, handles, center: transformPoint(matrix, ORIGIN) };
 }

@@ -7,7 +7,7 @@ import {
 } from '../../../imaging/geometry/affineMatrix.js';
 import { clamp } from '../../../imaging/sizes.js';
 import { MAX_TAIL_LENGTH } from '../../../imaging/tools/objects/text.js';
-import { getDistance } from '../canvas/points.js';
+import { clampToRect, getDistance } from '../canvas/points.js';
 import { getStageMatrix } from './objectLayout.js';
 
 export const MIN_SIZE_PERCENT = 5;
@@ -24,7 +24,7 @@ export function getMaxSize(tool, { imageRect, sourceLongEdge }) {
 }
 
 // Uses the y axis, which a horizontal flip leaves unchanged.
-function getStageAngle(matrix) {
+export function getStageAngle(matrix) {
   return Math.atan2(-matrix[1], matrix[4]);
 }
 
@@ -33,11 +33,8 @@ function toSourceAngle(matrix, stageAngle) {
 }
 
 // The center stays on the photo, so that an object cannot be dragged out of reach.
-function toCenterParam({ x, y }, { imageRect, toSourcePoint }) {
-  return toSourcePoint({
-    x: clamp(x, imageRect.x, imageRect.x + imageRect.width),
-    y: clamp(y, imageRect.y, imageRect.y + imageRect.height),
-  });
+function toCenterParam(point, { imageRect, toSourcePoint }) {
+  return toSourcePoint(clampToRect(point, imageRect));
 }
 
 function translatePoint(point, { from, to }) {
@@ -115,4 +112,11 @@ export function dragTailHandle({ matrix, body, handles }, drag) {
   const angle = Math.atan2(y, x);
   const length = clamp(Math.hypot(x, y) - getEdgeDistance(body, angle), 0, MAX_TAIL_LENGTH);
   return { tail: { angle, length } };
+}
+
+/** Turns the tail, at its current length, to the direction `vector` on the stage. */
+export function pointTail({ operation, matrix, center }, vector) {
+  const stagePoint = { x: center.x + vector.x, y: center.y + vector.y };
+  const { x, y } = transformPoint(invertMatrix(matrix), stagePoint);
+  return { tail: { ...operation.params.tail, angle: Math.atan2(y, x) } };
 }

@@ -1,5 +1,4 @@
 import { useServices } from '../../../hooks/useServices.js';
-import { useButtonRowOverlap } from '../canvas/buttonRow.js';
 import { useEditor, useViewport } from '../editorContext.js';
 import { getObjectLayout } from './objectLayout.js';
 
@@ -8,9 +7,5 @@ export function useObjectLayout() {
   const { imagingRuntime: runtime } = useServices();
   const { draft } = useEditor();
   const viewport = useViewport();
-  const buttonRowOverlap = useButtonRowOverlap();
-  const { width, height } = viewport.stageSize;
-  const handleArea = { width, height: height - buttonRowOverlap };
-  return (operation) =>
-    getObjectLayout(operation, { runtime, viewport, sourceSize: draft, handleArea });
+  return (operation) => getObjectLayout(operation, { runtime, viewport, sourceSize: draft });
 }

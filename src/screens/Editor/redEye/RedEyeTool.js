@@ -4,14 +4,15 @@ import { showErrorToast } from '../../../components/Toasts.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { MAX_EYE_COUNT } from '../../../imaging/limits.js';
 import { withParams } from '../../../store/editSession.js';
+import { formatCount } from '../../../utilities/formatCount.js';
 import { CircleOutlines } from '../canvas/CircleOutlines.js';
 import { getDistance } from '../canvas/points.js';
 import { Stage } from '../canvas/Stage.js';
-import { ApplyToRow } from '../controls/ApplyToRow.js';
 import { PanelHint } from '../controls/PanelHint.js';
 import { ParamSlider } from '../controls/ParamSlider.js';
-import { ToolPanel } from '../controls/ToolPanel.js';
+import { ToolControls } from '../controls/ToolControls.js';
 import { useEditor, useViewport } from '../editorContext.js';
+import { useCursor } from '../screenReader/useCursor.js';
 
 const MARKER_MARGIN = 6;
 
@@ -28,6 +29,7 @@ export function RedEyeTool() {
   const markers = useSharedValue([]);
   const operation = activeOperation ?? createOperation('redEye');
   const { eyes } = operation.params;
+  const cursor = useCursor(operation.id);
 
   useEffect(() => {
     markers.set(eyes.map((eye) => getMarker(eye, viewport)));
@@ -58,20 +60,30 @@ export function RedEyeTool() {
     else if (touch.isOnPhoto) addEye(touch.source);
   }
 
+  const screenReaderTarget = cursor.createTarget({
+    status: `${formatCount(eyes.length, 'eye')} fixed`,
+    actions: [
+      {
+        name: 'activate',
+        label: 'Fix or restore the eye here',
+        onPerform: () => toggleEye(cursor.touch),
+      },
+    ],
+  });
+
   return (
     <>
-      <Stage onTap={toggleEye}>
+      <Stage screenReaderTarget={screenReaderTarget} onTap={toggleEye}>
         <CircleOutlines circles={markers} />
       </Stage>
-      <ToolPanel>
-        <ApplyToRow />
+      <ToolControls>
         <PanelHint>
           {eyes.length > 0
             ? 'Tap the next eye, or tap a circle to remove it.'
             : 'Tap each red eye. Pinch to zoom in.'}
         </PanelHint>
         <ParamSlider operation={activeOperation} />
-      </ToolPanel>
+      </ToolControls>
     </>
   );
 }

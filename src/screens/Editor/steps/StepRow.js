@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { Touchable } from '../../../components/Touchable.js';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen.js';
 import { darkColors } from '../../../styles/palette.js';
 import { radii, spacing } from '../../../styles/tokens.js';
 import { findRailForTool } from '../rails.js';
@@ -19,6 +20,7 @@ export function StepRow({ operation, isActive, onChange, onReselect, onDelete })
   const detail = rail.getStepDetail?.(operation) ?? `Strength\u00A0${operation.params.strength}`;
   // A crop has no mask of its own; its panel fits the box to a selection.
   const isMaskable = operation.tool !== 'crop';
+  const separator = useIsNarrowScreen() ? '\n' : ' · ';
 
   return (
     <View style={[styles.row, isActive && styles.activeRow]}>
@@ -35,7 +37,7 @@ export function StepRow({ operation, isActive, onChange, onReselect, onDelete })
             {label}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {isMaskable ? `${getAreaLabel(operation)} · ${detail}` : detail}
+            {isMaskable ? `${getAreaLabel(operation)}${separator}${detail}` : detail}
           </AppText>
         </View>
       </Touchable>

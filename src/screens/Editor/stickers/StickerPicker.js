@@ -7,21 +7,20 @@ import { Touchable } from '../../../components/Touchable.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { STICKER_CATEGORIES } from '../../../imaging/stickers/stickerCatalog.js';
 import { getStickerArtwork } from '../../../imaging/stickers/stickerSheet.js';
-import { useTheme } from '../../../styles/theme.js';
-import { radii, spacing } from '../../../styles/tokens.js';
+import { darkColors } from '../../../styles/palette.js';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../../../styles/tokens.js';
 import { OptionStrip } from '../controls/OptionStrip.js';
 import { TILE_SIZE } from '../controls/OptionTile.js';
-
-const ARTWORK_SIZE = 44;
+import { useIsShortScreen } from '../useIsShortScreen.js';
 
 const StickerArtwork = memo(function StickerArtwork({ stickerId }) {
   const { stickerSheet } = useServices().imagingRuntime.getAssets();
   const { svg } = getStickerArtwork(stickerSheet, stickerId);
-  return <SvgXml xml={svg} width={ARTWORK_SIZE} height={ARTWORK_SIZE} />;
+  return <SvgXml xml={svg} width="100%" height="100%" />;
 });
 
 export function StickerPicker({ onChoose }) {
-  const { colors } = useTheme();
+  const tileSize = useIsShortScreen() ? TOUCH_TARGET_SIZE : TILE_SIZE;
   const [selectedCategory, setSelectedCategory] = useState(STICKER_CATEGORIES[0]);
   return (
     <>
@@ -41,7 +40,7 @@ export function StickerPicker({ onChoose }) {
             key={stickerId}
             label={label}
             onPress={() => onChoose(stickerId)}
-            style={[styles.tile, { backgroundColor: colors.text }]}
+            style={[styles.tile, { width: tileSize, height: tileSize }]}
           >
             <StickerArtwork stickerId={stickerId} />
           </Touchable>
@@ -54,7 +53,8 @@ export function StickerPicker({ onChoose }) {
 const styles = StyleSheet.create({
   tile: {
     marginVertical: spacing.xs,
-    padding: (TILE_SIZE - ARTWORK_SIZE) / 2,
+    padding: 6,
     borderRadius: radii.input,
+    backgroundColor: darkColors.text,
   },
 });

@@ -17,7 +17,7 @@ function toStagePoint({ x, y }) {
 
 /** Returns functions that send native events to the visible stage's gesture named `gestureName`. */
 function getGesture(gestureName) {
-  const { testID } = screen.getByTestId(/stage$/).props;
+  const { testID } = getStage().props;
   const { handlerTag } = getByGestureTestId(`${testID} ${gestureName}`);
   const emitEvents = (eventName, events, states) =>
     act(async () => {
@@ -47,7 +47,7 @@ export async function openStage(label) {
   await layOutStage();
 }
 
-/** Puts a finger on the stage and starts a drag. Resolves to the actions that continue it. */
+/** Starts a drag on the stage. Resolves to the actions that continue it. */
 export async function beginDrag(startPoint) {
   const pan = getGesture('pan');
   let position = toStagePoint(startPoint);
@@ -62,19 +62,19 @@ export async function beginDrag(startPoint) {
   await addTouch(1);
   await pan.emitStart(getEvent());
   return {
-    addSecondFinger: () => addTouch(2),
-    moveFinger(point) {
+    addSecondTouch: () => addTouch(2),
+    moveTouch(point) {
       position = toStagePoint(point);
       return pan.emitUpdate(getEvent());
     },
-    liftFingers: () => pan.emitEnd(getEvent()),
+    endTouches: () => pan.emitEnd(getEvent()),
   };
 }
 
 export async function dragOnStage(startPoint, ...points) {
   const drag = await beginDrag(startPoint);
-  for (const point of points) await drag.moveFinger(point);
-  await drag.liftFingers();
+  for (const point of points) await drag.moveTouch(point);
+  await drag.endTouches();
 }
 
 /** Several `points` arrive with no render between them, as they do on a busy JS thread. */
@@ -93,6 +93,19 @@ export async function pinchStage({ scale = 1, rotation }) {
     await getGesture('rotation').emitUpdate({ rotation });
   }
   await pinch.emitEnd({ ...focalPoint, scale });
+}
+
+export function getStage() {
+  return screen.getByTestId(/stage$/);
+}
+
+/** Performs the visible stage's accessibility actions that have these `labels`, in order. */
+export async function performStageActions(...labels) {
+  for (const label of labels) {
+    const { name } = getStage().props.accessibilityActions.find((action) => action.label === label);
+    const event = { nativeEvent: { actionName: name } };
+    await act(async () => fireEvent(getStage(), 'accessibilityAction', event));
+  }
 }
 
 function getSlider(label) {

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { createTestDependencies, renderScreen } from '../../../../tests/support/renderScreen.js';
+import { resolveOperations } from '../../../imaging/edit.js';
 import { decodePixels } from '../../../imaging/testSupport/testImages.js';
-import { selectDraft, selectDraftOperations, startDrafts } from '../../../store/draftsSlice.js';
+import { selectDraft, startDrafts } from '../../../store/draftsSlice.js';
 import { createDraft } from '../../../store/draftThunks.js';
 import { EditorScreen } from '../EditorScreen.js';
 import { layOutStage } from './editorActions.js';
@@ -28,6 +29,8 @@ export async function renderEditor({ photoBytes = createTwoColorPhoto(), routes 
   const renderRoutes = () =>
     renderScreen({ Editor: ProfiledEditor, ...routes }, { params: { draftId }, dependencies });
 
+  const getDraft = () => selectDraft(dependencies.store.getState(), draftId);
+
   const rendered = renderRoutes();
   await layOutStage();
   return {
@@ -35,8 +38,8 @@ export async function renderEditor({ photoBytes = createTwoColorPhoto(), routes 
     draftId,
     /** Called for each React commit that updates a component of the Editor. */
     onRender,
-    getDraft: () => selectDraft(dependencies.store.getState(), draftId),
-    getOperations: () => selectDraftOperations(dependencies.store.getState(), draftId),
+    getDraft,
+    getOperations: () => resolveOperations(getDraft()),
     /** Reopens the draft from storage alone, with a new store. */
     async restartEditor() {
       await screen.unmountAsync();

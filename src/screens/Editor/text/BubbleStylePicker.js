@@ -19,7 +19,7 @@ function createBubbleIcon(style, textSize) {
   };
 }
 
-const OPTIONS = [
+const STYLE_OPTIONS = [
   {
     style: 'speech',
     label: 'Speech',
@@ -48,7 +48,7 @@ const OPTIONS = [
 export function BubbleStylePicker({ value, onChange }) {
   return (
     <OptionStrip aria-label="Bubble style">
-      {OPTIONS.map(({ style, label, icon }) => (
+      {STYLE_OPTIONS.map(({ style, label, icon }) => (
         <Chip
           key={style}
           label={label}
