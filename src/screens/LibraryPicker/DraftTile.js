@@ -19,8 +19,6 @@ import { radii, spacing } from '../../styles/tokens.js';
 import { formatCount } from '../../utilities/formatCount.js';
 import { formatRelativeTime } from '../../utilities/formatRelativeTime.js';
 
-export const TILE_MARGIN = spacing.md / 2;
-
 export function DraftTile({ draft, onOpen }) {
   const { colors } = useTheme();
   const { fileStore } = useServices();
@@ -52,7 +50,7 @@ export function DraftTile({ draft, onOpen }) {
   }
 
   return (
-    <View style={styles.tile}>
+    <View>
       <Touchable
         label={`Draft, ${title}, ${updatedTime}`}
         onPress={onOpen}
@@ -60,6 +58,7 @@ export function DraftTile({ draft, onOpen }) {
       >
         <Image
           source={fileStore.getUri(draft.thumbnailPath ?? draft.sourcePath)}
+          recyclingKey={draft.id}
           cachePolicy="memory"
           transition={150}
           style={[styles.photo, { backgroundColor: colors.fill }]}
@@ -86,9 +85,8 @@ export function DraftTile({ draft, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: '50%', paddingHorizontal: TILE_MARGIN, paddingBottom: spacing.sm },
   photo: { aspectRatio: 1, borderRadius: radii.photo },
   footer: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.xs },
   labels: { flex: 1 },
-  menuButton: { marginRight: -TILE_MARGIN },
+  menuButton: { marginRight: -spacing.sm },
 });

@@ -2,19 +2,21 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { AppBar } from '../../components/AppBar.js';
 import { EmptyState } from '../../components/EmptyState.js';
+import { ErrorNotice } from '../../components/ErrorNotice.js';
+import { Grid } from '../../components/Grid.js';
 import { Screen } from '../../components/Screen.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { selectDrafts } from '../../store/draftsSlice.js';
 import { spacing } from '../../styles/tokens.js';
-import { DraftTile, TILE_MARGIN } from './DraftTile.js';
-import { ImportErrorNotice } from './ImportErrorNotice.js';
+import { getErrorMessage } from '../../utilities/errorMessages.js';
+import { DraftTile } from './DraftTile.js';
 import { isPermissionError, PermissionRefusedState } from './PermissionRefusedState.js';
 import { SourceCard } from './SourceCard.js';
 import { useOpenPhoto } from './useOpenPhoto.js';
@@ -71,40 +73,49 @@ export function LibraryPickerScreen({ navigation, route }) {
           />
         ))}
       </View>
-      {error && <ImportErrorNotice error={error} />}
+      {error && <ErrorNotice message={getErrorMessage(error)} />}
       {drafts.length > 0 && <SectionTitle style={styles.title}>Keep editing</SectionTitle>}
     </View>
   );
 
-  return (
-    <Screen hasBottomInset>
-      <AppBar title="New photo" leading="close" />
-      {error && isPermissionError(error) ? (
-        <PermissionRefusedState error={error} onDismiss={() => setError(null)} />
-      ) : (
-        <FlatList
+  function renderContent() {
+    if (error && isPermissionError(error)) {
+      return <PermissionRefusedState error={error} onDismiss={() => setError(null)} />;
+    }
+    if (drafts.length > 0) {
+      return (
+        <Grid
           data={drafts}
-          numColumns={2}
-          contentContainerStyle={styles.list}
-          renderItem={({ item }) => <DraftTile draft={item} onOpen={() => openDraft(item.id)} />}
-          ListHeaderComponent={header}
-          ListEmptyComponent={
-            <EmptyState
-              icon={Sparkles}
-              title="Start with a photo"
-              message="Your edits are kept here as you go."
-              isScrollable={false}
-            />
-          }
+          keyExtractor={({ id }) => id}
+          header={header}
+          renderCell={(draft) => <DraftTile draft={draft} onOpen={() => openDraft(draft.id)} />}
         />
-      )}
+      );
+    }
+    return (
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        {header}
+        <EmptyState
+          icon={Sparkles}
+          title="Start with a photo"
+          message="Your edits are kept here as you go."
+          isScrollable={false}
+        />
+      </ScrollView>
+    );
+  }
+
+  return (
+    <Screen>
+      <AppBar title="New photo" leading="close" />
+      {renderContent()}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, paddingHorizontal: spacing.lg - TILE_MARGIN, paddingVertical: spacing.lg },
-  header: { gap: spacing.md, marginHorizontal: TILE_MARGIN, marginBottom: spacing.md },
+  emptyContent: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  header: { gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.xs },
   sources: { flexDirection: 'row', gap: spacing.md },
   title: { marginTop: spacing.md },
 });
