@@ -12,6 +12,7 @@ export function ExportPreview({ uri, aspectRatio, isPending }) {
     <View style={styles.area} onLayout={(event) => setArea(event.nativeEvent.layout)}>
       <Image
         source={uri}
+        accessible
         accessibilityLabel="Your edited photo"
         cachePolicy="none"
         transition={200}

@@ -6,6 +6,7 @@ import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useTheme } from '../../styles/theme.js';
 import { radii, spacing } from '../../styles/tokens.js';
@@ -14,13 +15,14 @@ import { formatByteCount } from '../../utilities/formatByteCount.js';
 
 function ResultRow({ icon: Icon, iconColor, fillColor, title, detail, children }) {
   const { colors } = useTheme();
+  useAnnouncement(`${title}. ${detail}`);
   return (
     <View style={styles.result}>
       <View style={[styles.badge, { backgroundColor: colors[fillColor] }]}>
         <Icon color={colors[iconColor]} />
       </View>
       <View style={styles.labels}>
-        <AppText role="alert" aria-live="polite" variant="heading">
+        <AppText role="alert" variant="heading">
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary">
