@@ -2,15 +2,15 @@ import * as v from 'valibot';
 import { TOOL_NAMES } from '../imaging/tools/registry.js';
 import { createRecordStore } from '../utilities/recordStore.js';
 
-const count = v.pipe(v.number(), v.integer(), v.minValue(0));
+const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 
 const draftSchema = v.object({
   id: v.string(),
   sourcePath: v.string(),
-  width: count,
-  height: count,
-  cursor: count,
-  compactedCount: count,
+  width: countSchema,
+  height: countSchema,
+  cursor: countSchema,
+  compactedCount: countSchema,
   operations: v.array(v.object({ id: v.string(), tool: v.picklist(TOOL_NAMES) })),
   masks: v.array(v.object({ id: v.string() })),
   selectionMaskId: v.nullable(v.string()),

@@ -45,7 +45,7 @@ it('restores a deleted operation in its original position on undo', () => {
   expect(getIds(undoStep(session))).toEqual(['op1', 'op2', 'op3']);
 });
 
-it('undoes at most 30 steps and leaves the older operations applied', () => {
+it('undoes only the latest 30 steps', () => {
   const session = repeatChange(40, undoStep, repeatChange(33, addOperation));
   expect(getIds(session)).toEqual(['op1', 'op2', 'op3']);
 });

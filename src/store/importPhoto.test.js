@@ -184,6 +184,18 @@ describe('importPhoto', () => {
     expect(Buffer.from(await importBytes(bytes)).includes(video)).toBe(false);
   });
 
+  it('opens a photo of 64×64 pixels', async () => {
+    const photoBytes = await importBytes(encodeQuadrants(64, 64));
+
+    expect(decodePixels(photoBytes)).toMatchObject({ width: 64, height: 64 });
+  });
+
+  it('opens a file of exactly 50 MB', async () => {
+    const paddedBytes = Buffer.concat([await sharp(QUADRANTS_PNG).jpeg().toBuffer()], 50_000_000);
+
+    expectUprightQuadrants(await importBytes(paddedBytes));
+  });
+
   it('deletes the picked and transcoded temporary files', async () => {
     const services = createServices();
     services.photoLibrary.setTranscodedBytes(QUADRANTS_PNG);
