@@ -14,6 +14,7 @@
 :root {
   color-scheme: light dark;
   --primary: #e41366;
+  --primary-text: #c20d55;
   --primary-subtle: #fde7f0;
   --accent: #94feec;
   --background: #ffffff;
@@ -24,6 +25,7 @@
 
 @media (prefers-color-scheme: dark) {
   :root {
+    --primary-text: #ff7aad;
     --primary-subtle: #3d1426;
     --background: #17141a;
     --fill: #342e37;
@@ -78,7 +80,7 @@ h1 {
   line-height: 1.25;
 }
 
-a {
+main > a {
   display: inline-block;
   min-width: 220px;
   margin-top: 24px;
@@ -110,6 +112,19 @@ footer {
   margin-top: 8px;
   color: var(--text-secondary);
   white-space: pre-line;
+}
+
+.stores {
+  margin-top: 8px;
+  color: var(--text-secondary);
+  font-size: 14px;
+}
+
+.stores a {
+  display: inline-block;
+  padding: 12px 4px;
+  color: var(--primary-text);
+  font-weight: 700;
 }
 
 .illustration {
