@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
@@ -7,9 +6,9 @@ import { createApi } from './src/api/createApi.js';
 import { AppProviders } from './src/components/AppProviders.js';
 import { CrashState } from './src/components/CrashState.js';
 import { LaunchErrorState } from './src/components/LaunchErrorState.js';
+import { useAreFontsSettled } from './src/hooks/useAreFontsSettled.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { createStore, startStore } from './src/store/createStore.js';
-import { fontSources } from './src/styles/fonts.js';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -22,8 +21,7 @@ function Root({ services }) {
   const { showBoundary } = useErrorBoundary();
   const [dependencies] = useState(() => createDependencies(services));
   const [isStoreStarted, setIsStoreStarted] = useState(false);
-  const [hasLoadedFonts, fontError] = useFonts(fontSources);
-  const isReady = isStoreStarted && (hasLoadedFonts || Boolean(fontError));
+  const isReady = useAreFontsSettled() && isStoreStarted;
 
   useEffect(() => {
     const startup = startStore(dependencies).then((stopStore) => {

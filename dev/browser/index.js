@@ -1,7 +1,8 @@
 import { registerRootComponent } from 'expo';
+import { AccessibilityInfo } from 'react-native';
 import { trackFontScale } from './fontScale.js';
 
-// Skia's web view asks for a Display P3 drawing buffer, which oversaturates sRGB pixels.
+// Skia's web view requests a Display P3 drawing buffer, which oversaturates sRGB pixels.
 Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', {
   get: () => 'srgb',
   set: () => {},
@@ -13,6 +14,9 @@ Object.defineProperty(window.visualViewport, 'width', {
 });
 
 trackFontScale();
+
+// react-native-web lacks this function, which moves a screen reader's focus on a phone.
+AccessibilityInfo.sendAccessibilityEvent = () => {};
 
 // A browser follows a tap with a click, which would hit the backdrop of a sheet that the tap opened.
 document.addEventListener('touchend', (event) => {

@@ -1,10 +1,9 @@
 import { gps as readGpsTags } from 'exifr/dist/mini.umd.js';
-
+import { AVATAR_UPLOAD_EDGE_PIXELS } from '../../functions/shared/limits.js';
 import { getExifLocation } from '../../src/utilities/exifLocation.js';
 import { createStandInPhotoLibrary } from '../standInPhotoLibrary.js';
 import { showPhotoPickerDialog } from './photoPickerDialog.js';
 
-const AVATAR_EDGE_PIXELS = 512;
 const DIALOG_TITLES = { library: 'Photos', avatar: 'Profile photo', camera: 'Camera' };
 
 async function readBlobBytes(blob) {
@@ -36,7 +35,7 @@ function transcode(bytes, { maxEdge, canHaveAlpha }) {
 }
 
 async function readAvatar(blob) {
-  const getSize = () => ({ width: AVATAR_EDGE_PIXELS, height: AVATAR_EDGE_PIXELS });
+  const getSize = () => ({ width: AVATAR_UPLOAD_EDGE_PIXELS, height: AVATAR_UPLOAD_EDGE_PIXELS });
   // A file that the browser cannot decode is passed on unchanged, so that the import rejects it.
   const bytes = await redrawPhoto(blob, { getSize, type: 'image/png' }).catch(() =>
     readBlobBytes(blob),

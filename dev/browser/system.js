@@ -2,9 +2,9 @@ import { showToast } from '../../src/components/Toasts.js';
 
 const POPUP_POLL_INTERVAL_MS = 500;
 
-async function doNothing() {}
+async function noop() {}
 
-export const haptics = { playImpact: doNothing, playSelection: doNothing, playSuccess: doNothing };
+export const haptics = { playImpact: noop, playSelection: noop, playSuccess: noop };
 
 export const systemShare = {
   async shareFile(uri) {
@@ -19,8 +19,8 @@ export const system = {
   openUrl: async (url) => window.open(url, '_blank', 'noopener'),
   // In a browser, React Navigation reads links from the address bar.
   getInitialUrl: async () => null,
-  subscribeToUrls: () => doNothing,
-  clearImageCache: doNothing,
+  subscribeToUrls: () => noop,
+  clearImageCache: noop,
 
   /** A browser cannot follow a dapple:// redirect, so the fake approval page posts it here. */
   openAuthSession(url) {

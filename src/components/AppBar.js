@@ -3,6 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen.js';
 import { useTheme } from '../styles/theme.js';
 import { TOUCH_TARGET_SIZE } from '../styles/tokens.js';
 import { AppText } from './AppText.js';
@@ -21,6 +22,7 @@ export function AppBar({ title, leading = 'back', onLeadingPress, trailing }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const titleVariant = useIsNarrowScreen() ? 'heading' : 'bar';
   const barColors = { backgroundColor: colors.primary, borderBottomColor: colors.accent };
 
   return (
@@ -39,7 +41,7 @@ export function AppBar({ title, leading = 'back', onLeadingPress, trailing }) {
       {typeof title === 'string' ? (
         <AppText
           role="heading"
-          variant="bar"
+          variant={titleVariant}
           color="onPrimary"
           numberOfLines={1}
           style={styles.title}

@@ -17,8 +17,9 @@ export function AppProviders({ dependencies, children }) {
           <SafeAreaProvider>
             <KeyboardProvider>
               <SystemTheme>
-                <ActionSheetProvider>{children}</ActionSheetProvider>
-                <ConfirmDialogHost />
+                <ConfirmDialogHost>
+                  <ActionSheetProvider>{children}</ActionSheetProvider>
+                </ConfirmDialogHost>
                 <ToastHost />
               </SystemTheme>
             </KeyboardProvider>

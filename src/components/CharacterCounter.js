@@ -1,7 +1,7 @@
 import { countGraphemes } from '../../functions/shared/text.js';
 import { AppText } from './AppText.js';
 
-export function CharacterCounter({ text, maxLength, style }) {
+export function CharacterCounter({ text, maxLength }) {
   const length = countGraphemes(text);
   const isOverLimit = length > maxLength;
   return (
@@ -9,7 +9,6 @@ export function CharacterCounter({ text, maxLength, style }) {
       variant={isOverLimit ? 'captionBold' : 'caption'}
       color={isOverLimit ? 'error' : 'textSecondary'}
       aria-label={`${length} of ${maxLength} characters`}
-      style={style}
     >
       {`${length} / ${maxLength}`}
     </AppText>

@@ -9,7 +9,6 @@ export function Chip({
   accessibilityLabel = label,
   icon: Icon,
   isSelected,
-  style,
   ...touchableProps
 }) {
   const { colors } = useTheme();
@@ -19,7 +18,7 @@ export function Chip({
       label={accessibilityLabel}
       aria-selected={isSelected}
       hitSlop={spacing.xs}
-      style={[styles.chip, { backgroundColor: isSelected ? colors.accent : colors.fill }, style]}
+      style={[styles.chip, { backgroundColor: isSelected ? colors.accent : colors.fill }]}
       {...touchableProps}
     >
       {Icon && <Icon size={16} color={colors[color]} style={styles.icon} />}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText.js';
 import { SegmentedControl } from './SegmentedControl.js';
+import { StatusText } from './StatusText.js';
 
 /** A SegmentedControl with a visible label. `choices` maps each value to `{ label, description }`. */
 export function ChoiceField({ label, choices, value, onChange }) {
@@ -12,9 +13,7 @@ export function ChoiceField({ label, choices, value, onChange }) {
     <View style={styles.field}>
       <AppText variant="bodyBold">{label}</AppText>
       <SegmentedControl label={label} options={options} value={value} onChange={onChange} />
-      <AppText aria-live="polite" variant="caption" color="textSecondary">
-        {choices[value].description}
-      </AppText>
+      <StatusText message={choices[value].description} variant="caption" color="textSecondary" />
     </View>
   );
 }

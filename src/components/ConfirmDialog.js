@@ -1,19 +1,9 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
-import {
-  AccessibilityInfo,
-  BackHandler,
-  Keyboard,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
-import { useTheme } from '../styles/theme.js';
-import { radii, shadows, spacing } from '../styles/tokens.js';
-import { AppText } from './AppText.js';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from './Button.js';
+import { Dialog } from './Dialog.js';
 
-// The app and each open modal have a host. The last one mounted is the topmost.
+// The app and each open modal have a host. The last one activated is the topmost.
 const hostSetters = [];
 
 /**
@@ -22,83 +12,59 @@ const hostSetters = [];
  */
 export function requestConfirmation(options) {
   Keyboard.dismiss();
-  AccessibilityInfo.announceForAccessibility(`${options.title} ${options.message}`);
   return new Promise((resolve) => hostSetters.at(-1)({ ...options, resolve }));
 }
 
-function ConfirmDialog({ ref, request, onAnswer }) {
-  const { colors } = useTheme();
+function ConfirmDialog({ ref, request, onResolve }) {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = request;
-
-  useImperativeHandle(ref, () => ({ cancel: () => onAnswer(false) }));
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onAnswer(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onAnswer]);
+  const cancelRequest = () => onResolve(false);
+  useImperativeHandle(ref, () => ({ cancelRequest }));
 
   return (
-    <Animated.View
-      aria-modal
-      onAccessibilityEscape={() => onAnswer(false)}
-      entering={FadeIn.duration(150)}
-      style={[StyleSheet.absoluteFill, styles.backdrop, { backgroundColor: colors.scrim }]}
-    >
-      <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={() => onAnswer(false)} />
-      <View
-        role="alertdialog"
-        testID="confirm dialog"
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
-      >
-        <AppText role="heading" variant="bar">
-          {title}
-        </AppText>
-        <AppText color="textSecondary" style={styles.message}>
-          {message}
-        </AppText>
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          onPress={() => onAnswer(true)}
-        />
-        <Button label={cancelLabel} variant="secondary" onPress={() => onAnswer(false)} />
-      </View>
-    </Animated.View>
+    <Dialog title={title} message={message} onDismiss={cancelRequest}>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={() => onResolve(true)}
+      />
+      <Button label={cancelLabel} variant="secondary" onPress={cancelRequest} />
+    </Dialog>
   );
 }
 
-/** `dialogRef` holds `{ cancel }` while a dialog is open. */
-export function ConfirmDialogHost({ dialogRef }) {
+/**
+ * Shows confirmations over `children` while it `isActive`. `dialogRef` holds `{ cancelRequest }`
+ * while one is open.
+ */
+export function ConfirmDialogHost({ isActive = true, dialogRef, children }) {
   const [request, setRequest] = useState(null);
+  if (request && !isActive) setRequest(null);
 
   useEffect(() => {
+    if (!isActive) return undefined;
     hostSetters.push(setRequest);
     return () => hostSetters.splice(hostSetters.indexOf(setRequest), 1);
-  }, []);
+  }, [isActive]);
 
-  // A request that is replaced or unmounted before an answer counts as cancelled.
+  // A request that is replaced or removed before it is resolved counts as cancelled.
   useEffect(() => () => request?.resolve(false), [request]);
 
-  function answerRequest(isConfirmed) {
+  function resolveRequest(isConfirmed) {
     request.resolve(isConfirmed);
     setRequest(null);
   }
 
-  return request && <ConfirmDialog ref={dialogRef} request={request} onAnswer={answerRequest} />;
+  return (
+    <>
+      {/* TalkBack ignores aria-modal. A collapsable view would move its children on each change. */}
+      <View aria-hidden={Boolean(request)} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+      {request && <ConfirmDialog ref={dialogRef} request={request} onResolve={resolveRequest} />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
-  dialog: {
-    width: '100%',
-    maxWidth: 340,
-    gap: spacing.sm,
-    padding: 20,
-    borderRadius: radii.photo + 4,
-    ...shadows.floating,
-  },
-  message: { marginBottom: spacing.sm },
+  content: { flex: 1 },
 });

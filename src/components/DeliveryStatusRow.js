@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../styles/theme.js';
 import { spacing, TOUCH_TARGET_SIZE } from '../styles/tokens.js';
-import { AppText } from './AppText.js';
+import { StatusText } from './StatusText.js';
 
 function StatusIcon({ status }) {
   const { colors } = useTheme();
@@ -16,23 +16,33 @@ function StatusIcon({ status }) {
 export function DeliveryStatusRow({ status, message, children }) {
   return (
     <View style={styles.row}>
-      <View>
-        <StatusIcon status={status} />
+      <View style={styles.status}>
+        <View>
+          <StatusIcon status={status} />
+        </View>
+        <StatusText message={message} style={styles.message} />
       </View>
-      <AppText aria-live="polite" style={styles.message}>
-        {message}
-      </AppText>
-      {children}
+      <View style={styles.buttons}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Buttons that would leave the message too little width wrap onto a second line.
   row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  status: {
+    flexGrow: 1,
+    flexBasis: 150,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: TOUCH_TARGET_SIZE,
   },
   message: { flex: 1, fontSize: 14, paddingVertical: spacing.xs },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ErrorCode } from '../../functions/shared/errorCodes.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { getErrorMessage } from '../utilities/errorMessages.js';
 import { EmptyState } from './EmptyState.js';
 
@@ -10,11 +12,13 @@ const NETWORK_ERROR = { errorCode: ErrorCode.NETWORK };
 export function ErrorState({ error: reportedError, onRetry, ...stateProps }) {
   const error = reportedError ?? NETWORK_ERROR;
   const isNetworkError = error.errorCode === ErrorCode.NETWORK;
+  const message = getErrorMessage(error);
+  useAnnouncement(useIsFocused() && message);
   return (
     <EmptyState
       icon={isNetworkError ? WifiOff : CircleAlert}
       title={isNetworkError ? 'No connection' : 'That didn’t load'}
-      message={getErrorMessage(error)}
+      message={message}
       actions={[{ label: 'Retry', onPress: onRetry }]}
       {...stateProps}
     />

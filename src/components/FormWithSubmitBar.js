@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../styles/tokens.js';
-import { AppText } from './AppText.js';
+import { ErrorText } from './ErrorText.js';
 import { FormScrollView } from './FormScrollView.js';
-import { SubmitBar } from './sharing/SubmitBar.js';
+import { SubmitBar } from './SubmitBar.js';
 
 // Keeps the focused field and its error message above the bar, which is above the keyboard.
 const KEYBOARD_OFFSET = 124;
@@ -18,11 +18,7 @@ export function FormWithSubmitBar({ children, errorMessage, ...buttonProps }) {
       >
         {children}
       </FormScrollView>
-      {Boolean(errorMessage) && (
-        <AppText role="alert" aria-live="polite" variant="label" color="error" style={styles.error}>
-          {errorMessage}
-        </AppText>
-      )}
+      <ErrorText message={errorMessage} variant="label" style={styles.error} />
       <SubmitBar {...buttonProps} />
     </>
   );

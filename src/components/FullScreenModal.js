@@ -1,15 +1,15 @@
+import { useReducedMotion } from 'react-native-reanimated';
 import { AppBar } from './AppBar.js';
 import { ModalWindow } from './ModalWindow.js';
 import { Screen } from './Screen.js';
 
 /** A screen-sized modal. With a `title` it has an app bar with a Close button. */
-export function FullScreenModal({ isVisible, title, trailing, onClose, children }) {
+export function FullScreenModal({ isVisible, title, onClose, children }) {
+  const animationType = useReducedMotion() ? 'fade' : 'slide';
   return (
-    <ModalWindow isVisible={isVisible} animationType="slide" onClose={onClose}>
-      <Screen>
-        {Boolean(title) && (
-          <AppBar title={title} leading="close" onLeadingPress={onClose} trailing={trailing} />
-        )}
+    <ModalWindow isVisible={isVisible} animationType={animationType} onClose={onClose}>
+      <Screen collapsable={false} onAccessibilityEscape={onClose}>
+        {Boolean(title) && <AppBar title={title} leading="close" onLeadingPress={onClose} />}
         {children}
       </Screen>
     </ModalWindow>

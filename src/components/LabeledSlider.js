@@ -19,7 +19,6 @@ export function LabeledSlider({
   value,
   minimum = 0,
   maximum = 100,
-  step = 1,
   detent,
   isDisabled = false,
   formatValue = String,
@@ -53,7 +52,7 @@ export function LabeledSlider({
 
   function stepValue({ nativeEvent }) {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    const increment = step * Math.ceil((maximum - minimum) / SCREEN_READER_STEP_COUNT / step);
+    const increment = Math.ceil((maximum - minimum) / SCREEN_READER_STEP_COUNT);
     const nextValue = Math.min(maximum, Math.max(minimum, value + direction * increment));
     onChange?.(nextValue);
     onCommit?.(nextValue);
@@ -82,7 +81,7 @@ export function LabeledSlider({
           value={value}
           minimumValue={minimum}
           maximumValue={maximum}
-          step={step}
+          step={1}
           disabled={isDisabled}
           tapToSeek
           minimumTrackTintColor={track ? 'transparent' : colors.primary}

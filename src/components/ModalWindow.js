@@ -10,7 +10,7 @@ export function ModalWindow({ isVisible, isClosing = false, animationType, onClo
 
   // Android sends its back button to the open modal, and not to BackHandler.
   function closeTopLayer() {
-    if (dialogRef.current) dialogRef.current.cancel();
+    if (dialogRef.current) dialogRef.current.cancelRequest();
     else onClose();
   }
 
@@ -24,8 +24,9 @@ export function ModalWindow({ isVisible, isClosing = false, animationType, onClo
       onRequestClose={closeTopLayer}
     >
       <GestureHandlerRootView style={styles.root}>
-        {children}
-        {isVisible && <ConfirmDialogHost dialogRef={dialogRef} />}
+        <ConfirmDialogHost isActive={isVisible} dialogRef={dialogRef}>
+          {children}
+        </ConfirmDialogHost>
         {isVisible && <ToastHost />}
       </GestureHandlerRootView>
     </Modal>

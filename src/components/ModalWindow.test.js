@@ -1,5 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Text } from 'react-native';
 import { requestConfirmation } from './ConfirmDialog.js';
 import { ModalWindow } from './ModalWindow.js';
 
@@ -11,6 +11,14 @@ function renderModal() {
     </ModalWindow>,
   );
   return onClose;
+}
+
+function openConfirmation() {
+  let result;
+  act(() => {
+    result = requestConfirmation({ title: 'Discard?', message: 'It’s lost.', confirmLabel: 'Yes' });
+  });
+  return result;
 }
 
 function pressAndroidBack() {
@@ -27,12 +35,41 @@ it("closes on Android's back button", () => {
 
 it("closes only an open confirmation on Android's back button", () => {
   const onClose = renderModal();
-  act(() => {
-    requestConfirmation({ title: 'Discard?', message: 'It will be lost.', confirmLabel: 'Yes' });
-  });
+  openConfirmation();
 
   pressAndroidBack();
 
   expect(screen.queryByText('Discard?')).toBeNull();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+it('cancels an open confirmation when it closes', async () => {
+  renderModal();
+  const result = openConfirmation();
+
+  screen.rerender(<ModalWindow isVisible={false} isClosing />);
+
+  expect(await result).toBe(false);
+});
+
+it("moves the screen reader's focus to a confirmation", async () => {
+  renderModal();
+
+  openConfirmation();
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(
+      expect.anything(),
+      'focus',
+    ),
+  );
+});
+
+it('hides its content from TalkBack while a confirmation is open', () => {
+  renderModal();
+
+  openConfirmation();
+
+  const [hiddenView] = screen.UNSAFE_getAllByProps({ 'aria-hidden': true });
+  expect(within(hiddenView).getByText('Content', { includeHiddenElements: true })).toBeTruthy();
 });

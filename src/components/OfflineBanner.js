@@ -14,7 +14,7 @@ export function OfflineBanner({
   const isOnline = useSelector(selectIsOnline);
   if (isOnline && !isForced) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.banner}>
+    <View role="alert" style={styles.banner}>
       <WifiOff size={18} color={darkColors.text} />
       <AppText variant="caption" color="onPrimary" style={styles.message}>
         {message}

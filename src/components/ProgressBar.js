@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useTheme } from '../styles/theme.js';
 import { radii } from '../styles/tokens.js';
 
@@ -6,6 +7,7 @@ import { radii } from '../styles/tokens.js';
 export function ProgressBar({ progress, label, trackColor = 'border', style }) {
   const { colors } = useTheme();
   const percent = Math.round(progress * 100);
+  const widthStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`) }));
   return (
     <View
       accessible
@@ -16,7 +18,7 @@ export function ProgressBar({ progress, label, trackColor = 'border', style }) {
       aria-valuenow={percent}
       style={[styles.track, { backgroundColor: colors[trackColor] }, style]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
+      <Animated.View style={[styles.bar, { backgroundColor: colors.primary }, widthStyle]} />
     </View>
   );
 }

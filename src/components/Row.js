@@ -23,11 +23,11 @@ export function Row({
     <>
       {Icon && <Icon size={22} color={colors[color]} style={styles.icon} />}
       <View style={styles.labels}>
-        <AppText variant={detail ? 'bodyBold' : 'label'} color={color} numberOfLines={2}>
+        <AppText variant={detail ? 'bodyBold' : 'label'} color={color} numberOfLines={3}>
           {label}
         </AppText>
         {Boolean(detail) && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+          <AppText variant="caption" color="textSecondary">
             {detail}
           </AppText>
         )}

@@ -19,6 +19,7 @@ import { SectionTitle } from './SectionTitle.js';
 
 const TRANSITION = { duration: 240, easing: Easing.out(Easing.cubic) };
 const DISMISS_DRAG_DISTANCE = 80;
+const DISMISS_VELOCITY = 800;
 
 /**
  * A bottom sheet as tall as its content. Long content supplies its own scroll view with
@@ -47,8 +48,9 @@ export function Sheet({ isVisible, title, onClose, children }) {
   const dragGesture = Gesture.Pan()
     .activeOffsetY(spacing.sm)
     .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
-      if (event.translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(onClose);
+    .onEnd(({ translationY, velocityY }) => {
+      const shouldClose = translationY > DISMISS_DRAG_DISTANCE || velocityY > DISMISS_VELOCITY;
+      if (shouldClose) scheduleOnRN(onClose);
       dragOffset.set(withTiming(0));
     });
 
@@ -102,8 +104,8 @@ const styles = StyleSheet.create({
   panel: {
     flexShrink: 1,
     paddingHorizontal: spacing.lg,
-    borderTopLeftRadius: radii.photo + 4,
-    borderTopRightRadius: radii.photo + 4,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
   },
   handle: {
     alignSelf: 'center',

@@ -5,14 +5,14 @@ import { radii } from '../styles/tokens.js';
 const SHORT_WINDOW_HEIGHT = 640;
 
 export function StateIllustration({ icon: Icon }) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const frontColors = { backgroundColor: colors.primarySubtle, borderColor: colors.background };
   return (
     <View aria-hidden style={[styles.canvas, isCompact && styles.compact]}>
       <View style={[styles.backCard, { backgroundColor: colors.accent }]} />
       <View style={[styles.frontCard, frontColors]}>
-        <Icon size={48} color={colors.primary} />
+        <Icon size={48} color={isDark ? colors.primaryText : colors.primary} />
       </View>
       <View style={[styles.dot, styles.largeDot, { backgroundColor: colors.primary }]} />
       <View style={[styles.dot, styles.smallDot, { backgroundColor: colors.primary }]} />

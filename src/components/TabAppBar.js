@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import Settings from 'lucide-react-native/icons/settings';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectUserId } from '../store/sessionSlice.js';
 import { ActivityButton } from './activity/ActivityButton.js';
 import { AppBar } from './AppBar.js';
 import { Button } from './Button.js';
-import { IconButton } from './IconButton.js';
+import { SettingsButton } from './SettingsButton.js';
 import { Touchable } from './Touchable.js';
 import { UserAvatar } from './UserAvatar.js';
 
@@ -26,15 +25,7 @@ export function TabAppBar({ title }) {
         onPress={() => navigation.navigate('SignIn')}
       />
     );
-    const settingsButton = (
-      <IconButton
-        icon={Settings}
-        label="Settings"
-        color="onPrimary"
-        onPress={() => navigation.navigate('Settings')}
-      />
-    );
-    return <AppBar title={title} leading={settingsButton} trailing={signInButton} />;
+    return <AppBar title={title} leading={<SettingsButton />} trailing={signInButton} />;
   }
 
   const profileButton = (

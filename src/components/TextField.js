@@ -4,10 +4,11 @@ import { useTheme } from '../styles/theme.js';
 import { MAX_FONT_SCALE, radii, spacing, typography } from '../styles/tokens.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
+import { ErrorText } from './ErrorText.js';
 
 /**
  * `label` is the accessibility label, and shows above the field with `isLabelVisible`. `action` is
- * a `{ label, onPress }` link below the field.
+ * a `{ label, onPress }` link below the field, and `hint` shows there unless there is an error.
  */
 export function TextField({
   label,
@@ -16,6 +17,7 @@ export function TextField({
   icon: Icon,
   trailing,
   footer,
+  hint,
   errorMessage,
   action,
   style,
@@ -38,6 +40,7 @@ export function TextField({
           {Icon && <Icon size={20} color={colors.textSecondary} style={styles.icon} />}
           <TextInput
             aria-label={label}
+            accessibilityHint={errorMessage || hint}
             placeholder={placeholder}
             placeholderTextColor={colors.textSecondary}
             cursorColor={colors.primary}
@@ -59,17 +62,12 @@ export function TextField({
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
-      {Boolean(errorMessage || action) && (
+      {Boolean(errorMessage || hint || action) && (
         <View style={styles.messageRow}>
-          {Boolean(errorMessage) && (
-            <AppText
-              role="alert"
-              aria-live="polite"
-              variant="caption"
-              color="error"
-              style={styles.message}
-            >
-              {errorMessage}
+          <ErrorText message={errorMessage} style={styles.message} />
+          {Boolean(hint) && !errorMessage && (
+            <AppText variant="caption" color="textSecondary" style={styles.message}>
+              {hint}
             </AppText>
           )}
           {action && <Button variant="link" size="small" style={styles.action} {...action} />}

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { darkColors } from '../styles/palette.js';
@@ -9,6 +10,7 @@ import { getErrorMessage } from '../utilities/errorMessages.js';
 import { AppText } from './AppText.js';
 
 const APP_BAR_OFFSET = 64;
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 function presentToast(type, text, visibilityTime) {
   AccessibilityInfo.announceForAccessibility(text);
@@ -46,7 +48,14 @@ const TOAST_RENDERERS = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_RENDERERS} topOffset={insets.top + APP_BAR_OFFSET} />;
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return (
+    <Toast
+      config={TOAST_RENDERERS}
+      animationConfig={animationConfig}
+      topOffset={insets.top + APP_BAR_OFFSET}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import { Touchable } from './Touchable.js';
 
 const THUMB_OFFSET = 20;
 
-export function Toggle({ label, value, onChange, isDisabled }) {
+export function Toggle({ label, value, onChange }) {
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_OFFSET : 0, { duration: 150 }) }],
@@ -16,7 +16,6 @@ export function Toggle({ label, value, onChange, isDisabled }) {
       role="switch"
       label={label}
       aria-checked={value}
-      isDisabled={isDisabled}
       hitSlop={spacing.sm}
       onPress={() => onChange(!value)}
       style={[styles.track, { backgroundColor: value ? colors.primary : colors.track }]}

@@ -55,7 +55,7 @@ export function useActionMenu() {
 const styles = StyleSheet.create({
   container: {
     paddingTop: spacing.sm,
-    borderTopLeftRadius: radii.photo + 4,
-    borderTopRightRadius: radii.photo + 4,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
   },
 });

@@ -4,7 +4,7 @@ import { showErrorToast, showToast } from '../components/Toasts.js';
 import { selectUserSummary } from '../store/userSummariesSlice.js';
 import { useApi } from './useServices.js';
 
-/** Returns `blockUser(userId)`, which asks first and resolves to whether the user was blocked. */
+/** Returns `blockUser(userId)`, which shows a confirmation and resolves to whether it blocked. */
 export function useBlock() {
   const api = useApi();
   const store = useStore();

@@ -11,8 +11,8 @@ const DEFAULT_PROMPT = {
 };
 
 /**
- * Asks before the screen closes while `hasChanges` is true. Returns `skipPrompt`, to call before
- * closing the screen after a save.
+ * Shows a confirmation before the screen closes while `hasChanges` is true. Returns `skipPrompt`, to
+ * call before closing the screen after a save.
  */
 export function useDiscardPrompt(hasChanges, prompt) {
   const navigation = useNavigation();

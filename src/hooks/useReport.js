@@ -29,7 +29,7 @@ const PROMPTS = {
 };
 
 /**
- * Returns `sendReport(targetType, targetId)`, which asks for a reason and resolves to whether a
+ * Returns `sendReport(targetType, targetId)`, which prompts for a reason and resolves to whether a
  * report was sent. `targetType` is 'user', 'post' or 'comment'.
  */
 export function useReport() {

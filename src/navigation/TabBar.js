@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText.js';
+import { TAB_LIST_PROPS } from '../components/tabListProps.js';
 import { Touchable } from '../components/Touchable.js';
 import { useTheme } from '../styles/theme.js';
 import { fontFamilies, radii } from '../styles/tokens.js';
@@ -51,7 +52,7 @@ export function TabBar({ state, navigation, insets }) {
   const barColors = { backgroundColor: colors.surface, borderTopColor: colors.border };
 
   return (
-    <View role="tablist" style={[styles.bar, barColors, { paddingBottom: insets.bottom }]}>
+    <View {...TAB_LIST_PROPS} style={[styles.bar, barColors, { paddingBottom: insets.bottom }]}>
       {tabButtons.slice(0, 2)}
       <View style={styles.slot}>
         <Touchable

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useConnectionAnnouncement } from '../hooks/useConnectionAnnouncement.js';
 import { useProfileGate } from '../hooks/useProfileGate.js';
 import { AlbumsScreen } from '../screens/Albums/AlbumsScreen.js';
 import { FeedScreen } from '../screens/Feed/FeedScreen.js';
@@ -10,6 +11,7 @@ import { TabBar } from './TabBar.js';
 const Tab = createBottomTabNavigator();
 
 export function TabNavigator() {
+  useConnectionAnnouncement();
   useProfileGate();
   usePendingPhoto();
   return (

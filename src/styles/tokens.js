@@ -1,6 +1,6 @@
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
-export const radii = { photo: 20, card: 16, input: 12, pill: 999 };
+export const radii = { sheet: 24, photo: 20, card: 16, input: 12, pill: 999 };
 
 export const TOUCH_TARGET_SIZE = 44;
 export const MAX_FONT_SCALE = 1.3;

@@ -1,9 +1,7 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 import { NETWORK_IDS, NETWORKS } from '../../../functions/shared/networks.js';
 import { spacing } from '../../styles/tokens.js';
-import { getErrorMessage } from '../../utilities/errorMessages.js';
-import { Button } from '../Button.js';
+import { ErrorRow } from '../ErrorRow.js';
 import { Row } from '../Row.js';
 import { Skeleton } from '../Skeleton.js';
 import { LinkButton } from './LinkButton.js';
@@ -14,25 +12,7 @@ import { useLinkedNetworks } from './useLinkedNetworks.js';
 export function NetworkRows({ getLinkedRowProps, renderRevokedAction }) {
   const { links, error, retry } = useLinkedNetworks();
 
-  if (!links && error) {
-    const retryButton = (
-      <Button
-        variant="link"
-        size="small"
-        label="Retry"
-        accessibilityLabel="Retry loading networks"
-        onPress={retry}
-      />
-    );
-    return (
-      <Row
-        icon={CircleAlert}
-        label="Your networks didn’t load"
-        detail={getErrorMessage(error)}
-        trailing={retryButton}
-      />
-    );
-  }
+  if (!links && error) return <ErrorRow subject="networks" error={error} onRetry={retry} />;
 
   function getRowProps(network) {
     if (!links) return { trailing: <Skeleton style={styles.skeleton} /> };

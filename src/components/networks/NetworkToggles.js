@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { NETWORK_IDS, NETWORKS } from '../../../functions/shared/networks.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { spacing } from '../../styles/tokens.js';
 import { AppText } from '../AppText.js';
 import { RowGroup } from '../RowGroup.js';
@@ -21,6 +22,8 @@ function formatNetworkList(networks) {
  */
 export function NetworkToggles({ value, onChange, postId, children }) {
   const crossPosts = useCrossPosts(postId);
+  const audienceNote = value.length > 0 && `Anyone can see posts on ${formatNetworkList(value)}.`;
+  useAnnouncement(audienceNote, { isSilentOnMount: true });
 
   function setNetwork(network, isSelected) {
     onChange(NETWORK_IDS.filter((id) => (id === network ? isSelected : value.includes(id))));
@@ -48,9 +51,9 @@ export function NetworkToggles({ value, onChange, postId, children }) {
         <NetworkRows getLinkedRowProps={getLinkedRowProps} />
         {children}
       </RowGroup>
-      {value.length > 0 && (
-        <AppText variant="caption" color="textSecondary" aria-live="polite">
-          Anyone can see posts on {formatNetworkList(value)}.
+      {audienceNote && (
+        <AppText variant="caption" color="textSecondary">
+          {audienceNote}
         </AppText>
       )}
     </View>

@@ -3,6 +3,7 @@ import { useOptimisticValue } from '../../hooks/useOptimisticValue.js';
 import { useApi } from '../../hooks/useServices.js';
 import { useUserSummary } from '../../hooks/useUserSummary.js';
 import { spacing } from '../../styles/tokens.js';
+import { getFirstName } from '../../utilities/getFirstName.js';
 import { AppText } from '../AppText.js';
 import { Card } from '../Card.js';
 import { SegmentedControl } from '../SegmentedControl.js';
@@ -15,7 +16,7 @@ const RULE_OPTIONS = [
 ];
 
 function describeRule(rule, displayName) {
-  const [name] = displayName.split(' ');
+  const name = getFirstName(displayName);
   if (rule === 'receiveOnly') return `You get ${name}’s photos; ${name} doesn’t get yours`;
   if (rule === 'sendOnly') return `${name} gets your photos; you don’t get ${name}’s`;
   return 'You see each other’s photos in your feeds';

@@ -25,7 +25,7 @@ const BUTTON_PROPS = {
 };
 
 /** Offers the next step of the viewer's relationship with `user`, which is `{ id, displayName }`. */
-export function FriendButton({ user, size = 'small', style }) {
+export function FriendButton({ user, size = 'small' }) {
   const { friendships } = useApi();
   const navigation = useNavigation();
   const viewerId = useSelector(selectUserId);
@@ -50,13 +50,12 @@ export function FriendButton({ user, size = 'small', style }) {
     else runAction(friendships.sendRequest);
   }
 
-  if (isLoading) return <Skeleton style={[styles[size], style]} />;
+  if (isLoading) return <Skeleton style={styles[size]} />;
   if (relationship === 'incoming') return <FriendRequestButtons userId={user.id} size={size} />;
   return (
     <Button
       {...BUTTON_PROPS[relationship]}
       size={size}
-      style={style}
       isLoading={isRunning}
       onPress={changeRelationship}
     />

@@ -1,18 +1,23 @@
-import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../styles/tokens.js';
+import { EmptyState } from '../EmptyState.js';
+import { ErrorState } from '../ErrorState.js';
+import { List } from '../List.js';
+import { UserListSkeleton } from './UserListSkeleton.js';
 
-// FlashList would otherwise keep its scroll position and hide rows that arrive at the top.
-const NO_SCROLL_ANCHOR = { disabled: true };
-
-/** A padded FlashList for rows of people. */
-export function UserList(listProps) {
+/** A list of people with its error, loading and empty states. `emptyState` is EmptyState props. */
+export function UserList({ data, isLoading, error, onRetry, emptyState, ...listProps }) {
   const insets = useSafeAreaInsets();
+
+  if (error) return <ErrorState error={error} onRetry={onRetry} />;
+  if (isLoading) return <UserListSkeleton />;
+  if (emptyState && data.length === 0) return <EmptyState {...emptyState} />;
   return (
-    <FlashList
+    <List
+      data={data}
+      keyExtractor={(item) => item.id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,
         paddingTop: spacing.sm,

@@ -5,15 +5,9 @@ import { USER_ROW_AVATAR_SIZE } from './UserRow.js';
 
 const NAME_WIDTHS = ['52%', '38%', '60%', '44%', '56%', '34%'];
 
-/** `isPadded` matches the padding of UserList. */
-export function UserListSkeleton({ isPadded = false }) {
+export function UserListSkeleton() {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading people"
-      style={isPadded && styles.padded}
-    >
+    <View accessible role="progressbar" aria-label="Loading people" style={styles.list}>
       {NAME_WIDTHS.map((width) => (
         <View key={width} style={styles.row}>
           <Skeleton style={styles.avatar} />
@@ -25,7 +19,7 @@ export function UserListSkeleton({ isPadded = false }) {
 }
 
 const styles = StyleSheet.create({
-  padded: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   avatar: { width: USER_ROW_AVATAR_SIZE, height: USER_ROW_AVATAR_SIZE, borderRadius: radii.pill },
   name: { height: 14 },

@@ -37,7 +37,7 @@ export function UserRow({ userId, user, detail, trailing, onPress, style }) {
             <Skeleton style={styles.nameSkeleton} />
           )}
           {Boolean(detail) && (
-            <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+            <AppText variant="caption" color="textSecondary">
               {detail}
             </AppText>
           )}

@@ -20,23 +20,25 @@ export function ActivityRow({ item }) {
   const actorName = actor?.displayName ?? 'Someone';
   const predicate = getActivityPredicate(item);
   const route = getActivityRoute(item);
+  const relativeTime = formatRelativeTime(item.createdAt);
   const hasPreviews = previewPosts.length > 0;
 
   return (
     <View style={styles.item}>
       <Touchable
         label={[actorName, predicate, album?.title].filter(Boolean).join(' ')}
+        accessibilityHint={relativeTime}
         style={styles.row}
         onPress={() => navigation.navigate(route.name, route.params)}
       >
         <Avatar user={actor} size={USER_ROW_AVATAR_SIZE} />
         <View style={styles.body}>
-          <AppText numberOfLines={3}>
+          <AppText>
             <AppText variant="bodyBold">{actorName}</AppText> {predicate}
             {album && <AppText variant="bodyBold"> {album.title}</AppText>}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {formatRelativeTime(item.createdAt)}
+            {relativeTime}
           </AppText>
           {hasPreviews && (
             <View style={styles.previews}>

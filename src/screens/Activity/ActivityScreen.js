@@ -3,13 +3,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { AppBar } from '../../components/AppBar.js';
-import { EmptyState } from '../../components/EmptyState.js';
 import { ErrorState } from '../../components/ErrorState.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { UserList } from '../../components/people/UserList.js';
-import { UserListSkeleton } from '../../components/people/UserListSkeleton.js';
 import { Screen } from '../../components/Screen.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { useActivity } from '../../hooks/useActivity.js';
@@ -40,29 +37,24 @@ function ActivityList() {
     if (isPageHidden) loadMore();
   }, [isPageHidden, loadMore]);
 
-  if (error || (isLoading && !isOnline)) {
-    return <ErrorState error={error ?? { errorCode: ErrorCode.NETWORK }} onRetry={retry} />;
-  }
-  if (isLoading || isPageHidden) return <UserListSkeleton isPadded />;
-  if (items.length === 0) {
-    return (
-      <EmptyState
-        icon={Bell}
-        title="No activity yet"
-        message="Likes, comments, invitations and your friends’ new albums show up here."
-        actions={[
-          { label: 'Find friends', onPress: () => navigation.popTo('Tabs', { screen: 'Friends' }) },
-        ]}
-      />
-    );
-  }
+  if (isLoading && !isOnline) return <ErrorState onRetry={retry} />;
   return (
     <UserList
       data={getActivityRows(items, newItemIds)}
       renderItem={renderRow}
-      keyExtractor={(row) => row.id}
       getItemType={(row) => row.type ?? 'heading'}
       onEndReached={loadMore}
+      isLoading={isLoading || isPageHidden}
+      error={error}
+      onRetry={retry}
+      emptyState={{
+        icon: Bell,
+        title: 'No activity yet',
+        message: 'Likes, comments, invitations and your friends’ new albums show up here.',
+        actions: [
+          { label: 'Find friends', onPress: () => navigation.popTo('Tabs', { screen: 'Friends' }) },
+        ],
+      }}
     />
   );
 }

@@ -1,5 +1,14 @@
 import { NotificationType } from '../../../functions/shared/activity.js';
+import { truncateGraphemes } from '../../../functions/shared/text.js';
 import { formatCount } from '../../utilities/formatCount.js';
+
+const MAX_EXCERPT_LENGTH = 70;
+
+function getExcerpt(text) {
+  const line = text.replace(/\s+/g, ' ');
+  const excerpt = truncateGraphemes(line, MAX_EXCERPT_LENGTH);
+  return excerpt === line ? line : `${excerpt.trimEnd()}…`;
+}
 
 const PREDICATE_GETTERS = {
   [NotificationType.FRIEND_REQUEST]: () => 'wants to be your friend',
@@ -8,7 +17,7 @@ const PREDICATE_GETTERS = {
     otherActorCount > 0
       ? `and ${formatCount(otherActorCount, 'other')} liked your photo`
       : 'liked your photo',
-  [NotificationType.COMMENT]: ({ comment }) => `commented: ${comment.body.replace(/\s+/g, ' ')}`,
+  [NotificationType.COMMENT]: ({ comment }) => `commented: ${getExcerpt(comment.body)}`,
   [NotificationType.ALBUM_CREATED]: () => 'started the album',
   [NotificationType.ALBUM_INVITATION]: () => 'invited you to',
   [NotificationType.PHOTOS_ADDED]: ({ photoCount }) =>

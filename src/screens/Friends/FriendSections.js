@@ -1,12 +1,10 @@
+import { useScrollToTop } from '@react-navigation/native';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { ErrorState } from '../../components/ErrorState.js';
 import { FeedRuleCard } from '../../components/people/FeedRuleCard.js';
 import { UserList } from '../../components/people/UserList.js';
-import { UserListSkeleton } from '../../components/people/UserListSkeleton.js';
 import { useTheme } from '../../styles/theme.js';
 import { radii, spacing } from '../../styles/tokens.js';
 import { formatCount } from '../../utilities/formatCount.js';
@@ -54,6 +52,8 @@ function renderItem({ item }) {
 /** `friendList` is the result of useFriends. */
 export function FriendSections({ friendList, onFindPeople }) {
   const { friends, incomingRequests, outgoingRequests, isLoading, error, retry } = friendList;
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const items = useMemo(
     () => [
       ...createSection('incoming', incomingRequests, {
@@ -66,24 +66,21 @@ export function FriendSections({ friendList, onFindPeople }) {
     [friends, incomingRequests, outgoingRequests],
   );
 
-  if (isLoading) return <UserListSkeleton isPadded />;
-  if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (items.length === 0) {
-    return (
-      <EmptyState
-        icon={UsersRound}
-        title="No friends yet"
-        message="Find people by name, and their photos will show up in your feed."
-        actions={[{ label: 'Find people', onPress: onFindPeople }]}
-      />
-    );
-  }
   return (
     <UserList
+      ref={listRef}
       data={items}
-      keyExtractor={(item) => item.id}
       getItemType={(item) => item.type}
       renderItem={renderItem}
+      isLoading={isLoading}
+      error={error}
+      onRetry={retry}
+      emptyState={{
+        icon: UsersRound,
+        title: 'No friends yet',
+        message: 'Find people by name, and their photos will show up in your feed.',
+        actions: [{ label: 'Find people', onPress: onFindPeople }],
+      }}
     />
   );
 }
@@ -92,9 +89,10 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 6 },
   badge: {
     minWidth: 22,
+    minHeight: 22,
     alignItems: 'center',
+    justifyContent: 'center',
     paddingHorizontal: 6,
-    paddingVertical: 2,
     borderRadius: radii.pill,
   },
   card: { marginVertical: 6 },

@@ -1,6 +1,7 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
@@ -31,11 +32,13 @@ function FriendsContent() {
         onChangeText={setInputText}
         style={styles.search}
       />
-      {searchText ? (
-        <SearchResults searchText={searchText} onClear={() => setInputText('')} />
-      ) : (
-        <FriendSections friendList={friendList} onFindPeople={() => inputRef.current.focus()} />
-      )}
+      <KeyboardAvoidingView behavior="padding" style={styles.results}>
+        {searchText ? (
+          <SearchResults searchText={searchText} onClear={() => setInputText('')} />
+        ) : (
+          <FriendSections friendList={friendList} onFindPeople={() => inputRef.current.focus()} />
+        )}
+      </KeyboardAvoidingView>
     </>
   );
 }
@@ -60,5 +63,6 @@ export function FriendsScreen() {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.lg, marginTop: spacing.lg },
+  search: { marginHorizontal: spacing.lg, marginTop: spacing.lg, marginBottom: spacing.xs },
+  results: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { NETWORKS } from '../../../functions/shared/networks.js';
 import { AppBar } from '../../components/AppBar.js';
 import { AppText } from '../../components/AppText.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
+import { IconBadge } from '../../components/IconBadge.js';
 import { getNetworkIcon } from '../../components/networks/networkIcons.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Row } from '../../components/Row.js';
@@ -18,13 +19,11 @@ import { OAuthForm } from './OAuthForm.js';
 
 const FORMS = { oauth: OAuthForm, appPassword: AppPasswordForm };
 
-function Introduction({ icon: Icon, label }) {
+function Introduction({ icon, label }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.introduction, { backgroundColor: colors.accentSubtle }]}>
-      <View style={[styles.badge, { backgroundColor: colors.accent }]}>
-        <Icon size={28} color={colors.onAccent} />
-      </View>
+      <IconBadge icon={icon} color="onAccent" fillColor="accent" />
       <AppText variant="heading" style={styles.headline}>
         Post to Dapple and {label} in one tap
       </AppText>
@@ -64,7 +63,6 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     borderRadius: radii.photo,
   },
-  badge: { padding: 14, borderRadius: radii.pill },
   headline: { flex: 1 },
   privacyNotes: { marginTop: spacing.md },
 });

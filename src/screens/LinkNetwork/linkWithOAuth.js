@@ -1,7 +1,7 @@
 import { CodedError, ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { OAUTH_REDIRECT_URL } from '../../../functions/shared/networks.js';
 
-/** Asks for approval in the system browser. Resolves to null if the user closes it or denies. */
+/** Requests approval in the system browser. Resolves to null if the user closes it or denies. */
 export async function linkWithOAuth({ api, system }, { network, server }) {
   const { authorizationUrl } = await api.networks.startOAuthLink({ network, server });
   const redirectUrl = await system.openAuthSession(authorizationUrl, OAUTH_REDIRECT_URL);

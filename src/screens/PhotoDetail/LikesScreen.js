@@ -1,10 +1,7 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { AppBar } from '../../components/AppBar.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { ErrorState } from '../../components/ErrorState.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { UserList } from '../../components/people/UserList.js';
-import { UserListSkeleton } from '../../components/people/UserListSkeleton.js';
 import { UserRow } from '../../components/people/UserRow.js';
 import { Screen } from '../../components/Screen.js';
 import { formatRelativeTime } from '../../utilities/formatRelativeTime.js';
@@ -17,23 +14,20 @@ const renderLike = ({ item }) => (
 function LikeList({ postId, onBack }) {
   const { likes, isLoading, error, retry, loadMore } = useLikes(postId);
 
-  if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (likes.length === 0 && !isLoading) {
-    return (
-      <EmptyState
-        icon={Heart}
-        title="No likes yet"
-        message="People who like this photo show up here."
-        actions={[{ label: 'Back to photo', onPress: onBack }]}
-      />
-    );
-  }
   return (
     <UserList
       data={likes}
       renderItem={renderLike}
       onEndReached={loadMore}
-      ListEmptyComponent={UserListSkeleton}
+      isLoading={isLoading}
+      error={error}
+      onRetry={retry}
+      emptyState={{
+        icon: Heart,
+        title: 'No likes yet',
+        message: 'People who like this photo show up here.',
+        actions: [{ label: 'Back to photo', onPress: onBack }],
+      }}
     />
   );
 }

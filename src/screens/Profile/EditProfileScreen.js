@@ -1,5 +1,5 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { normalizeDisplayName } from '../../../functions/shared/accounts.js';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../../functions/shared/limits.js';
@@ -10,14 +10,15 @@ import { CharacterCounter } from '../../components/CharacterCounter.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { DisplayNameField } from '../../components/people/DisplayNameField.js';
-import { UserListSkeleton } from '../../components/people/UserListSkeleton.js';
 import { Screen } from '../../components/Screen.js';
+import { Skeleton } from '../../components/Skeleton.js';
 import { showToast } from '../../components/Toasts.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt.js';
 import { useApi } from '../../hooks/useServices.js';
 import { useUserSummary } from '../../hooks/useUserSummary.js';
 import { selectUserId } from '../../store/sessionSlice.js';
+import { radii, spacing } from '../../styles/tokens.js';
 import { AvatarEditor } from './AvatarEditor.js';
 
 function ProfileForm({ user }) {
@@ -36,6 +37,11 @@ function ProfileForm({ user }) {
   }
   const [submitForm, isSaving] = useAsyncAction(() => handleSubmit(saveName)());
 
+  const counter = (
+    <View style={styles.counter}>
+      <CharacterCounter text={typedName} maxLength={MAX_DISPLAY_NAME_LENGTH} />
+    </View>
+  );
   return (
     <FormScrollView>
       <AvatarEditor user={user} />
@@ -44,7 +50,7 @@ function ProfileForm({ user }) {
         isLabelVisible
         enterKeyHint="done"
         onSubmitEditing={submitForm}
-        footer={<CharacterCounter text={typedName} maxLength={MAX_DISPLAY_NAME_LENGTH} />}
+        trailing={counter}
       />
       <AppText variant="caption" color="textSecondary">
         Your name and photo appear beside your posts and comments, even when your profile is
@@ -60,13 +66,29 @@ function ProfileForm({ user }) {
   );
 }
 
+function FormSkeleton() {
+  return (
+    <View accessible role="progressbar" aria-label="Loading your profile" style={styles.skeletons}>
+      <Skeleton style={styles.avatarSkeleton} />
+      <Skeleton style={styles.fieldSkeleton} />
+    </View>
+  );
+}
+
 export function EditProfileScreen() {
   const user = useUserSummary(useSelector(selectUserId));
   return (
     <Screen>
       <AppBar title="Edit profile" />
       <OfflineBanner message="You’re offline. Reconnect to change your profile." />
-      {user ? <ProfileForm user={user} /> : <UserListSkeleton isPadded />}
+      {user ? <ProfileForm user={user} /> : <FormSkeleton />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  counter: { marginRight: spacing.md },
+  skeletons: { gap: spacing.xxl, paddingHorizontal: spacing.lg, paddingTop: spacing.xl },
+  avatarSkeleton: { alignSelf: 'center', width: 118, height: 118, borderRadius: radii.pill },
+  fieldSkeleton: { height: 49 },
+});

@@ -3,19 +3,18 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { AppBar } from '../../components/AppBar.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { ErrorState } from '../../components/ErrorState.js';
+import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { UserList } from '../../components/people/UserList.js';
-import { UserListSkeleton } from '../../components/people/UserListSkeleton.js';
-import { UserRow } from '../../components/people/UserRow.js';
+import { UserRowWithFriendButton } from '../../components/people/UserRowWithFriendButton.js';
 import { Screen } from '../../components/Screen.js';
 import { useFriendSummaries } from '../../hooks/useFriendSummaries.js';
 import { useUserSummary } from '../../hooks/useUserSummary.js';
+import { getFirstName } from '../../utilities/getFirstName.js';
 
 function FriendList({ userId, onBack }) {
   const { data: friends, error, isLoading, retry } = useFriendSummaries(userId);
   const actions = [{ label: 'Back to profile', onPress: onBack }];
 
-  if (isLoading) return <UserListSkeleton isPadded />;
   if (error?.errorCode === ErrorCode.NOT_FOUND) {
     return (
       <EmptyState
@@ -26,22 +25,19 @@ function FriendList({ userId, onBack }) {
       />
     );
   }
-  if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (friends.length === 0) {
-    return (
-      <EmptyState
-        icon={UsersRound}
-        title="No friends yet"
-        message="New friends will be listed here."
-        actions={actions}
-      />
-    );
-  }
   return (
     <UserList
       data={friends}
-      keyExtractor={(friend) => friend.id}
-      renderItem={({ item }) => <UserRow userId={item.id} user={item} />}
+      renderItem={({ item }) => <UserRowWithFriendButton user={item} />}
+      isLoading={isLoading}
+      error={error}
+      onRetry={retry}
+      emptyState={{
+        icon: UsersRound,
+        title: 'No friends yet',
+        message: 'New friends will be listed here.',
+        actions,
+      }}
     />
   );
 }
@@ -51,7 +47,8 @@ export function FriendListScreen({ navigation, route }) {
   const user = useUserSummary(userId);
   return (
     <Screen>
-      <AppBar title={user ? `Friends of ${user.displayName}` : 'Friends'} />
+      <AppBar title={user ? `${getFirstName(user.displayName)}’s friends` : 'Friends'} />
+      <OfflineBanner />
       <FriendList userId={userId} onBack={() => navigation.goBack()} />
     </Screen>
   );

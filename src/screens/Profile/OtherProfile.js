@@ -1,13 +1,16 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Images from 'lucide-react-native/icons/images';
 import Lock from 'lucide-react-native/icons/lock';
 import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { AlbumGrid } from '../../components/albums/AlbumGrid.js';
+import { Button } from '../../components/Button.js';
 import { ErrorState } from '../../components/ErrorState.js';
 import { FeedRuleCard } from '../../components/people/FeedRuleCard.js';
 import { FriendButton } from '../../components/people/FriendButton.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { useFriendship } from '../../hooks/useFriendship.js';
 import { useUserSummary } from '../../hooks/useUserSummary.js';
+import { getErrorMessage } from '../../utilities/errorMessages.js';
 import { ProfileHeader } from './ProfileHeader.js';
 import { ProfileNotice } from './ProfileNotice.js';
 import { PublicAlbums } from './PublicAlbums.js';
@@ -19,7 +22,7 @@ export function OtherProfile({ userId }) {
   const summary = useUserSummary(userId);
   const user = profile ?? summary;
   const isPrivate = error?.errorCode === ErrorCode.NOT_FOUND;
-  if (error && !isPrivate) return <ErrorState error={error} onRetry={retry} />;
+  if (error && !isPrivate && !user) return <ErrorState error={error} onRetry={retry} />;
 
   const header = (
     <ProfileHeader
@@ -30,17 +33,25 @@ export function OtherProfile({ userId }) {
       action={user && <FriendButton user={user} size="large" />}
     >
       {rule && <FeedRuleCard userId={userId} rule={rule} hasUserRow={false} />}
-      {!isPrivate && <SectionTitle>Public albums</SectionTitle>}
+      {!error && <SectionTitle>Public albums</SectionTitle>}
     </ProfileHeader>
   );
 
-  if (isPrivate) {
-    const notice = (
+  if (error) {
+    const notice = isPrivate ? (
       <ProfileNotice
         icon={Lock}
         title="This profile is private"
         message="You’ll still see the photos this person chooses to share with you."
       />
+    ) : (
+      <ProfileNotice
+        icon={CircleAlert}
+        title="Their albums didn’t load"
+        message={getErrorMessage(error)}
+      >
+        <Button label="Retry" onPress={retry} />
+      </ProfileNotice>
     );
     return <AlbumGrid albums={[]} header={header} empty={notice} />;
   }

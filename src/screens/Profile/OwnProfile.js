@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { AppBar } from '../../components/AppBar.js';
 import { Button } from '../../components/Button.js';
-import { IconButton } from '../../components/IconButton.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { PhotoGrid } from '../../components/posts/PhotoGrid.js';
 import { Screen } from '../../components/Screen.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { SettingsButton } from '../../components/SettingsButton.js';
 import { useOwnPosts } from '../../hooks/usePostLists.js';
 import { useUserSummary } from '../../hooks/useUserSummary.js';
 import { ProfileHeader } from './ProfileHeader.js';
@@ -75,18 +74,10 @@ export function OwnProfile({ userId }) {
       />
     </ProfileHeader>
   );
-  const settingsButton = (
-    <IconButton
-      icon={Settings}
-      label="Settings"
-      color="onPrimary"
-      onPress={() => navigation.navigate('Settings')}
-    />
-  );
 
   return (
     <Screen>
-      <AppBar title="Profile" trailing={settingsButton} />
+      <AppBar title="Profile" trailing={<SettingsButton />} />
       <OfflineBanner />
       {section === 'photos' ? (
         <OwnPhotos header={header} />

@@ -1,33 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { countGraphemes } from '../../../functions/shared/text.js';
 import { AppText } from '../../components/AppText.js';
-import { Button } from '../../components/Button.js';
 import { DiagonalBackdrop } from '../../components/people/DiagonalBackdrop.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { useTheme } from '../../styles/theme.js';
 import { spacing } from '../../styles/tokens.js';
-import { formatCount } from '../../utilities/formatCount.js';
 import { ProfileAvatar } from './ProfileAvatar.js';
+import { ProfileCounts } from './ProfileCounts.js';
 
-function ProfileCounts({ profile }) {
-  const navigation = useNavigation();
-  const isFriendListVisible = profile.friendCount !== null;
-  return (
-    <View style={styles.counts}>
-      <AppText color="textSecondary">
-        {formatCount(profile.publicAlbumCount, 'public album')}
-        {isFriendListVisible && ' ·'}
-      </AppText>
-      {isFriendListVisible && (
-        <Button
-          label={formatCount(profile.friendCount, 'friend')}
-          variant="link"
-          size="small"
-          onPress={() => navigation.push('FriendList', { userId: profile.id })}
-        />
-      )}
-    </View>
-  );
+// A longer name has smaller type, which keeps it to two lines.
+const MAX_LARGE_NAME_LENGTH = 20;
+
+function getNameVariant(displayName) {
+  return countGraphemes(displayName) > MAX_LARGE_NAME_LENGTH ? 'title' : 'display';
 }
 
 /** `user` has the name and avatar, `profile` the counts, and `action` is the main button. */
@@ -39,7 +24,7 @@ export function ProfileHeader({ user, profile, isLoading, note, action, children
       <View style={styles.identity}>
         <ProfileAvatar user={user} />
         {user ? (
-          <AppText role="heading" variant="display" style={styles.name}>
+          <AppText role="heading" variant={getNameVariant(user.displayName)} style={styles.name}>
             {user.displayName}
           </AppText>
         ) : (
@@ -71,15 +56,7 @@ const styles = StyleSheet.create({
   identity: { alignItems: 'center' },
   name: { marginTop: spacing.sm, textAlign: 'center' },
   nameSkeleton: { width: 160, height: 26, marginTop: spacing.lg },
-  counts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: 36,
-  },
-  countsSkeleton: { width: 190, height: 16, marginVertical: 10 },
+  countsSkeleton: { width: 190, height: 15, marginVertical: 7 },
   note: { marginVertical: spacing.xs },
-  action: { minWidth: 200, marginTop: spacing.sm },
+  action: { minWidth: 200, marginTop: spacing.md },
 });

@@ -2,6 +2,7 @@ import UserX from 'lucide-react-native/icons/user-round-x';
 import { useSelector } from 'react-redux';
 import { AppBar } from '../../components/AppBar.js';
 import { EmptyState } from '../../components/EmptyState.js';
+import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { selectHiddenUserIds, selectUserId } from '../../store/sessionSlice.js';
 import { OtherProfile } from './OtherProfile.js';
@@ -20,6 +21,7 @@ export function ProfileScreen({ navigation, route }) {
         title="Profile"
         trailing={viewerId && !isHidden && <ProfileMenuButton userId={userId} />}
       />
+      <OfflineBanner />
       {isHidden ? (
         <EmptyState
           icon={UserX}

@@ -6,10 +6,8 @@ import { AppBar } from '../../components/AppBar.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { requestConfirmation } from '../../components/ConfirmDialog.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { ErrorState } from '../../components/ErrorState.js';
+import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { UserList } from '../../components/people/UserList.js';
-import { UserListSkeleton } from '../../components/people/UserListSkeleton.js';
 import { UserRow } from '../../components/people/UserRow.js';
 import { Screen } from '../../components/Screen.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
@@ -51,22 +49,9 @@ function BlockedPeopleList({ onBack }) {
   );
   const { data: blocks = [], error, isLoading, retry } = useSubscription(userId ? subscribe : null);
 
-  if (isLoading) return <UserListSkeleton isPadded />;
-  if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (blocks.length === 0) {
-    return (
-      <EmptyState
-        icon={ShieldCheck}
-        title="No one is blocked"
-        message="To block someone, open the menu on their profile."
-        actions={[{ label: 'Go back', onPress: onBack }]}
-      />
-    );
-  }
   return (
     <UserList
       data={blocks}
-      keyExtractor={(block) => block.id}
       renderItem={({ item }) => <BlockedUserRow key={item.id} userId={item.id} />}
       ListHeaderComponent={
         <AppText color="textSecondary" style={styles.explanation}>
@@ -74,6 +59,15 @@ function BlockedPeopleList({ onBack }) {
           again.
         </AppText>
       }
+      isLoading={isLoading}
+      error={error}
+      onRetry={retry}
+      emptyState={{
+        icon: ShieldCheck,
+        title: 'No one is blocked',
+        message: 'To block someone, open the menu on their profile.',
+        actions: [{ label: 'Go back', onPress: onBack }],
+      }}
     />
   );
 }
@@ -82,6 +76,7 @@ export function BlockedPeopleScreen({ navigation }) {
   return (
     <Screen>
       <AppBar title="Blocked people" />
+      <OfflineBanner />
       <BlockedPeopleList onBack={() => navigation.goBack()} />
     </Screen>
   );

@@ -1,26 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleUser from 'lucide-react-native/icons/circle-user-round';
 import UserCheck from 'lucide-react-native/icons/user-round-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button.js';
+import { ErrorRow } from '../../components/ErrorRow.js';
 import { Row } from '../../components/Row.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { Skeleton } from '../../components/Skeleton.js';
-import { Toggle } from '../../components/Toggle.js';
+import { ToggleRow } from '../../components/ToggleRow.js';
 import { useApi } from '../../hooks/useServices.js';
 import { useSubscription } from '../../hooks/useSubscription.js';
-import { getErrorMessage } from '../../utilities/errorMessages.js';
 import { useSetting } from './useSetting.js';
 import { VisibilityRow } from './VisibilityRow.js';
 
-function ToggleRow({ settings, name, icon, label }) {
+function BooleanSettingRow({ settings, name, ...rowProps }) {
   const [isEnabled, changeIsEnabled] = useSetting(settings, name);
-  const toggle = <Toggle label={label} value={isEnabled} onChange={changeIsEnabled} />;
-  return <Row icon={icon} label={label} trailing={toggle} />;
+  return <ToggleRow value={isEnabled} onChange={changeIsEnabled} {...rowProps} />;
 }
 
 const SETTING_ROWS = [
@@ -37,7 +34,7 @@ const SETTING_ROWS = [
     label: 'Who sees my friends',
   },
   {
-    SettingRow: ToggleRow,
+    SettingRow: BooleanSettingRow,
     name: 'autoAcceptFriends',
     icon: UserCheck,
     label: 'Accept requests automatically',
@@ -52,16 +49,7 @@ function SettingRows({ userId }) {
   );
   const { data: settings, error, retry } = useSubscription(subscribe);
 
-  if (error) {
-    return (
-      <Row
-        icon={CircleAlert}
-        label="Your settings didn’t load"
-        detail={getErrorMessage(error)}
-        trailing={<Button label="Retry" variant="link" size="small" onPress={retry} />}
-      />
-    );
-  }
+  if (error) return <ErrorRow subject="settings" error={error} onRetry={retry} />;
   return SETTING_ROWS.map(({ SettingRow, name, ...rowProps }) =>
     settings ? (
       <SettingRow key={name} settings={settings} name={name} {...rowProps} />

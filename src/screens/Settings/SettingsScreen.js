@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import LogIn from 'lucide-react-native/icons/log-in';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useSelector } from 'react-redux';
 import { AppBar } from '../../components/AppBar.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
@@ -8,6 +8,7 @@ import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Row } from '../../components/Row.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { Screen } from '../../components/Screen.js';
+import { SignedOutState } from '../../components/SignedOutState.js';
 import { selectAccount } from '../../store/sessionSlice.js';
 import { AccountRows } from './AccountRows.js';
 import { PrivacyRows } from './PrivacyRows.js';
@@ -39,14 +40,12 @@ export function SettingsScreen({ navigation }) {
             </SettingsSection>
           </>
         ) : (
-          <RowGroup>
-            <Row
-              icon={LogIn}
-              label="Sign in"
-              detail="Manage your privacy, linked networks and uploads"
-              onPress={() => navigation.navigate('SignIn', { shouldReturn: true })}
-            />
-          </RowGroup>
+          <SignedOutState
+            icon={SlidersHorizontal}
+            title="Make Dapple yours"
+            message="Sign in to manage your privacy, linked networks and uploads."
+            isScrollable={false}
+          />
         )}
         <RowGroup>
           <Row icon={Info} label="About Dapple" onPress={() => navigation.navigate('About')} />

@@ -4,12 +4,10 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import { useDispatch, useSelector } from 'react-redux';
 import { Row } from '../../components/Row.js';
 import { RowGroup } from '../../components/RowGroup.js';
-import { Toggle } from '../../components/Toggle.js';
+import { ToggleRow } from '../../components/ToggleRow.js';
 import { useOptimisticValue } from '../../hooks/useOptimisticValue.js';
 import { saveIsWifiOnly, selectIsWifiOnly } from '../../store/preferencesSlice.js';
 import { selectPendingJobs } from '../../store/uploadsSlice.js';
-
-const WIFI_ONLY_LABEL = 'Upload on Wi-Fi only';
 
 export function UploadRows() {
   const dispatch = useDispatch();
@@ -22,10 +20,11 @@ export function UploadRows() {
 
   return (
     <RowGroup>
-      <Row
+      <ToggleRow
         icon={Wifi}
-        label={WIFI_ONLY_LABEL}
-        trailing={<Toggle label={WIFI_ONLY_LABEL} value={isWifiOnly} onChange={changeIsWifiOnly} />}
+        label="Upload on Wi-Fi only"
+        value={isWifiOnly}
+        onChange={changeIsWifiOnly}
       />
       <Row
         icon={CloudUpload}

@@ -9,7 +9,7 @@ import { Sheet } from '../../components/Sheet.js';
 import { useTheme } from '../../styles/theme.js';
 import { useSetting } from './useSetting.js';
 
-const OPTIONS = {
+const VISIBILITY_OPTIONS = {
   everyone: { label: 'Everyone', icon: Globe },
   friends: { label: 'Friends', icon: UsersRound },
   me: { label: 'Only me', icon: Lock },
@@ -44,12 +44,12 @@ export function VisibilityRow({ settings, name, icon, label }) {
       <Row
         icon={icon}
         label={label}
-        value={OPTIONS[visibility].label}
+        value={VISIBILITY_OPTIONS[visibility].label}
         onPress={() => setIsSheetVisible(true)}
       />
       <Sheet isVisible={isSheetVisible} title={label} onClose={() => setIsSheetVisible(false)}>
         <RowGroup>
-          {Object.entries(OPTIONS).map(([value, option]) => (
+          {Object.entries(VISIBILITY_OPTIONS).map(([value, option]) => (
             <Row
               key={value}
               {...option}

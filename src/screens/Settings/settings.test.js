@@ -32,7 +32,7 @@ it('rolls a privacy setting back, with a message, when saving fails', async () =
   expect(screen.getByRole('switch')).not.toBeChecked();
 });
 
-it('asks for the same account again when deletion needs a recent sign-in', async () => {
+it('opens Sign-in for the same account when deletion needs a recent sign-in', async () => {
   const error = new CodedError(ErrorCode.RECENT_SIGN_IN_REQUIRED, 'sign-in is too old');
   const auth = { deleteAccount: () => Promise.reject(error) };
   renderSignedIn({ DeleteAccount: DeleteAccountScreen, SignIn: SignInScreen }, { auth });

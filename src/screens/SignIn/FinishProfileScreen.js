@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
+import { ErrorText } from '../../components/ErrorText.js';
 import { DisplayNameField } from '../../components/people/DisplayNameField.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useApi } from '../../hooks/useServices.js';
 import { selectAccount } from '../../store/sessionSlice.js';
-import { FormError } from './FormError.js';
 import { SignInLayout } from './SignInLayout.js';
 import { TermsField } from './TermsField.js';
 import { useAccountForm } from './useAccountForm.js';
@@ -34,7 +34,7 @@ export function FinishProfileScreen({ route }) {
     >
       <DisplayNameField control={form.control} enterKeyHint="done" />
       <TermsField control={form.control} />
-      <FormError message={form.formErrorMessage} />
+      <ErrorText message={form.formErrorMessage} />
       <Button label="Start sharing" isLoading={form.isSubmitting} onPress={form.submitForm} />
     </SignInLayout>
   );

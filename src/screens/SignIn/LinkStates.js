@@ -3,6 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { Button } from '../../components/Button.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useTheme } from '../../styles/theme.js';
 import { spacing } from '../../styles/tokens.js';
 import { getErrorMessage } from '../../utilities/errorMessages.js';
@@ -19,6 +20,7 @@ export function LinkProgress({ title }) {
 
 /** Offers `onRetry` after a network error, and otherwise the Button props in `action`. */
 export function LinkFailure({ error, message = getErrorMessage(error), action, onRetry }) {
+  useAnnouncement(message);
   if (error.errorCode === ErrorCode.NETWORK) {
     return (
       <SignInLayout icon={WifiOff} title="No connection" message={message}>

@@ -1,10 +1,10 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
+import { ErrorText } from '../../components/ErrorText.js';
 import { showToast } from '../../components/Toasts.js';
 import { useApi } from '../../hooks/useServices.js';
 import { selectUserId } from '../../store/sessionSlice.js';
-import { FormError } from './FormError.js';
 import { PasswordField } from './PasswordField.js';
 import { SignInLayout } from './SignInLayout.js';
 import { useAccountForm } from './useAccountForm.js';
@@ -38,7 +38,7 @@ export function NewPasswordScreen({ route }) {
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
-      <FormError message={form.formErrorMessage} />
+      <ErrorText message={form.formErrorMessage} />
       <Button label="Save password" isLoading={form.isSubmitting} onPress={form.submitForm} />
     </SignInLayout>
   );

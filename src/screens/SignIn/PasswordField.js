@@ -14,7 +14,7 @@ const CURRENT_PASSWORD_PROPS = {
 const NEW_PASSWORD_PROPS = {
   autoComplete: 'new-password',
   rules: NEW_PASSWORD_RULES,
-  placeholder: 'Choose a password',
+  hint: `${MIN_PASSWORD_LENGTH} characters or more`,
   passwordRules: `minlength: ${MIN_PASSWORD_LENGTH};`,
 };
 

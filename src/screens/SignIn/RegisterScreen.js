@@ -1,9 +1,9 @@
 import { Button } from '../../components/Button.js';
+import { ErrorText } from '../../components/ErrorText.js';
 import { DisplayNameField } from '../../components/people/DisplayNameField.js';
 import { showErrorToast, showToast } from '../../components/Toasts.js';
 import { useApi } from '../../hooks/useServices.js';
 import { EmailField } from './EmailField.js';
-import { FormError } from './FormError.js';
 import { PasswordField } from './PasswordField.js';
 import { SignInLayout } from './SignInLayout.js';
 import { TermsField } from './TermsField.js';
@@ -37,7 +37,7 @@ export function RegisterScreen({ navigation, route }) {
       <EmailField control={form.control} {...form.getNextKeyProps('password')} />
       <PasswordField control={form.control} isNew enterKeyHint="done" />
       <TermsField control={form.control} />
-      <FormError message={form.formErrorMessage} />
+      <ErrorText message={form.formErrorMessage} />
       <Button label="Create account" isLoading={form.isSubmitting} onPress={form.submitForm} />
     </SignInLayout>
   );

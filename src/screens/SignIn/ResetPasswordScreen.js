@@ -1,8 +1,8 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { Button } from '../../components/Button.js';
+import { ErrorText } from '../../components/ErrorText.js';
 import { useApi } from '../../hooks/useServices.js';
 import { EmailField } from './EmailField.js';
-import { FormError } from './FormError.js';
 import { SignInLayout } from './SignInLayout.js';
 import { useAccountForm } from './useAccountForm.js';
 
@@ -22,7 +22,7 @@ export function ResetPasswordScreen({ navigation, route }) {
       hasBackButton
     >
       <EmailField control={form.control} enterKeyHint="send" onSubmitEditing={form.submitForm} />
-      <FormError message={form.formErrorMessage} />
+      <ErrorText message={form.formErrorMessage} />
       <Button label="Send reset link" isLoading={form.isSubmitting} onPress={form.submitForm} />
     </SignInLayout>
   );

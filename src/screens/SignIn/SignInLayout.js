@@ -6,6 +6,7 @@ import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
+import { IconBadge } from '../../components/IconBadge.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Logo } from '../../components/Logo.js';
 import { DiagonalBackdrop } from '../../components/people/DiagonalBackdrop.js';
@@ -31,7 +32,7 @@ function useAndroidBackButton(onPress) {
 export function SignInLayout({
   title,
   message,
-  icon: Icon,
+  icon,
   hasBackButton = false,
   onClose,
   footer,
@@ -68,12 +69,8 @@ export function SignInLayout({
           />
         </View>
         <View style={[styles.card, { backgroundColor: colors.surface }]}>
-          {Icon && (
-            <View style={[styles.iconCircle, { backgroundColor: colors.primarySubtle }]}>
-              <Icon size={28} color={colors.primaryText} />
-            </View>
-          )}
-          <View aria-live="polite" style={styles.heading}>
+          {icon && <IconBadge icon={icon} />}
+          <View style={styles.heading}>
             <AppText role="heading" variant="title">
               {title}
             </AppText>
@@ -104,6 +101,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.photo,
     ...shadows.floating,
   },
-  iconCircle: { alignSelf: 'flex-start', padding: 14, borderRadius: radii.pill },
   heading: { gap: spacing.xs, marginBottom: spacing.xs },
 });

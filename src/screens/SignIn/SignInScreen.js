@@ -2,11 +2,12 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
+import { ErrorText } from '../../components/ErrorText.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { useApi } from '../../hooks/useServices.js';
 import { spacing } from '../../styles/tokens.js';
 import { EmailField } from './EmailField.js';
-import { FormError } from './FormError.js';
 import { PasswordField } from './PasswordField.js';
 import { SignInLayout } from './SignInLayout.js';
 import { useAccountForm } from './useAccountForm.js';
@@ -22,6 +23,7 @@ const CONFIRMATION_TEXTS = {
 export function SignInScreen({ navigation, route }) {
   const { shouldReturn, confirmEmail } = route.params ?? {};
   const api = useApi();
+  const isNarrowScreen = useIsNarrowScreen();
   const { finishSignIn } = useSignInFlow();
   const form = useAccountForm({ email: confirmEmail ?? '', password: '' }, async (credentials) =>
     finishSignIn(await api.auth.signIn(credentials)),
@@ -57,10 +59,10 @@ export function SignInScreen({ navigation, route }) {
         onSubmitEditing={form.submitForm}
         action={{ label: 'Forgot it?', onPress: () => openWithEmail('ResetPassword') }}
       />
-      <FormError message={form.formErrorMessage} />
+      <ErrorText message={form.formErrorMessage} />
       <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submitForm} />
       <Button
-        label="E-mail me a sign-in link"
+        label={isNarrowScreen ? 'E-mail me a link' : 'E-mail me a sign-in link'}
         icon={WandSparkles}
         variant="secondary"
         style={styles.linkButton}

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_AGE_YEARS } from '../../../functions/shared/accounts.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
+import { ErrorText } from '../../components/ErrorText.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useTheme } from '../../styles/theme.js';
 import { spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens.js';
-import { FormError } from './FormError.js';
 
 const AGREEMENT = `I’m ${MIN_AGE_YEARS} or older, and I accept the terms and the privacy policy`;
 const RULES = { required: 'Accept the terms to continue.' };
@@ -38,6 +38,7 @@ export function TermsField({ control }) {
           {AGREEMENT}
         </AppText>
       </Touchable>
+      <ErrorText message={fieldState.error?.message} style={styles.error} />
       <View style={styles.links}>
         <Button
           label="Terms of use"
@@ -52,7 +53,6 @@ export function TermsField({ control }) {
           onPress={() => navigation.navigate('PrivacyPolicy')}
         />
       </View>
-      <FormError message={fieldState.error?.message} />
     </View>
   );
 }
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     borderRadius: 7,
   },
   agreement: { flex: 1 },
+  error: { marginLeft: spacing.xxl + spacing.xs },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginLeft: spacing.xxl },
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { CodedError, ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
 import { setAccount } from '../../store/sessionSlice.js';
@@ -85,6 +86,19 @@ describe('signing in', () => {
     expect(navigation.getCurrentRoute().name).toBe('LibraryPicker');
   });
 
+  it('announces a wrong password to a screen reader', async () => {
+    const auth = { signIn: createFailure(ErrorCode.INVALID_CREDENTIALS) };
+    await openRoutes({ SignIn: {} }, { auth });
+
+    await submitSignIn();
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        'Wrong e-mail or password.',
+      ),
+    );
+  });
+
   it('does not interrupt editing that began while the request was pending', async () => {
     let resolveSignIn;
     const signIn = () => new Promise((resolve) => (resolveSignIn = resolve));
@@ -97,7 +111,7 @@ describe('signing in', () => {
     expect(navigation.getCurrentRoute().name).toBe('LibraryPicker');
   });
 
-  it('asks for a name when the login has no profile', async () => {
+  it('opens FinishProfile when the login has no profile', async () => {
     await openRoutes({ SignIn: {} }, { users: { getSummary: async () => null } });
     await submitSignIn();
     expect(await screen.findByText('Finish your profile')).toBeOnTheScreen();
@@ -150,7 +164,7 @@ describe('opening a sign-in link', () => {
     expect(await screen.findByText(/link has expired/)).toBeOnTheScreen();
   });
 
-  it('does not switch the account of a signed-in user without asking', async () => {
+  it('does not switch the account of a signed-in user without a confirmation', async () => {
     const auth = { redeemSignInLink: jest.fn() };
     await openRoutes({ SignInLink: { code: 'abc' } }, { auth, userId: 'maya' });
 

@@ -22,7 +22,7 @@ export function useSignInFlow() {
   }
 
   async function finishSignIn(userId, { toastText } = {}) {
-    // If this read fails, useProfileGate repeats the check once the server answers.
+    // If this read fails, useProfileGate repeats the check once the server responds.
     const summary = await api.users.getSummary(userId).catch(() => undefined);
     if (summary === null && !isScreenClosed()) {
       // SignIn stays on the stack because leaveFlow reads its parameters.

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../styles/theme.js';
-import { spacing } from '../../styles/tokens.js';
-import { Button } from '../Button.js';
+import { useTheme } from '../styles/theme.js';
+import { spacing } from '../styles/tokens.js';
+import { Button } from './Button.js';
 
 /** A form's main button. It stays at the bottom of the screen, or above the keyboard. */
 export function SubmitBar(buttonProps) {

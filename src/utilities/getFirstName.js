@@ -1,0 +1,3 @@
+export function getFirstName(displayName) {
+  return displayName.split(' ')[0];
+}
