@@ -1,17 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
 import { SEED_ALBUMS } from '../../dev/seed/albums.js';
+import { readPhoto } from '../../dev/seed/photos.js';
 import { SEED_POSTS } from '../../dev/seed/posts.js';
-import { openPhoto } from '../support/browserPhotoLibrary.js';
+import { getAvatarKey } from '../../functions/shared/mediaKeys.js';
 import { tapMenuAction } from '../support/browserMenu.js';
+import { openPhoto } from '../support/browserPhotoLibrary.js';
+import { captureMail } from '../support/captureMail.js';
+import { createSamplePost } from '../support/createSamplePost.js';
 import { backend, getServerUrl } from '../support/emulatorBackend.js';
 import {
   addAlbumMember,
   createFriendship,
   createTestAlbum,
   createTestComment,
-  createTestPost,
   createTestUser,
 } from '../support/factories.js';
 import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
@@ -21,10 +23,28 @@ function createNamedUsers(...displayNames) {
   return Promise.all(displayNames.map((displayName) => createTestUser(backend, { displayName })));
 }
 
-async function createSamplePost(owner, photoName, options) {
-  const bytes = await readFile(`dev/sample-photos/${photoName}.jpg`);
-  return createTestPost(owner, { bytes, ...options });
+async function setAvatar(user, photoName) {
+  const avatarKey = getAvatarKey(user.id, randomUUID());
+  await user.upload(avatarKey, await readPhoto(photoName));
+  await user.call('accounts.updateProfile', { avatarKey });
 }
+
+test('activity with the longest texts', async ({ page }) => {
+  const [user, friend] = await createNamedUsers(
+    'Noor Haddad',
+    'Bartholomew Featherstonehaugh-Villanueva',
+  );
+  const albumId = await createTestAlbum(friend, {
+    title: 'Every harbor, lighthouse and fishing village between Porto and Finisterre, 2026',
+  });
+  await addAlbumMember(friend, albumId, user);
+  const postId = await createSamplePost(user, 'sunset');
+  await createTestComment(friend, postId, 'The light on that ridge is unreal. '.repeat(28));
+  await signIn(page, user);
+  await getControl(page, 'Activity, unread').tap();
+  await expect(page.getByText('commented:')).toBeVisible();
+  await captureScreen(page, 'activity-longest', { hasSmallVariant: true });
+});
 
 test('activity', async ({ page }) => {
   const [user, albumOwner, commenter, requester] = await createNamedUsers(
@@ -38,6 +58,8 @@ test('activity', async ({ page }) => {
   await expect(page.getByText('No activity yet')).toBeVisible();
   await captureScreen(page, 'activity-empty');
 
+  await setAvatar(albumOwner, 'summit');
+  await setAvatar(commenter, 'dandelions');
   await createFriendship(commenter, user);
   const albumId = await createTestAlbum(albumOwner, { title: 'Autumn hikes' });
   await addAlbumMember(albumOwner, albumId, user);
@@ -81,6 +103,11 @@ test('sending an album link by e-mail', async ({ page }) => {
   await signIn(page, TEST_ACCOUNTS.maya);
   await openMailScreen();
   await captureScreen(page, 'mail-album');
+
+  await getControl(page, 'To', 'textbox').fill('june@example.com');
+  await getControl(page, 'Send').tap();
+  await expect(page.getByText('Sent to june@example.com')).toBeVisible();
+  await captureMail(page, 'june@example.com', 'mail-received-album');
 });
 
 test('sending by e-mail', async ({ page }) => {
@@ -108,10 +135,7 @@ test('sending by e-mail', async ({ page }) => {
   await getControl(page, 'Retry').tap();
   await expect(page.getByText(`Sent to ${address}`)).toBeVisible();
 
-  const [message] = await (await fetch(`${getServerUrl('inbox')}/messages?to=${address}`)).json();
-  await page.goto('about:blank');
-  await page.setContent(message.html);
-  await captureScreen(page, 'mail-received');
+  await captureMail(page, address, 'mail-received');
 });
 
 test('a post whose e-mail failed', async ({ page }) => {

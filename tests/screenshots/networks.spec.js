@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { FAKE_APP_PASSWORD } from '../../dev/networks/hosts.js';
-import { captureWithText } from '../support/captureWithText.js';
 import { tapMenuAction } from '../support/browserMenu.js';
+import { captureWithText } from '../support/captureWithText.js';
+import { createSamplePost } from '../support/createSamplePost.js';
 import { backend } from '../support/emulatorBackend.js';
-import { createTestPost, createTestUser } from '../support/factories.js';
+import { createTestUser } from '../support/factories.js';
 import { createNetworkAccount } from '../support/networkAccounts.js';
 import { captureScreen, getControl, signIn, test } from '../support/playwright.js';
 import { updateAsAdmin } from '../support/updateAsAdmin.js';
@@ -63,8 +63,7 @@ test('cross-post statuses', async ({ page }) => {
   for (const account of accounts) await account.linkToUser(user);
   await blueskyAccount.revokeTokens();
   await pixelfedAccount.setFault('outage');
-  const postId = await createTestPost(user, {
-    bytes: await readFile('dev/sample-photos/dandelions.jpg'),
+  const postId = await createSamplePost(user, 'dandelions', {
     caption: 'A whole field of wishes.',
     networks: ['mastodon', 'bluesky'],
   });

@@ -13,6 +13,7 @@ const WITH_SMALL = { hasSmallVariant: true };
 
 const searchPeople = (page, text) => page.getByLabel('Find people by name').fill(text);
 const tapRow = (page, text) => page.getByRole('button', { name: text }).last().tap();
+const openFriendList = (page) => tapRow(page, /^\d+ friends?$/);
 
 function failNextAction(page, errorCode) {
   const json = { error: { status: 'FAILED_PRECONDITION', details: { errorCode } } };
@@ -26,6 +27,10 @@ test('friends and profiles', async ({ page, context }) => {
 
   await tapRow(page, maximiliana.displayName);
   await captureWithText(page, '1 public album', 'profile-longest', WITH_SMALL);
+  await captureMenu(page, 'profile-menu', () => getControl(page, 'More options').tap());
+  await tapMenuAction(page, 'Block');
+  await captureWithText(page, 'We won’t notify them', 'profile-block-longest', WITH_SMALL);
+  await getControl(page, 'Cancel').tap();
   await getControl(page, 'Back').tap();
   await failNextAction(page, ErrorCode.INTERNAL);
   await tapRow(page, ken.displayName);
@@ -38,7 +43,11 @@ test('friends and profiles', async ({ page, context }) => {
   await tapRow(page, 'Unfriend');
   await captureWithText(page, 'Unfriend Ken Sato?', 'profile-unfriend');
   await getControl(page, 'Cancel').tap();
-  await tapRow(page, /^\d+ friends?$/);
+  await failNextAction(page, ErrorCode.NOT_FOUND);
+  await openFriendList(page);
+  await captureWithText(page, 'This list is private', 'friend-list-private');
+  await getControl(page, 'Back').tap();
+  await openFriendList(page);
   await captureWithText(page, maya.displayName, 'friend-list-default');
   await getControl(page, 'Back').tap();
   await getControl(page, 'Back').tap();
@@ -65,7 +74,7 @@ test('friends and profiles', async ({ page, context }) => {
   await captureWithText(page, 'No connection', 'friends-offline');
   await getControl(page, 'Clear search').tap();
   await tapRow(page, ken.displayName);
-  await captureWithText(page, 'No connection', 'profile-offline');
+  await captureWithText(page, 'Their albums didn’t load', 'profile-offline');
 
   for (const label of ['Back', 'Your profile', 'Settings']) await getControl(page, label).tap();
   await captureWithText(page, 'Reconnect to change your account', 'settings-offline');
@@ -81,13 +90,16 @@ test('a new account', async ({ page, otherPage }) => {
     email: 'noor@example.com',
     emailVerified: false,
   });
-  const otherUser = await createTestUser(backend, { displayName: 'Milo Brandt' });
+  const otherUser = await createTestUser(backend, { displayName: 'Mina Costa' });
   await signIn(page, user);
   await getControl(page, 'Friends', 'tab').tap();
   await captureWithText(page, 'No friends yet', 'friends-empty');
 
   await user.call('friendships.sendRequest', { userId: otherUser.id });
   await captureWithText(page, otherUser.displayName, 'friends-sent-request');
+  await tapRow(page, otherUser.displayName);
+  await captureWithText(page, 'No public albums yet', 'profile-requested');
+  await getControl(page, 'Back').tap();
   await searchPeople(page, 'm');
   await captureWithText(page, 'Add friend', 'friends-search', WITH_SMALL);
   await searchPeople(page, 'sato');
@@ -97,6 +109,11 @@ test('a new account', async ({ page, otherPage }) => {
 
   await getControl(page, 'Your profile').tap();
   await captureWithText(page, 'Everything you post', 'profile-own-empty');
+  await getControl(page, 'Public albums', 'radio').tap();
+  await captureWithText(page, 'No public albums', 'profile-own-albums-empty');
+  await openFriendList(page);
+  await captureWithText(page, 'New friends will be listed', 'friend-list-empty');
+  await getControl(page, 'Back').tap();
   await getControl(page, 'Edit profile').tap();
   await setPermission(page, 'library', false);
   await getControl(page, 'Add a photo').tap();
@@ -106,10 +123,15 @@ test('a new account', async ({ page, otherPage }) => {
   await getControl(page, 'Add a photo').tap();
   await chooseSamplePhoto(page, 'dandelions');
   await captureWithText(page, 'Change photo', 'edit-profile-default', WITH_SMALL);
+  await getControl(page, 'Your name', 'textbox').fill(`${maximiliana.displayName}, Esq.`);
+  await getControl(page, 'Save name').tap();
+  await captureScreen(page, 'edit-profile-error');
   await getControl(page, 'Back').tap();
+  await captureWithText(page, 'Discard changes?', 'edit-profile-discard');
+  await getControl(page, 'Discard').tap();
   await getControl(page, 'Settings').tap();
   await tapRow(page, 'Who sees my profile');
-  await captureWithText(page, 'Only me', 'settings-visibility');
+  await captureWithText(page, 'Only me', 'settings-visibility', WITH_SMALL);
   await page.getByText('Only me').tap();
   await getControl(page, 'Blocked people').tap();
   await captureWithText(page, 'No one is blocked', 'blocked-people-empty');
@@ -140,6 +162,8 @@ test('a new account', async ({ page, otherPage }) => {
   await captureWithText(otherPage, 'Profile unavailable', 'profile-blocked');
   await getControl(otherPage, 'Blocked people').tap();
   await captureWithText(otherPage, 'Unblocking doesn’t', 'blocked-people-default');
+  await getControl(otherPage, 'Unblock').tap();
+  await captureWithText(otherPage, 'Unblock Noor Haddad?', 'blocked-people-unblock');
 
   await Promise.all([user, otherUser].map((client) => client.call('accounts.delete')));
 });
@@ -151,6 +175,8 @@ test('settings while the server is unreachable', async ({ page }) => {
   for (const label of ['Your profile', 'Settings']) await getControl(page, label).tap();
   await captureWithText(page, 'Blocked people', 'settings-loading');
   await captureWithText(page, 'Your settings didn’t load', 'settings-error');
+  await getControl(page, 'Blocked people').tap();
+  await captureWithText(page, 'No connection', 'blocked-people-error');
 });
 
 test('signed out', async ({ page }) => {

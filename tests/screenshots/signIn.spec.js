@@ -1,4 +1,5 @@
 import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
+import { captureMail } from '../support/captureMail.js';
 import { captureWithText } from '../support/captureWithText.js';
 import { backend, getServerUrl } from '../support/emulatorBackend.js';
 import { createTestUser } from '../support/factories.js';
@@ -41,6 +42,7 @@ test('sign-in link for a new address', async ({ page }) => {
   await captureWithText(page, 'Check your inbox', 'check-inbox-default');
 
   const linkPath = await findMailedLinkPath(email);
+  await captureMail(page, email, 'mail-received-sign-in');
   await page.goto(getServerUrl('inbox'));
   await captureScreen(page, 'development-inbox-default');
   await page.goto(`${backend.url}/web/${linkPath}`);
@@ -64,6 +66,11 @@ test('sign-in link for a new address', async ({ page }) => {
 
 test('new password and verification', async ({ page }) => {
   const user = await createTestUser(backend, { email: createAddress('pia'), emailVerified: false });
+  await user.call('accounts.requestVerification');
+  await captureMail(page, user.email, 'mail-received-verification');
+  await page.goto(`${backend.url}/web/${await findMailedLinkPath(user.email)}`);
+  await captureScreen(page, 'verify-email-page-default');
+
   await page.goto('/verify-email?code=unknown');
   await captureWithText(page, 'Sign in first', 'verify-email-signed-out');
   await getControl(page, 'Sign in').tap();

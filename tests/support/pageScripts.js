@@ -25,12 +25,14 @@ export function applyFontScale(fontScale) {
 
 /** Waits until images have loaded and `sampleCount` samples of the DOM are equal, or for 3 seconds. */
 export async function waitForStableDom(sampleCount) {
+  // A skeleton's opacity never stops changing.
+  const getHtml = () => document.body.innerHTML.replace(/<div[^>]*"skeleton"[^>]*>/g, '');
   const deadline = performance.now() + 3000;
   let stableCount = 0;
-  let previousHtml = document.body.innerHTML;
+  let previousHtml = getHtml();
   while (stableCount < sampleCount && performance.now() < deadline) {
     await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 100));
-    const html = document.body.innerHTML;
+    const html = getHtml();
     const isStable = html === previousHtml && [...document.images].every((image) => image.complete);
     stableCount = isStable ? stableCount + 1 : 0;
     previousHtml = html;
@@ -76,5 +78,6 @@ export function findControlFaults() {
   return [...document.querySelectorAll(`:is(#root, [aria-modal]) :is(${selector})`)]
     .filter((control) => control.checkVisibility({ visibilityProperty: true }))
     .filter((control) => !control.closest('[aria-hidden="true"], .pigeon-overlays'))
+    .filter((control) => window.findNativeProp(control, 'importantForAccessibility') !== 'no')
     .flatMap(findFaults);
 }

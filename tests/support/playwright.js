@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { MAX_FONT_SCALE } from '../../src/styles/tokens.js';
 import {
   applyFontScale,
@@ -58,10 +59,21 @@ export async function signIn(page, { email, password }) {
   await expect(getControl(page, 'Your profile')).toBeVisible();
 }
 
+/** Uses Chromium's fast PNG encoder, for which `page.screenshot` has no option. */
+async function capturePng(page) {
+  // Each DevTools session captures with its own device metrics.
+  const { deviceScaleFactor } = baseTest.info().project.use;
+  const metrics = { ...page.viewportSize(), deviceScaleFactor, mobile: true };
+  await sendDevToolsCommand(page, 'Emulation.setDeviceMetricsOverride', metrics);
+  const png = await sendDevToolsCommand(page, 'Page.captureScreenshot', { optimizeForSpeed: true });
+  return Buffer.from(png.data, 'base64');
+}
+
 /** `sampleCount` is the number of equal DOM samples, 100 ms apart, to wait for. */
 export async function saveScreenshot(page, fileName, { sampleCount = 3 } = {}) {
   await page.evaluate(waitForStableDom, sampleCount);
-  await page.screenshot({ path: `screenshots/${fileName}.png`, animations: 'disabled' });
+  await mkdir('screenshots', { recursive: true });
+  await writeFile(`screenshots/${fileName}.png`, await capturePng(page));
   expect.soft(await page.evaluate(findControlFaults), `Controls in ${fileName}`).toEqual([]);
 }
 
