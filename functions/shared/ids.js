@@ -1,2 +1,8 @@
 /** Excludes `/`, which separates path segments, and `_`, which joins compound document ids. */
 export const ID_PATTERN = '[A-Za-z0-9-]{1,64}';
+
+const WHOLE_ID_PATTERN = new RegExp(`^${ID_PATTERN}$`);
+
+export function isValidId(text) {
+  return WHOLE_ID_PATTERN.test(text);
+}

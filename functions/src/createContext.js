@@ -2,7 +2,6 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createCloudTaskQueue } from './framework/cloudTaskQueue.js';
-import { tasks } from './registry.js';
 
 /**
  * Returns the first argument of every action, task and route: the Firebase clients and the
@@ -18,6 +17,7 @@ export function createContext(services) {
 
     /** Runs a task within the current request. If it fails, the queue completes it later. */
     async runTask(name, payload) {
+      const { tasks } = await import('./taskRegistry.js');
       try {
         await tasks[name](context, payload);
       } catch (error) {

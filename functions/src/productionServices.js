@@ -22,7 +22,7 @@ export const SECRET_NAMES = [
   'NETWORK_TOKEN_SECRET',
 ];
 
-/** `getSetting(name)` returns the value of one of the settings and secrets above. */
+/** `getSetting(name)` returns a setting or secret above, or the optional `APP_STORE_URL`. */
 export function createProductionServices(getSetting) {
   return {
     blobStore: createS3BlobStore({
@@ -40,6 +40,7 @@ export function createProductionServices(getSetting) {
       operatorEmail: getSetting('OPERATOR_EMAIL'),
       tokenSecret: getSetting('NETWORK_TOKEN_SECRET'),
       appLinks: {
+        appStoreUrl: getSetting('APP_STORE_URL'),
         iosAppId: getSetting('IOS_APP_ID'),
         androidPackage: getSetting('ANDROID_PACKAGE'),
         androidFingerprints: getSetting('ANDROID_FINGERPRINTS')

@@ -2,7 +2,7 @@ import { before, describe, it } from 'node:test';
 import { expect } from 'expect';
 import { setUpBackend } from '../support/functionsHarness.js';
 import { dispatchAction } from '../../functions/src/framework/dispatchAction.js';
-import { actions } from '../../functions/src/registry.js';
+import { actions } from '../../functions/src/actionRegistry.js';
 import {
   addAlbumMember,
   createJpeg,

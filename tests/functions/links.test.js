@@ -106,8 +106,21 @@ describe('link pages', () => {
     expect(html).not.toContain('<script');
   });
 
-  for (const path of ['albums/a%2Fmembers%2Fb', 'photos/%3Cscript%3E', 'photos/%E0%A4%A']) {
-    it(`answers the malformed link ${path} with an error page`, async () => {
+  it('links to Google Play for a visitor without the app', async () => {
+    expect(await readPage('photos/absent')).toContain(
+      'https://play.google.com/store/apps/details?id&#x3D;com.example.dapple',
+    );
+  });
+
+  it('responds with an error page when the blob store fails', async (test) => {
+    const postId = await createTestPost(owner, { visibility: 'public' });
+    test.mock.method(backend.blobStore, 'get', () => Promise.reject(new Error('timeout')));
+
+    expect(await readPage(`photos/${postId}/preview.jpg`)).toContain('Something went wrong');
+  });
+
+  for (const path of ['albums/a%2Fmembers%2Fb', 'photos/%3Cscript%3E', 'photos/%E0%A4%A', 'phot']) {
+    it(`responds to the malformed link ${path} with an error page`, async () => {
       const response = await requestPath(path);
 
       expect(response.status).toBe(404);

@@ -1,7 +1,7 @@
 import { canRead, getBaseAudienceKeys } from '../../shared/audience.js';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
+import { isValidId } from '../../shared/ids.js';
 import { getDocument } from '../framework/documents.js';
-import { idSchema } from '../framework/schemas.js';
 import { getAccessGrants } from './accessGrants.js';
 
 // `viewerId` is null for a signed-out reader. A missing item and a forbidden item give the same
@@ -19,7 +19,7 @@ export function createNotFoundError(path) {
 }
 
 async function findReadableItem(context, viewerId, collectionId, itemId) {
-  if (!idSchema.safeParse(itemId).success) return null;
+  if (!isValidId(itemId)) return null;
   const item = await getDocument(context.firestore.doc(`${collectionId}/${itemId}`));
   return (await canViewItem(context, viewerId, item)) ? item : null;
 }

@@ -7,9 +7,10 @@ import {
   VERIFY_EMAIL_PATH_PATTERN,
 } from '../../shared/links.js';
 import { sendPage } from '../links/renderPage.js';
+import { getStoreLinks } from '../links/storeLinks.js';
 
 /** The page only hands the code to the app, so a mail scanner that fetches it redeems nothing. */
-function createLandingHandler(title, getPath) {
+function createLandingHandler(context, title, getPath) {
   return (request, response) => {
     const { code } = request.query;
     if (typeof code !== 'string' || code === '') {
@@ -24,15 +25,19 @@ function createLandingHandler(title, getPath) {
       message:
         'Tap the button on the phone where you use Dapple. On a computer? Open the same e-mail on your phone.',
       action: { label: 'Open Dapple', url: getAppLink(getPath(code)) },
+      storeLinks: getStoreLinks(context.config.appLinks),
     });
   };
 }
 
-export function createRouter() {
+export function createAccountRouter(context) {
   return Router()
-    .get(`/${SIGN_IN_PATH_PATTERN}`, createLandingHandler('Finish signing in', getSignInPath))
+    .get(
+      `/${SIGN_IN_PATH_PATTERN}`,
+      createLandingHandler(context, 'Finish signing in', getSignInPath),
+    )
     .get(
       `/${VERIFY_EMAIL_PATH_PATTERN}`,
-      createLandingHandler('Confirm your e-mail', getVerifyEmailPath),
+      createLandingHandler(context, 'Confirm your e-mail', getVerifyEmailPath),
     );
 }

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { ID_PATTERN } from '../../shared/ids.js';
+import { isValidId } from '../../shared/ids.js';
 import { MAX_PLACE_NAME_LENGTH } from '../../shared/limits.js';
 import { countGraphemes } from '../../shared/text.js';
 
 // The longest emoji sequence has 15 UTF-16 code units. This bounds runs of combining marks.
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
 
-export const idSchema = z.string().regex(new RegExp(`^${ID_PATTERN}$`));
+export const idSchema = z.string().refine(isValidId, 'is not a valid id');
 
 /** Returns a schema for trimmed text of at most `maxLength` grapheme clusters. */
 export function createTextSchema(maxLength, { isRequired = false } = {}) {

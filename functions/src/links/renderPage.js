@@ -16,7 +16,7 @@ const PAGE_HEADERS = {
 /**
  * Returns the HTML of `page`, whose values are all plain text:
  * `{ title, byline?, message?, imageUrls?, action?: { label, url },
- * preview?: { url, description, imageUrl? } }`.
+ * storeLinks?: [{ label, url }], preview?: { url, description, imageUrl? } }`.
  */
 function renderPage(page) {
   return `<!doctype html>\n${renderTemplate({ ...page, styleElement })}`;

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { isValidId } from '../../shared/ids.js';
 import {
   ALBUM_PATH_PATTERN,
   getAlbumPath,
@@ -8,39 +9,32 @@ import {
   PHOTO_PATH_PATTERN,
 } from '../../shared/links.js';
 import { findReadablePost } from '../access/readAccess.js';
-import { idSchema } from '../framework/schemas.js';
 import { getAndroidAssociation, getAppleAssociation } from './appAssociations.js';
-import { createFontRouter } from './fontRouter.js';
 import { PREVIEW_IMAGE_NAME, renderPreviewImage } from './previewImage.js';
 import { findAlbumPreview, findPhotoPreview } from './publicPreviews.js';
 import { sendPage } from './renderPage.js';
+import { getStoreLinks } from './storeLinks.js';
 
-function validateId(request, response, next, id) {
-  next(idSchema.safeParse(id).success ? undefined : new URIError('the path has an invalid id'));
-}
-
-// Express also raises a URIError, for a path with broken percent-encoding.
-function sendMalformedLinkPage(error, request, response, next) {
-  if (!(error instanceof URIError)) return next(error);
-  return sendPage(response.status(404), {
-    title: 'This link is incomplete',
-    message: 'Check that you copied all of it, or ask for a new one.',
-  });
+function skipRouteWithInvalidId(request, response, next, id) {
+  next(isValidId(id) ? undefined : 'route');
 }
 
 /** A missing item and a non-public item both have a null `preview`, and so the same page. */
 function getItemPage(context, { itemName, path, preview }) {
   const action = { label: 'Open in Dapple', url: getAppLink(path) };
+  const storeLinks = getStoreLinks(context.config.appLinks);
   if (!preview) {
     return {
       title: `Open this ${itemName} in Dapple`,
       message: 'Only the people it was shared with can see it.',
       action,
+      storeLinks,
     };
   }
   return {
     ...preview,
     action,
+    storeLinks,
     preview: {
       url: getWebLink(context.config.webUrl, path),
       description: preview.message || `See this ${itemName} on Dapple.`,
@@ -49,10 +43,10 @@ function getItemPage(context, { itemName, path, preview }) {
   };
 }
 
-export function createRouter(context) {
+export function createLinkRouter(context) {
   const router = Router();
-  router.param('postId', validateId);
-  router.param('albumId', validateId);
+  router.param('postId', skipRouteWithInvalidId);
+  router.param('albumId', skipRouteWithInvalidId);
 
   router.get(`/${PHOTO_PATH_PATTERN}`, async ({ params: { postId } }, response) => {
     const preview = await findPhotoPreview(context, postId);
@@ -85,5 +79,5 @@ export function createRouter(context) {
     response.json(getAndroidAssociation(context.config.appLinks));
   });
 
-  return router.use(createFontRouter(), sendMalformedLinkPage);
+  return router;
 }
