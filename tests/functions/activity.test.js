@@ -70,6 +70,14 @@ describe('activity', () => {
     expect(await readNotifications(owner, 'friendAccepted')).toMatchObject([{ isRead: true }]);
   });
 
+  it('leaves the friendship unread for a user who accepted it automatically', async () => {
+    const addressee = await createTestUser(backend, { autoAcceptFriends: true });
+
+    await owner.call('friendships.sendRequest', { userId: addressee.id });
+
+    expect(await readNotifications(addressee, 'friendAccepted')).toMatchObject([{ isRead: false }]);
+  });
+
   it('keeps a read notification read when the like is repeated', async () => {
     const postId = await createTestPost(owner);
     await friend.call('posts.setLike', { postId, isLiked: true });

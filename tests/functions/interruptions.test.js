@@ -64,6 +64,15 @@ describe('a request that is killed after its first transaction', () => {
     expect(await backend.blobStore.list(`posts/${owner.id}/`)).toEqual([]);
   });
 
+  it('still backfills the feed of a friend whom it accepts', async (test) => {
+    const [requester] = await createTestUsers(backend, 1);
+    const friendsPostId = await createTestPost(owner);
+    await requester.call('friendships.sendRequest', { userId: owner.id });
+    await backend.runTasks();
+    await runKilledRequest(test, 'friendships.acceptRequest', { userId: requester.id });
+    expect(await readFeedPostIds(backend, requester)).toEqual([friendsPostId]);
+  });
+
   it('still applies a feed rule to earlier posts', async (test) => {
     const input = { userId: member.id, rule: 'receiveOnly' };
     await runKilledRequest(test, 'friendships.setFeedRule', input);

@@ -1,5 +1,5 @@
-import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
-import { hasStatus } from '../framework/documents.js';
+import { FieldValue } from 'firebase-admin/firestore';
+import { GrpcStatus, hasStatus } from '../framework/documents.js';
 
 /** `keyParts` identify the event, so a repeated event addresses the same document. */
 export function getNotificationReference(context, userId, keyParts) {
@@ -11,8 +11,14 @@ function getNotificationFields(fields) {
   return { isRead: false, ...fields, createdAt: FieldValue.serverTimestamp() };
 }
 
+/** `writer` is the batch or transaction that stores the event. The actor is not notified. */
+export function writeNotification(context, writer, { userId, keyParts, ...fields }) {
+  if (userId === fields.actorId) return;
+  writer.set(getNotificationReference(context, userId, keyParts), getNotificationFields(fields));
+}
+
 /** Awaits `writeDocument(writer, reference)` for the notification of each user. */
-async function writeNotifications(context, userIds, keyParts, writeDocument) {
+async function writeInBulk(context, userIds, keyParts, writeDocument) {
   const writer = context.firestore.bulkWriter();
   const writes = userIds.map((userId) =>
     writeDocument(writer, getNotificationReference(context, userId, keyParts)),
@@ -23,7 +29,7 @@ async function writeNotifications(context, userIds, keyParts, writeDocument) {
 /** Notifies each user but the actor. A notification that already exists keeps its read state. */
 export function createNotifications(context, userIds, keyParts, fields) {
   const recipientIds = userIds.filter((userId) => userId !== fields.actorId);
-  return writeNotifications(context, recipientIds, keyParts, (writer, reference) =>
+  return writeInBulk(context, recipientIds, keyParts, (writer, reference) =>
     writer.create(reference, getNotificationFields(fields)).catch((error) => {
       if (!hasStatus(error, GrpcStatus.ALREADY_EXISTS)) throw error;
     }),
@@ -32,7 +38,7 @@ export function createNotifications(context, userIds, keyParts, fields) {
 
 /** Merges `fields` into each user's notification, which becomes the newest and unread. */
 export function mergeNotifications(context, userIds, keyParts, fields) {
-  return writeNotifications(context, userIds, keyParts, (writer, reference) =>
+  return writeInBulk(context, userIds, keyParts, (writer, reference) =>
     writer.set(reference, getNotificationFields(fields), { merge: true }),
   );
 }

@@ -1,56 +1,27 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { NotificationType } from '../../shared/activity.js';
 import { deleteDocuments, forEachPage } from '../framework/documents.js';
-import { createNotifications, getNotificationReference } from './notificationDocuments.js';
+import {
+  createNotifications,
+  getNotificationReference,
+  writeNotification,
+} from './notificationDocuments.js';
 
-const { FRIEND_REQUEST, FRIEND_ACCEPTED, LIKE, COMMENT, ALBUM_INVITATION } = NotificationType;
+const { LIKE, COMMENT, ALBUM_INVITATION } = NotificationType;
 
-function notifyAboutFriendship(context, userId, fields) {
-  return createNotifications(context, [userId], [fields.type, fields.actorId], fields);
-}
-
-function deleteInBothDirections(context, type, { requesterId, addresseeId }) {
-  return Promise.all([
-    getNotificationReference(context, requesterId, [type, addresseeId]).delete(),
-    getNotificationReference(context, addresseeId, [type, requesterId]).delete(),
-  ]);
-}
-
-export async function notifyFriendRequest(context, { requesterId, addresseeId }) {
-  await notifyAboutFriendship(context, addresseeId, { type: FRIEND_REQUEST, actorId: requesterId });
-}
-
-/** Notifies both users. The addressee's notification is unread only after an automatic accept. */
-export async function notifyFriendAccepted(context, { requesterId, addresseeId }) {
-  const type = FRIEND_ACCEPTED;
-  const requestKey = [FRIEND_REQUEST, requesterId];
-  const { exists: isRead } = await getNotificationReference(context, addresseeId, requestKey).get();
-  await Promise.all([
-    notifyAboutFriendship(context, requesterId, { type, actorId: addresseeId }),
-    notifyAboutFriendship(context, addresseeId, { type, actorId: requesterId, isRead }),
-  ]);
-  await deleteInBothDirections(context, FRIEND_REQUEST, { requesterId, addresseeId });
-}
-
-export async function deleteFriendNotifications(context, friendship) {
-  await Promise.all([
-    deleteInBothDirections(context, FRIEND_REQUEST, friendship),
-    deleteInBothDirections(context, FRIEND_ACCEPTED, friendship),
-  ]);
-}
-
-export async function notifyLike(context, { post, actorId }) {
-  const fields = { type: LIKE, actorId, postId: post.id };
-  await createNotifications(context, [post.ownerId], [LIKE, post.id, actorId], fields);
+export function writeLikeNotification(context, batch, { post, actorId }) {
+  const target = { userId: post.ownerId, keyParts: [LIKE, post.id, actorId] };
+  writeNotification(context, batch, { ...target, type: LIKE, actorId, postId: post.id });
 }
 
 export async function deleteLikeNotification(context, { post, actorId }) {
   await getNotificationReference(context, post.ownerId, [LIKE, post.id, actorId]).delete();
 }
 
-export async function notifyComment(context, { post, actorId, commentId }) {
+export function writeCommentNotification(context, batch, { post, actorId, commentId }) {
+  const target = { userId: post.ownerId, keyParts: [COMMENT, commentId] };
   const fields = { type: COMMENT, actorId, postId: post.id, commentId };
-  await createNotifications(context, [post.ownerId], [COMMENT, commentId], fields);
+  writeNotification(context, batch, { ...target, ...fields });
 }
 
 export async function notifyAlbumInvitation(context, { album, actorId, userId }) {

@@ -2,7 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { MAX_COMMENTS_PER_HOUR } from '../../shared/limits.js';
 import { assertNotBlocked, getOwnedItem, getReadablePost } from '../access/readAccess.js';
-import { deleteNotifications, notifyComment } from '../activity/notifications.js';
+import { deleteNotifications, writeCommentNotification } from '../activity/notifications.js';
 import { getDocument } from '../framework/documents.js';
 import { consumeRateLimit, HOUR_MS } from '../framework/rateLimiter.js';
 import { createCountedDocument, deleteCountedDocument } from '../posts/postCounters.js';
@@ -29,7 +29,9 @@ export async function createComment(context, authorId, { commentId, postId, body
   }
 
   await consumeRateLimit(context, COMMENT_RATE_LIMIT, authorId);
-  const isNew = await createCountedDocument(context, {
+  const batch = context.firestore.batch();
+  writeCommentNotification(context, batch, { post, actorId: authorId, commentId });
+  await createCountedDocument(context, batch, {
     reference,
     fields: {
       photoId: postId,
@@ -39,7 +41,6 @@ export async function createComment(context, authorId, { commentId, postId, body
     },
     counterName: 'commentCount',
   });
-  if (isNew) await notifyComment(context, { post, actorId: authorId, commentId });
 }
 
 /** Deletes a comment of any author. */

@@ -5,10 +5,10 @@ import { hasReachedLimit } from '../access/grantLimits.js';
 import { assertNotBlocked } from '../access/readAccess.js';
 import {
   deleteFriendNotifications,
-  notifyFriendAccepted,
-  notifyFriendRequest,
-} from '../activity/notifications.js';
+  writeRequestNotification,
+} from '../activity/friendNotifications.js';
 import { getDocument } from '../framework/documents.js';
+import { commitWithFollowUp, scheduleRepair } from '../framework/followUps.js';
 import { consumeRateLimit, HOUR_MS } from '../framework/rateLimiter.js';
 import {
   getFriendshipReference,
@@ -37,8 +37,12 @@ async function assertBelowFriendLimit(context, transaction, { requesterId, addre
   }
 }
 
+function isPendingFrom(friendship, requesterId) {
+  return friendship?.status === 'pending' && friendship.requesterId === requesterId;
+}
+
 function assertPendingRequest(friendship, { requesterId, addresseeId }) {
-  if (friendship?.status !== 'pending' || friendship.requesterId !== requesterId) {
+  if (!isPendingFrom(friendship, requesterId)) {
     throw new CodedError(
       ErrorCode.NOT_FOUND,
       `no pending request from ${requesterId} to ${addresseeId}`,
@@ -46,12 +50,7 @@ function assertPendingRequest(friendship, { requesterId, addresseeId }) {
   }
 }
 
-async function completeAcceptance(context, { requesterId, addresseeId }) {
-  await context.runTask('feed.syncFriendship', { userId: requesterId, otherUserId: addresseeId });
-  await notifyFriendAccepted(context, { requesterId, addresseeId });
-}
-
-/** Returns `{ requesterId, addresseeId, status }` of the resulting friendship. */
+/** Returns the status of the resulting friendship. */
 function storeRequest(context, request) {
   const { requesterId, addresseeId } = request;
   return context.firestore.runTransaction(async (transaction) => {
@@ -61,67 +60,75 @@ function storeRequest(context, request) {
       getFriendshipReference(context, requesterId, addresseeId),
       transaction,
     );
-    if (friendship?.status === 'accepted') return friendship;
+    if (friendship?.status === 'accepted') return 'accepted';
     await assertBelowFriendLimit(context, transaction, request);
 
-    const isCrossed = friendship?.status === 'pending' && friendship.requesterId === addresseeId;
-    if (isCrossed) {
+    if (isPendingFrom(friendship, addresseeId)) {
       writeFriendshipAcceptance(context, transaction, friendship);
-      return { ...friendship, status: 'accepted' };
+      return 'accepted';
     }
     writePendingFriendship(context, transaction, request);
-    if (!addressee.autoAcceptFriends) return { ...request, status: 'pending' };
-    writeFriendshipAcceptance(context, transaction, request);
-    return { ...request, status: 'accepted' };
+    if (addressee.autoAcceptFriends) {
+      writeFriendshipAcceptance(context, transaction, { ...request, isAutoAccepted: true });
+      return 'accepted';
+    }
+    writeRequestNotification(context, transaction, request);
+    return 'pending';
   });
 }
 
 export async function sendRequest(context, requesterId, addresseeId) {
-  const request = { requesterId, addresseeId };
   // `storeRequest` repeats these checks; here they keep a refused request out of the rate limit.
-  await getOtherUser(context, requesterId, addresseeId);
+  const addressee = await getOtherUser(context, requesterId, addresseeId);
   await assertNotBlocked(context, requesterId, addresseeId);
-  const previous = await getDocument(getFriendshipReference(context, requesterId, addresseeId));
-  const isRepeat = previous?.status === 'pending' && previous.requesterId === requesterId;
-  if (isRepeat || previous?.status === 'accepted') return { status: previous.status };
+  const friendship = await getDocument(getFriendshipReference(context, requesterId, addresseeId));
+  if (friendship?.status === 'accepted' || isPendingFrom(friendship, requesterId)) {
+    return { status: friendship.status };
+  }
   await consumeRateLimit(context, FRIEND_REQUEST_RATE_LIMIT, requesterId);
 
-  const friendship = await storeRequest(context, request);
-  if (friendship.status === 'accepted') await completeAcceptance(context, friendship);
-  else await notifyFriendRequest(context, request);
-  return { status: friendship.status };
-}
-
-/** Awaits `write(transaction, reference)` if `request` is still pending, and throws otherwise. */
-function resolveRequest(context, request, write) {
-  const reference = getFriendshipReference(context, request.requesterId, request.addresseeId);
-  return context.firestore.runTransaction(async (transaction) => {
-    assertPendingRequest(await getDocument(reference, transaction), request);
-    await write(transaction, reference);
-  });
+  const payload = { userId: requesterId, otherUserId: addresseeId };
+  if (addressee.autoAcceptFriends || isPendingFrom(friendship, addresseeId)) {
+    await scheduleRepair(context, 'feed.syncFriendship', payload);
+  }
+  const status = await storeRequest(context, { requesterId, addresseeId });
+  if (status === 'accepted') await context.runTask('feed.syncFriendship', payload);
+  return { status };
 }
 
 export async function acceptRequest(context, addresseeId, requesterId) {
   const request = { requesterId, addresseeId };
-  const friendship = await getDocument(getFriendshipReference(context, requesterId, addresseeId));
+  const reference = getFriendshipReference(context, requesterId, addresseeId);
+  const friendship = await getDocument(reference);
   if (friendship?.status === 'accepted') return;
-  await resolveRequest(context, request, async (transaction) => {
+  assertPendingRequest(friendship, request);
+
+  const payload = { userId: requesterId, otherUserId: addresseeId };
+  await commitWithFollowUp(context, 'feed.syncFriendship', payload, async (transaction) => {
+    assertPendingRequest(await getDocument(reference, transaction), request);
     await assertBelowFriendLimit(context, transaction, request);
     writeFriendshipAcceptance(context, transaction, request);
   });
-  await completeAcceptance(context, request);
 }
 
-export async function declineRequest(context, addresseeId, requesterId) {
-  const request = { requesterId, addresseeId };
-  await resolveRequest(context, request, (transaction, reference) =>
+/** Calls `writeResult(transaction, reference)` if `request` is pending, and throws otherwise. */
+function closeRequest(context, request, writeResult) {
+  const reference = getFriendshipReference(context, request.requesterId, request.addresseeId);
+  return context.firestore.runTransaction(async (transaction) => {
+    assertPendingRequest(await getDocument(reference, transaction), request);
+    writeResult(transaction, reference);
+    deleteFriendNotifications(context, transaction, request);
+  });
+}
+
+export function declineRequest(context, addresseeId, requesterId) {
+  return closeRequest(context, { requesterId, addresseeId }, (transaction, reference) =>
     transaction.update(reference, { status: 'declined' }),
   );
-  await deleteFriendNotifications(context, request);
 }
 
-export async function cancelRequest(context, requesterId, addresseeId) {
-  const request = { requesterId, addresseeId };
-  await resolveRequest(context, request, (transaction, reference) => transaction.delete(reference));
-  await deleteFriendNotifications(context, request);
+export function cancelRequest(context, requesterId, addresseeId) {
+  return closeRequest(context, { requesterId, addresseeId }, (transaction, reference) =>
+    transaction.delete(reference),
+  );
 }

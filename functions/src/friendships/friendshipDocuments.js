@@ -2,6 +2,10 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { getFriendsKey } from '../../shared/audience.js';
 import { getFriendshipId, getOtherUserId, isFeedDelivered } from '../../shared/friendships.js';
 import { grantAudienceKey, revokeAudienceKey, setFeedExclusion } from '../access/accessGrants.js';
+import {
+  deleteFriendNotifications,
+  writeAcceptanceNotifications,
+} from '../activity/friendNotifications.js';
 
 // A friendship and the two users' access grants always change in one transaction.
 
@@ -24,13 +28,16 @@ export function writePendingFriendship(context, transaction, { requesterId, addr
   });
 }
 
-export function writeFriendshipAcceptance(context, transaction, { requesterId, addresseeId }) {
+/** `request` is `{ requesterId, addresseeId, isAutoAccepted? }`. */
+export function writeFriendshipAcceptance(context, transaction, request) {
+  const { requesterId, addresseeId } = request;
   transaction.update(getFriendshipReference(context, requesterId, addresseeId), {
     status: 'accepted',
     acceptedAt: Timestamp.now(),
   });
   grantAudienceKey(context, transaction, requesterId, getFriendsKey(addresseeId));
   grantAudienceKey(context, transaction, addresseeId, getFriendsKey(requesterId));
+  writeAcceptanceNotifications(context, transaction, request);
 }
 
 export function writeFeedRules(context, transaction, friendship, ruleFields) {
@@ -46,6 +53,7 @@ export function writeFeedRules(context, transaction, friendship, ruleFields) {
 
 export function writeFriendshipDeletion(context, transaction, friendship) {
   transaction.delete(getFriendshipReference(context, ...friendship.userIds));
+  deleteFriendNotifications(context, transaction, friendship);
   for (const senderId of friendship.userIds) {
     const readerId = getOtherUserId(friendship, senderId);
     revokeAudienceKey(context, transaction, readerId, getFriendsKey(senderId));

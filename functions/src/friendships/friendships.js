@@ -1,6 +1,5 @@
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { getFeedRuleFields } from '../../shared/friendships.js';
-import { deleteFriendNotifications } from '../activity/notifications.js';
 import { getDocument } from '../framework/documents.js';
 import { commitWithFollowUp } from '../framework/followUps.js';
 import {
@@ -16,7 +15,6 @@ export function createNotFriendsError(userId, otherUserId) {
 /** Deletes the two users' friendship in any status, and what followed from it. */
 export async function deleteFriendship(context, userId, otherUserId) {
   const reference = getFriendshipReference(context, userId, otherUserId);
-  await deleteFriendNotifications(context, { requesterId: userId, addresseeId: otherUserId });
   const payload = { userId, otherUserId };
   await commitWithFollowUp(context, 'feed.syncFriendship', payload, async (transaction) => {
     const friendship = await getDocument(reference, transaction);

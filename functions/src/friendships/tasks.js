@@ -1,4 +1,3 @@
-import { deleteFriendNotifications } from '../activity/notifications.js';
 import { removeUserFromAlbums } from '../albums/removeUserFromAlbums.js';
 import { hasBlocked } from './blocks.js';
 
@@ -8,10 +7,6 @@ export const tasks = {
     if (await hasBlocked(context, blockerId, blockedUserId)) {
       await removeUserFromAlbums(context, { ownerId: blockerId, userId: blockedUserId });
       await removeUserFromAlbums(context, { ownerId: blockedUserId, userId: blockerId });
-      await deleteFriendNotifications(context, {
-        requesterId: blockerId,
-        addresseeId: blockedUserId,
-      });
     }
     await context.runTask('feed.syncFriendship', { userId: blockerId, otherUserId: blockedUserId });
   },

@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { assertNotBlocked, getReadablePost } from '../access/readAccess.js';
-import { deleteLikeNotification, notifyLike } from '../activity/notifications.js';
+import { deleteLikeNotification, writeLikeNotification } from '../activity/notifications.js';
 import { createCountedDocument, deleteCountedDocument } from './postCounters.js';
 
 const getLikeReference = ({ firestore }, postId, userId) =>
@@ -13,12 +13,13 @@ export function deleteLike(context, postId, userId) {
 
 async function createLike(context, post, userId) {
   await assertNotBlocked(context, userId, post.ownerId);
-  const isNew = await createCountedDocument(context, {
+  const batch = context.firestore.batch();
+  writeLikeNotification(context, batch, { post, actorId: userId });
+  await createCountedDocument(context, batch, {
     reference: getLikeReference(context, post.id, userId),
     fields: { photoId: post.id, userId, createdAt: Timestamp.now() },
     counterName: 'likeCount',
   });
-  if (isNew) await notifyLike(context, { post, actorId: userId });
 }
 
 export async function setLike(context, callerId, { postId, isLiked }) {

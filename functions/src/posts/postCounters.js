@@ -5,18 +5,16 @@ import { GrpcStatus, hasStatus } from '../framework/documents.js';
 // A like or comment and its counter change in one batch, whose precondition makes a repeat a no-op.
 // A transaction that read the counter would abort under concurrent likes.
 
-/** Returns false if the document already exists. `fields.photoId` is the post. */
-export async function createCountedDocument({ firestore }, { reference, fields, counterName }) {
-  const postReference = firestore.doc(`posts/${fields.photoId}`);
+/** Commits `batch` with the new document, or nothing if it exists. `fields.photoId` is the post. */
+export async function createCountedDocument(context, batch, { reference, fields, counterName }) {
+  const postReference = context.firestore.doc(`posts/${fields.photoId}`);
   try {
-    await firestore
-      .batch()
+    await batch
       .create(reference, fields)
       .update(postReference, counterName, FieldValue.increment(1))
       .commit();
-    return true;
   } catch (error) {
-    if (hasStatus(error, GrpcStatus.ALREADY_EXISTS)) return false;
+    if (hasStatus(error, GrpcStatus.ALREADY_EXISTS)) return;
     if (hasStatus(error, GrpcStatus.NOT_FOUND)) throw createNotFoundError(postReference.path);
     throw error;
   }
