@@ -52,7 +52,7 @@ describe('consumeRateLimit', () => {
 });
 
 describe('limits', () => {
-  it('accepts upload 1,000 of a day and refuses the next with status 429', async () => {
+  it('limits uploads to exactly 1,000 a day', async () => {
     const user = await createTestUser(backend);
     await consumeRateLimit(backend.context, UPLOAD_RATE_LIMIT, user.id, 999);
     await uploadTestPhoto(user);
@@ -60,7 +60,7 @@ describe('limits', () => {
     expect([response.status, (await response.json()).errorCode]).toEqual([429, 'uploadRateLimit']);
   });
 
-  it('accepts comment 300 of an hour and refuses the next', async () => {
+  it('limits comments to exactly 300 an hour', async () => {
     const user = await createTestUser(backend);
     const postId = await createTestPost(user);
     await consumeRateLimit(backend.context, COMMENT_RATE_LIMIT, user.id, 299);
@@ -68,7 +68,7 @@ describe('limits', () => {
     await expectErrorCode(createTestComment(user, postId), 'commentRateLimit');
   });
 
-  it('accepts friend request 100 of an hour and refuses the next', async () => {
+  it('limits friend requests to exactly 100 an hour', async () => {
     const [user, ...addressees] = await createTestUsers(backend, 3);
     await consumeRateLimit(backend.context, FRIEND_REQUEST_RATE_LIMIT, user.id, 99);
     await user.call('friendships.sendRequest', { userId: addressees[0].id });

@@ -130,19 +130,25 @@ describe('media', () => {
       });
     }
 
-    it('accepts a long edge of 4096 px and refuses 4097 px', async () => {
-      const upload = async (height) =>
-        getUploadResult(owner, getKey(), await createJpeg({ width: 64, height }));
-      expect(await upload(4096)).toEqual([200, undefined]);
-      expect(await upload(4097)).toEqual([413, 'uploadEdgeTooLong']);
-    });
+    for (const [height, status, errorCode] of [
+      [4096, 200],
+      [4097, 413, 'uploadEdgeTooLong'],
+    ]) {
+      it(`responds with status ${status} to a long edge of ${height} px`, async () => {
+        const bytes = await createJpeg({ width: 64, height });
+        expect(await getUploadResult(owner, getKey(), bytes)).toEqual([status, errorCode]);
+      });
+    }
 
-    it('accepts 25 MB and refuses one byte more', async () => {
-      const upload = async (byteCount) =>
-        getUploadResult(owner, getKey(), Buffer.concat([await createJpeg()], byteCount));
-      expect(await upload(25_000_000)).toEqual([200, undefined]);
-      expect(await upload(25_000_001)).toEqual([413, 'uploadTooLarge']);
-    });
+    for (const [byteCount, status, errorCode] of [
+      [25_000_000, 200],
+      [25_000_001, 413, 'uploadTooLarge'],
+    ]) {
+      it(`responds with status ${status} to ${byteCount} bytes`, async () => {
+        const bytes = Buffer.concat([await createJpeg()], byteCount);
+        expect(await getUploadResult(owner, getKey(), bytes)).toEqual([status, errorCode]);
+      });
+    }
 
     it('refuses a signed-out caller', async () => {
       expect(await getUploadResult(backend.signedOutUser, getKey())).toEqual([
@@ -271,6 +277,19 @@ describe('media', () => {
       await owner.call('posts.delete', { postId });
       await runCleanupAfterExpiry('uploads');
       expect(await findStoredReferences(backend, postId)).toEqual([]);
+    });
+
+    it('deletes a replaced avatar whose removal failed', async (test) => {
+      const avatarKey = await uploadAvatar();
+      await owner.call('accounts.updateProfile', { avatarKey });
+      await runCleanupAfterExpiry('avatarUploads');
+      const rejectRemoval = () => Promise.reject(new Error('blob store is unavailable'));
+      test.mock.method(backend.blobStore, 'remove', rejectRemoval, { times: 1 });
+      await expectErrorCode(owner.call('accounts.updateProfile', { avatarKey: null }), 'internal');
+
+      await runCleanupAfterExpiry('avatarUploads');
+
+      expect(await backend.blobStore.get(avatarKey)).toBeNull();
     });
 
     it("deletes expired avatars other than the profile's", async () => {

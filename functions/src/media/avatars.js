@@ -1,13 +1,18 @@
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
+import { isValidId } from '../../shared/ids.js';
 import { getAvatarKey } from '../../shared/mediaKeys.js';
 import { getDocument } from '../framework/documents.js';
 import { consumeRateLimit } from '../framework/rateLimiter.js';
-import { idSchema } from '../framework/schemas.js';
 import { getUploadExpiry, UPLOAD_RATE_LIMIT } from './uploadLimits.js';
 
-/** The record lets cleanup find an avatar that was uploaded but never set on the profile. */
 export function getAvatarUploadReference({ firestore }, avatarKey) {
   return firestore.doc(`avatarUploads/${avatarKey.replaceAll('/', '_')}`);
+}
+
+/** The record lets cleanup find a file that no profile uses. `writer` is a batch or transaction. */
+export function writeAvatarUpload(context, writer, { ownerId, avatarKey }) {
+  const fields = { ownerId, avatarKey, expiresAt: getUploadExpiry() };
+  writer.set(getAvatarUploadReference(context, avatarKey), fields);
 }
 
 /** An existing key is left unchanged, because clients cache an avatar by its key. */
@@ -16,17 +21,15 @@ export async function storeAvatar(context, { ownerId, avatarKey }, bytes) {
   await consumeRateLimit(context, UPLOAD_RATE_LIMIT, ownerId);
   const { encodeAvatar } = await import('./encodeImages.js');
   const avatar = await encodeAvatar(bytes);
-  await getAvatarUploadReference(context, avatarKey).set({
-    ownerId,
-    avatarKey,
-    expiresAt: getUploadExpiry(),
-  });
+  const batch = context.firestore.batch();
+  writeAvatarUpload(context, batch, { ownerId, avatarKey });
+  await batch.commit();
   await context.blobStore.put(avatarKey, avatar);
 }
 
 export async function assertAvatarUploaded({ blobStore }, ownerId, avatarKey) {
   const avatarId = avatarKey.split('/').at(-1);
-  if (!idSchema.safeParse(avatarId).success || avatarKey !== getAvatarKey(ownerId, avatarId)) {
+  if (!isValidId(avatarId) || avatarKey !== getAvatarKey(ownerId, avatarId)) {
     throw new CodedError(ErrorCode.NOT_OWNER, `avatarKey is not an avatar key of user ${ownerId}`);
   }
   if (!(await blobStore.get(avatarKey))) {
