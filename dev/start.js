@@ -84,7 +84,7 @@ function runMetro({ host, port, isLan, signal }) {
   return runCommand(command, { environment, signal });
 }
 
-/** Resolves to true once Metro answers, or to false if `metroExit` settles first. */
+/** Resolves to true once Metro responds, or to false if `metroExit` settles first. */
 async function waitForMetro(port, metroExit) {
   let hasExited = false;
   metroExit.finally(() => {

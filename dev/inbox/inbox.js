@@ -11,7 +11,6 @@ async function parseMessage(stream, envelope) {
     receivedAt: Date.now(),
     from: mail.from?.text ?? '',
     to: envelope.rcptTo.map(({ address }) => address),
-    replyTo: mail.replyTo?.text ?? null,
     subject: mail.subject ?? '',
     text: mail.text ?? '',
     html: mail.html || mail.textAsHtml || '',

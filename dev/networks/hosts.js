@@ -1,4 +1,4 @@
-/** The host names that each fake network answers. The first is the one that it reports. */
+/** The host names that each fake network serves. The first is the one that it reports. */
 export const FAKE_HOSTS = {
   mastodon: ['mastodon.example', 'mastodon.social', 'alias.example'],
   pixelfed: ['pixelfed.example', 'pixelfed.social'],

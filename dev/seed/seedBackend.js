@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getAvatarKey } from '../../functions/shared/mediaKeys.js';
+import { getAvatarKey, getStorageKey } from '../../functions/shared/mediaKeys.js';
 import { getPorts } from '../addresses.js';
 import { createFakeAccount } from '../networks/fakeAccount.js';
 import { TEST_ACCOUNTS } from './accounts.js';
@@ -31,7 +31,7 @@ async function uploadImages(users) {
     await user.upload(avatarKeys[userId], await readAvatar(userId));
   }
   for (const { id, ownerId, photo } of Object.values(SEED_POSTS)) {
-    await users[ownerId].upload(`posts/${ownerId}/${id}`, await readPhoto(photo));
+    await users[ownerId].upload(getStorageKey(ownerId, id), await readPhoto(photo));
   }
   return avatarKeys;
 }

@@ -10,7 +10,7 @@ import { normalizeEmail } from '../../functions/shared/accounts.js';
 import { CodedError, ErrorCode } from '../../functions/shared/errorCodes.js';
 import { subscribeToSession } from './authSession.js';
 
-const ERROR_CODES = {
+const AUTH_ERROR_CODES = {
   'auth/email-already-in-use': ErrorCode.EMAIL_IN_USE,
   'auth/invalid-credential': ErrorCode.INVALID_CREDENTIALS,
   'auth/invalid-email': ErrorCode.INVALID_EMAIL,
@@ -26,7 +26,9 @@ const ERROR_CODES = {
 };
 
 function throwCodedError(cause) {
-  throw new CodedError(ERROR_CODES[cause.code] ?? ErrorCode.INTERNAL, cause.message, { cause });
+  throw new CodedError(AUTH_ERROR_CODES[cause.code] ?? ErrorCode.INTERNAL, cause.message, {
+    cause,
+  });
 }
 
 async function getCurrentUser(auth) {

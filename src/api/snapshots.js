@@ -8,14 +8,14 @@ const FIRESTORE_ERROR_CODES = {
   'deadline-exceeded': ErrorCode.NETWORK,
 };
 
-export function convertFirestoreError(error) {
+function convertFirestoreError(error) {
   const errorCode = FIRESTORE_ERROR_CODES[error.code] ?? ErrorCode.INTERNAL;
   return new CodedError(errorCode, `Firestore returned ${error.code}: ${error.message}`, {
     cause: error,
   });
 }
 
-function rethrowFirestoreError(error) {
+export function rethrowFirestoreError(error) {
   throw convertFirestoreError(error);
 }
 
@@ -34,7 +34,7 @@ function readDocuments(querySnapshot) {
 }
 
 /**
- * When the server is unreachable, Firestore answers from its empty cache. That is reported as a
+ * When the server is unreachable, Firestore reads from its empty cache. That is reported as a
  * network error, not as an empty result, and the listener stays open.
  */
 function subscribeToSnapshots(source, readSnapshot, onChange, onError) {

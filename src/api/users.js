@@ -1,14 +1,14 @@
 import { doc, runTransaction } from 'firebase/firestore';
-import { convertFirestoreError, getDocument, subscribeToDocument } from './snapshots.js';
+import { getDocument, rethrowFirestoreError, subscribeToDocument } from './snapshots.js';
 
 export function createUsersApi({ firestore, callAction }) {
-  const getSummaryRef = (userId) => doc(firestore, 'userSummaries', userId);
-  const getUserRef = (userId) => doc(firestore, 'users', userId);
+  const getSummaryReference = (userId) => doc(firestore, 'userSummaries', userId);
+  const getUserReference = (userId) => doc(firestore, 'users', userId);
 
   return {
-    getSummary: (userId) => getDocument(getSummaryRef(userId)),
+    getSummary: (userId) => getDocument(getSummaryReference(userId)),
     subscribeToSummary: (userId, onChange, onError) =>
-      subscribeToDocument(getSummaryRef(userId), onChange, onError),
+      subscribeToDocument(getSummaryReference(userId), onChange, onError),
 
     getProfile: (userId) => callAction('accounts.getProfile', { userId }),
     listFriends: (userId) => callAction('accounts.listFriends', { userId }),
@@ -17,18 +17,16 @@ export function createUsersApi({ firestore, callAction }) {
     searchProfiles: (text) => callAction('accounts.search', { text }),
 
     subscribeToSettings: (userId, onChange, onError) =>
-      subscribeToDocument(getUserRef(userId), onChange, onError),
+      subscribeToDocument(getUserReference(userId), onChange, onError),
 
     // A transaction fails offline, where a plain write would wait and show an unsaved setting.
     updateSettings: (userId, settings) =>
       runTransaction(
         firestore,
         async (transaction) => {
-          transaction.update(getUserRef(userId), settings);
+          transaction.update(getUserReference(userId), settings);
         },
         { maxAttempts: 1 },
-      ).catch((error) => {
-        throw convertFirestoreError(error);
-      }),
+      ).catch(rethrowFirestoreError),
   };
 }

@@ -16,9 +16,9 @@ it('stores a record with its format version', async () => {
   expect(JSON.parse(await keyValueStore.getItem('notes/a'))).toEqual({ text: 'first', version: 1 });
 });
 
-it('loads the other records beside any damaged one', async () => {
-  const damagedJson = fc.oneof(fc.string(), fc.json(), fc.constant('{"version":1}'));
-  const property = fc.asyncProperty(damagedJson, async (json) => {
+it('loads the other records beside any corrupt one', async () => {
+  const corruptJson = fc.oneof(fc.string(), fc.json(), fc.constant('{"version":1}'));
+  const property = fc.asyncProperty(corruptJson, async (json) => {
     const { keyValueStore, notes } = createNoteStore();
     await notes.save('a', { text: 'first' });
     await keyValueStore.setItem('notes/b', json);

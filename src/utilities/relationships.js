@@ -18,7 +18,7 @@ export function sortFriends(friends, summaries) {
 
 /** Sorts friendship documents into lists of `{ userId, rule, createdAt }`, newest first. */
 export function groupFriendships(friendships, userId) {
-  const listPeople = (relationship) =>
+  const listByRelationship = (relationship) =>
     friendships
       .filter((friendship) => getRelationship(friendship, userId) === relationship)
       .map((friendship) => ({
@@ -29,8 +29,8 @@ export function groupFriendships(friendships, userId) {
       .sort((first, second) => second.createdAt - first.createdAt);
 
   return {
-    friends: listPeople('friends'),
-    incomingRequests: listPeople('incoming'),
-    outgoingRequests: listPeople('outgoing'),
+    friends: listByRelationship('friends'),
+    incomingRequests: listByRelationship('incoming'),
+    outgoingRequests: listByRelationship('outgoing'),
   };
 }

@@ -5,6 +5,9 @@ import { getDocument } from '../framework/documents.js';
 // `writer` is a batch or a transaction. Grants change by array transforms, which need no read, so
 // concurrent changes to one user's grants do not abort each other.
 
+// Keeps the document far below Firestore's size limit.
+const MAX_HIDDEN_ITEM_COUNT = 1000;
+
 const getGrantsReference = ({ firestore }, userId) => firestore.doc(`accessGrants/${userId}`);
 
 /** `userId` is null for a signed-out reader. `transaction` is optional. */
@@ -53,6 +56,15 @@ export function hideUser(context, writer, userId, hiddenUserId) {
 
 export function unhideUser(context, writer, userId, hiddenUserId) {
   mergeGrants(context, writer, userId, { hiddenUserIds: FieldValue.arrayRemove(hiddenUserId) });
+}
+
+export function hideItem(context, userId, itemId) {
+  return context.firestore.runTransaction(async (transaction) => {
+    const { hiddenItemIds } = await getAccessGrants(context, userId, transaction);
+    mergeGrants(context, transaction, userId, {
+      hiddenItemIds: [...new Set([...hiddenItemIds, itemId])].slice(-MAX_HIDDEN_ITEM_COUNT),
+    });
+  });
 }
 
 /** Copies the outcome of a friendship's feed rules, so that fan-out reads no friendship. */

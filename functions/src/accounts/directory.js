@@ -7,8 +7,8 @@ import {
   PUBLIC_KEY,
   canRead,
 } from '../../shared/audience.js';
-import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { getAccessGrants } from '../access/accessGrants.js';
+import { createNotFoundError } from '../access/readAccess.js';
 import { getDocument, getDocuments, getExistingDocuments } from '../framework/documents.js';
 import { getQueryTerms } from './searchTerms.js';
 
@@ -29,7 +29,7 @@ function isVisibleToViewer(user, settingName, viewerGrants) {
 async function getVisibleUser(context, viewerGrants, userId) {
   const user = await getDocument(context.firestore.doc(`users/${userId}`));
   if (!user || !isVisibleToViewer(user, 'profileVisibility', viewerGrants)) {
-    throw new CodedError(ErrorCode.NOT_FOUND, `profile ${userId} is missing or not readable`);
+    throw createNotFoundError(`users/${userId}`);
   }
   return user;
 }
@@ -75,9 +75,7 @@ export async function listFriends(context, viewerId, { userId }) {
   const viewerGrants = await getAccessGrants(context, viewerId);
   const user = await getVisibleUser(context, viewerGrants, userId);
   const friendIds = await getVisibleFriendIds(context, viewerGrants, user);
-  if (!friendIds) {
-    throw new CodedError(ErrorCode.NOT_FOUND, `friend list of ${userId} is not readable`);
-  }
+  if (!friendIds) throw createNotFoundError(`friend list of ${userId}`);
   const references = friendIds.map((friendId) => firestore.doc(`userSummaries/${friendId}`));
   return (await getExistingDocuments(firestore, references)).sort(compareNames);
 }

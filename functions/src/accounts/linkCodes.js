@@ -1,8 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { MAX_SIGN_IN_LINKS_PER_HOUR } from '../../shared/limits.js';
-import { deleteDocuments, getDocument, hasStatus } from '../framework/documents.js';
+import { deleteDocuments, getDocument, GrpcStatus, hasStatus } from '../framework/documents.js';
 import { consumeRateLimit, deleteRateLimits, HOUR_MS } from '../framework/rateLimiter.js';
 
 const CODE_BYTE_COUNT = 32;
@@ -11,7 +11,7 @@ function hashText(text) {
   return createHash('sha256').update(text).digest('hex');
 }
 
-function getCodeRef({ firestore }, code) {
+function getCodeReference({ firestore }, code) {
   return firestore.doc(`magicLinkCodes/${hashText(code)}`);
 }
 
@@ -34,13 +34,13 @@ export async function createLinkCode(context, link, lifetimeMs) {
 
   const code = randomBytes(CODE_BYTE_COUNT).toString('hex');
   const expiresAt = Timestamp.fromMillis(Date.now() + lifetimeMs);
-  await getCodeRef(context, code).create({ ...link, expiresAt });
+  await getCodeReference(context, code).create({ ...link, expiresAt });
   return code;
 }
 
 /** Returns the link that `code` was created with, without redeeming it. */
 export async function getLink(context, code, purpose) {
-  const link = await getDocument(getCodeRef(context, code));
+  const link = await getDocument(getCodeReference(context, code));
   if (link?.purpose !== purpose) throw createInvalidCodeError();
   if (link.expiresAt.toMillis() <= Date.now()) {
     const expiryTime = link.expiresAt.toDate().toISOString();
@@ -52,7 +52,7 @@ export async function getLink(context, code, purpose) {
 /** Of any number of concurrent calls with one `code`, exactly one succeeds. */
 export async function consumeLinkCode(context, code) {
   try {
-    await getCodeRef(context, code).delete({ exists: true });
+    await getCodeReference(context, code).delete({ exists: true });
   } catch (error) {
     throw hasStatus(error, GrpcStatus.NOT_FOUND) ? createInvalidCodeError() : error;
   }

@@ -31,7 +31,7 @@ export async function requestSignInLink(context, { email, isPasswordReset }) {
 }
 
 /** Whoever registered an unverified address may not own it, so their access ends here. */
-async function claimUnverifiedLogin({ auth }, userId) {
+async function resetUnverifiedLogin({ auth }, userId) {
   await auth.updateUser(userId, { password: randomBytes(32).toString('base64') });
   await auth.revokeRefreshTokens(userId);
   // Last, so that the next link repeats the revocation after a failure above.
@@ -49,7 +49,7 @@ export async function redeemSignInLink(context, { code }) {
   if (login.disabled) {
     throw new CodedError(ErrorCode.ACCOUNT_DISABLED, `account ${login.uid} is disabled`);
   }
-  if (!login.emailVerified) await claimUnverifiedLogin(context, login.uid);
+  if (!login.emailVerified) await resetUnverifiedLogin(context, login.uid);
 
   return {
     customToken: await context.auth.createCustomToken(login.uid),

@@ -54,7 +54,7 @@ async function refreshAndUnlock(context, link, adapter, expiredCredentials) {
 
 /** A refresh token works once, so one caller refreshes while the others wait for its result. */
 async function getRefreshedCredentials(context, link, adapter, expiredCredentials) {
-  for (;;) {
+  while (true) {
     const { hasLock, newCredentials } = await context.firestore.runTransaction(
       async (transaction) => {
         const { tokenRef } = link;

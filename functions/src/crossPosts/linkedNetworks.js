@@ -9,9 +9,9 @@ import { createTokenDocument } from './credentials.js';
 import { getLinkReference, getLinkRequestReference, getTokenReference } from './references.js';
 import { enqueueRevocation } from './revocation.js';
 
-/** Replaces the link with `newLink`, or deletes it. Returns the previous `{ link, token }`. */
-function replaceLink(context, userId, network, newLink) {
-  return context.firestore.runTransaction(async (transaction) => {
+/** Replaces the link with `newLink`, or deletes it if that is null, and revokes the previous token. */
+async function replaceLink(context, userId, network, newLink) {
+  const previous = await context.firestore.runTransaction(async (transaction) => {
     const reference = getLinkReference(context, userId, network);
     const link = await getDocument(reference, transaction);
     const token =
@@ -24,14 +24,14 @@ function replaceLink(context, userId, network, newLink) {
     } else if (link) {
       transaction.delete(reference);
     }
-    return token && { link, token };
+    return { link, token };
   });
+  if (previous.token) await enqueueRevocation(context, previous.link, previous.token);
 }
 
 export async function unlinkNetwork(context, userId, network) {
   await getLinkRequestReference(context, userId, network).delete();
-  const previous = await replaceLink(context, userId, network, null);
-  if (previous) await enqueueRevocation(context, previous.link, previous.token);
+  await replaceLink(context, userId, network, null);
 }
 
 export async function unlinkAllNetworks(context, userId) {
@@ -41,12 +41,10 @@ export async function unlinkAllNetworks(context, userId) {
 export async function linkNetwork(context, userId, network, { accountName, credentials }) {
   const tokenRef = randomUUID();
   const linkedAt = FieldValue.serverTimestamp();
-  const previous = await replaceLink(context, userId, network, {
+  await replaceLink(context, userId, network, {
     link: { userId, network, accountName, tokenRef, isRevoked: false, linkedAt },
     token: createTokenDocument(context, tokenRef, credentials),
   });
-
-  if (previous) await enqueueRevocation(context, previous.link, previous.token);
 
   // The account can have been deleted while the network was responding.
   if (!(await getDocument(context.firestore.doc(`users/${userId}`)))) {

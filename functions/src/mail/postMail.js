@@ -4,7 +4,6 @@ import { createMail, recordMailResult } from './outbox.js';
 
 /** Mails a new post as an attachment, from a task, so that a mail failure cannot fail the post. */
 export async function requestPostMail(context, post, recipients) {
-  if (recipients.length === 0) return;
   const mailKey = { ownerId: post.ownerId, mailId: post.id };
   const mail = { ...mailKey, kind: 'photo', itemId: post.id, note: '', recipients };
   if ((await createMail(context, mail)) !== 'pending') return;

@@ -1,19 +1,18 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { MAX_REPORTS_PER_HOUR } from '../../shared/limits.js';
+import { hideItem } from '../access/accessGrants.js';
 import { blockUser } from '../friendships/blocks.js';
-import { forEachPage, getDocument, getDocuments } from '../framework/documents.js';
+import { forEachPage, getDocuments } from '../framework/documents.js';
 import { consumeRateLimit, HOUR_MS } from '../framework/rateLimiter.js';
 import { getReportTarget } from './reportTargets.js';
 
-const RATE_LIMIT = {
+const REPORT_RATE_LIMIT = {
   name: 'reports',
   maxCount: MAX_REPORTS_PER_HOUR,
   windowMs: HOUR_MS,
   errorCode: ErrorCode.REPORT_RATE_LIMIT,
 };
-// Keeps the accessGrants document far below Firestore's size limit.
-const MAX_HIDDEN_ITEM_COUNT = 1000;
 
 export function queryOpenReports({ firestore }) {
   return firestore.collection('reports').where('status', '==', 'open');
@@ -25,15 +24,6 @@ export function updateReports(query, fields) {
   );
 }
 
-function hideItem({ firestore }, userId, itemId) {
-  const grantsRef = firestore.doc(`accessGrants/${userId}`);
-  return firestore.runTransaction(async (transaction) => {
-    const { hiddenItemIds = [] } = await getDocument(grantsRef, transaction);
-    const itemIds = [...new Set([...hiddenItemIds, itemId])];
-    transaction.update(grantsRef, { hiddenItemIds: itemIds.slice(-MAX_HIDDEN_ITEM_COUNT) });
-  });
-}
-
 /** Returns the report's id. A repeat finds the reporter's open report instead of adding one. */
 async function storeReport(context, report) {
   const [openReport] = await getDocuments(
@@ -43,13 +33,13 @@ async function storeReport(context, report) {
   );
   if (openReport) return openReport.id;
 
-  const reportRef = await context.firestore.collection('reports').add({
+  const reference = await context.firestore.collection('reports').add({
     ...report,
     status: 'open',
     isMailed: false,
     createdAt: FieldValue.serverTimestamp(),
   });
-  return reportRef.id;
+  return reference.id;
 }
 
 /** Hides the target from the reporter. A person is hidden by a block, which can be undone. */
@@ -58,7 +48,7 @@ export async function createReport(context, reporterId, { targetType, targetId, 
   if (target.targetOwnerId === reporterId) {
     throw new CodedError(ErrorCode.INVALID_ARGUMENT, `targetId ${targetId} belongs to the caller`);
   }
-  await consumeRateLimit(context, RATE_LIMIT, reporterId);
+  await consumeRateLimit(context, REPORT_RATE_LIMIT, reporterId);
 
   const reportId = await storeReport(context, {
     reporterId,

@@ -3,8 +3,8 @@ import { renderMail } from '../mail/renderMail.js';
 import { describeReport } from './describeReport.js';
 
 async function mailOperator(context, { reportId }) {
-  const reportRef = context.firestore.doc(`reports/${reportId}`);
-  const report = await getDocument(reportRef);
+  const reference = context.firestore.doc(`reports/${reportId}`);
+  const report = await getDocument(reference);
   if (report.isMailed || report.status !== 'open') return;
 
   const mail = renderMail({
@@ -14,7 +14,7 @@ async function mailOperator(context, { reportId }) {
     footer: 'Act on it with "npm run moderate".',
   });
   await context.mailer.sendMail({ to: context.config.operatorEmail, ...mail });
-  await reportRef.update({ isMailed: true });
+  await reference.update({ isMailed: true });
 }
 
 export const tasks = { 'reports.mailOperator': mailOperator };
