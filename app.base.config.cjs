@@ -50,6 +50,8 @@ function createBaseConfig({ applicationId, assetDirectory, androidMapsKey }) {
           backgroundColor: PRIMARY_COLOR,
         },
       ],
+      // Applies to the splash screen, before App.js renders its StatusBar.
+      ['expo-status-bar', { style: 'light' }],
       [
         'expo-image-picker',
         {

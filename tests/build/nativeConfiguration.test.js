@@ -47,6 +47,10 @@ describe('the iOS configuration', () => {
     expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest.UISceneConfigurations');
   });
 
+  it('launches with a light status bar', () => {
+    expect(ios.infoPlist.UIStatusBarStyle).toBe('UIStatusBarStyleLightContent');
+  });
+
   it('is associated with the link domain', () => {
     expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual([
       `applinks:${LINK_HOST}`,
