@@ -1,7 +1,6 @@
 import { distanceBetween } from 'geofire-common';
+import { TILE_POINTS } from '../../functions/shared/mapTiles.js';
 
-// Zoom levels are Web Mercator's: at zoom z the equator is 256 × 2^z points long.
-const TILE_POINTS = 256;
 const EQUATOR_KM = 40_075;
 
 export function getLongitudeSpan(zoom, widthPoints) {

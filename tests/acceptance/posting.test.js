@@ -41,9 +41,13 @@ it('check 5: a photo posted offline waits, then reaches the Feed when the networ
   expect(await screen.findByLabelText(PHOTO_LABEL)).toBeOnTheScreen();
 });
 
+// A random point in the Southern Ocean keeps other tests' photos off the map.
+function createRemotePosition() {
+  return { lat: -60 + Math.random() * 5, lng: Math.random() * 170 };
+}
+
 it('check 12: a deleted photo with comments leaves the Feed, the album and the Map', async () => {
-  // A random point in the Southern Ocean keeps other tests' public photos off this map.
-  const position = { lat: -60 + Math.random() * 5, lng: Math.random() * 170 };
+  const position = createRemotePosition();
   const albumId = await createTestAlbum(owner, { visibility: 'friends' });
   const postId = await createTestPost(owner, {
     albumId,
@@ -82,6 +86,26 @@ it('check 12: a deleted photo with comments leaves the Feed, the album and the M
     feedText: EMPTY_FEED_TEXT,
     mapText: 'No photos within 5 km',
   });
+});
+
+it.each([
+  ['check 12: a deleted photo', 'posts.delete', {}],
+  [
+    'a photo whose location is hidden',
+    'posts.updateSharing',
+    { visibility: 'friends', hideLocation: true },
+  ],
+])('%s leaves the Map that a friend has open', async (_, action, input) => {
+  const position = createRemotePosition();
+  const postId = await createTestPost(owner, { location: position, hideLocation: false });
+  await renderApp({ user: friend, locationState: { permission: 'granted', position } });
+  await pressControl('Map');
+  await screen.findByTestId('map pin');
+
+  await owner.call(action, { postId, ...input });
+
+  await screen.findByText('No photos within 5 km');
+  expect(screen.queryByTestId('map pin')).toBeNull();
 });
 
 it.each([

@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import { MAX_TILE_ZOOM } from '../../shared/limits.js';
 import { sendError } from '../framework/errors.js';
 
@@ -10,6 +11,11 @@ function parseTilePath(path) {
   if (!match) return null;
   const [z, x, y] = match.slice(2).map(Number);
   return z <= MAX_TILE_ZOOM && x < 2 ** z && y < 2 ** z ? { theme: match[1], z, x, y } : null;
+}
+
+// A tile can be served without its cache.
+function logCacheError(error) {
+  logger.error(error);
 }
 
 /** Serves `/<theme>/<z>/<x>/<y>.jpg`. Rendered tiles are cached in the blob store. */
@@ -26,12 +32,12 @@ export function createTileHandler(context) {
 
   async function getTileImage(tile) {
     const key = `tiles/${context.tileSource.cacheId}/${tile.theme}/${tile.z}/${tile.x}/${tile.y}`;
-    const cachedImage = await context.blobStore.get(key);
+    const cachedImage = await context.blobStore.get(key).catch(logCacheError);
     if (cachedImage) return cachedImage;
 
     const renderTile = await loadRenderer();
     const image = await renderTile(tile);
-    await context.blobStore.put(key, image);
+    await context.blobStore.put(key, image).catch(logCacheError);
     return image;
   }
 

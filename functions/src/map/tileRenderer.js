@@ -1,9 +1,9 @@
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import { createRequire } from 'node:module';
 import { Labeler, paint, PmtilesSource, TileCache, View } from 'protomaps-leaflet';
+import { TILE_POINTS } from '../../shared/mapTiles.js';
 import { TILE_STYLES } from './tileStyles.js';
 
-const TILE_POINTS = 256;
 const PIXEL_RATIO = 2;
 // One vector tile covers 2×2 display tiles, as the Protomaps style expects.
 const DATA_ZOOM_OFFSET = 1;

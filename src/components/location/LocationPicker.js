@@ -11,6 +11,7 @@ import { getPlaceName } from '../../utilities/gazetteer.js';
 import { getDistanceKm } from '../../utilities/mapGeometry.js';
 import { AppText } from '../AppText.js';
 import { Button } from '../Button.js';
+import { StatusText } from '../StatusText.js';
 import { MapPanel } from './MapPanel.js';
 import { PlaceSearch } from './PlaceSearch.js';
 import { TileMap } from './TileMap.js';
@@ -69,9 +70,12 @@ export function LocationPicker({ initialLocation, onChoose }) {
       </TileMap>
       <MapPanel style={{ paddingBottom: insets.bottom + spacing.lg }}>
         <View style={styles.summary}>
-          <AppText role="heading" variant="title" numberOfLines={1} aria-live="polite">
-            {placeName ?? 'Where was this?'}
-          </AppText>
+          <StatusText
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            message={placeName ?? 'Where was this?'}
+          />
           <AppText variant="caption" color="textSecondary">
             Search a place, or move the map under the pin.
           </AppText>

@@ -4,7 +4,8 @@ import { radii, spacing } from '../../styles/tokens.js';
 
 export function MapPanel({ style, children }) {
   const { colors } = useTheme();
-  return <View style={[styles.panel, { backgroundColor: colors.surface }, style]}>{children}</View>;
+  const panelColors = { backgroundColor: colors.surface, boxShadow: `0 -1px 0 ${colors.border}` };
+  return <View style={[styles.panel, panelColors, style]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

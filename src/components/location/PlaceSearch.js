@@ -14,7 +14,7 @@ import { SearchField } from '../SearchField.js';
 
 /** A search field that floats over a map. `children` show below it while nothing is typed. */
 export function PlaceSearch({ ref, isLocating, onLocate, onSelect, children }) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const [text, setText] = useState('');
   const [hasBeenFocused, setHasBeenFocused] = useState(false);
   const hasText = text.trim() !== '';
@@ -57,7 +57,7 @@ export function PlaceSearch({ ref, isLocating, onLocate, onSelect, children }) {
         onFocus={() => setHasBeenFocused(true)}
         onSubmitEditing={() => suggestions?.[0] && selectPlace(suggestions[0])}
         trailing={locateButton}
-        fieldStyle={[styles.field, { backgroundColor: colors.surface }]}
+        fieldStyle={[styles.field, { backgroundColor: isDark ? colors.fill : colors.surface }]}
       />
       {!hasText && children}
       {hasText && suggestions && (

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useTheme } from '../../styles/theme.js';
@@ -22,12 +22,14 @@ export function TileMap({ onViewportChange, children, ...mapProps }) {
 
   return (
     <View style={[styles.container, { backgroundColor: colors.fill }]}>
-      <MapView
-        isActive={isActive}
-        tileUrlTemplate={tileUrlTemplate}
-        onViewportChange={reportViewport}
-        {...mapProps}
-      />
+      <View style={StyleSheet.absoluteFill} onTouchStart={Keyboard.dismiss}>
+        <MapView
+          isActive={isActive}
+          tileUrlTemplate={tileUrlTemplate}
+          onViewportChange={reportViewport}
+          {...mapProps}
+        />
+      </View>
       <Touchable
         role="link"
         label="Map data from OpenStreetMap, Natural Earth and GeoNames"

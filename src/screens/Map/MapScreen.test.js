@@ -13,17 +13,32 @@ function createPost(id, lngOffset = 0) {
 
 function renderMap({ permission = 'granted', posts = [], isTruncated = false, params } = {}) {
   const searchNearby = jest.fn(async () => ({ posts, isTruncated }));
+  const subscribeToStalePostIds = jest.fn(() => jest.fn());
   const client = observeActions(async () => {});
   const locationState = { permission, position: POSITION };
   const dependencies = createTestDependencies({
     locationState,
-    api: { map: { ...createMapApi(client), searchNearby, downloadThumbnail: async () => null } },
+    api: {
+      map: {
+        ...createMapApi(client),
+        searchNearby,
+        subscribeToStalePostIds,
+        downloadThumbnail: async () => null,
+      },
+    },
   });
   const { navigation, store } = renderScreen(
     { Map: MapScreen, Other: () => null },
     { dependencies, params },
   );
-  return { searchNearby, callAction: client.callAction, locationState, navigation, store };
+  return {
+    searchNearby,
+    subscribeToStalePostIds,
+    callAction: client.callAction,
+    locationState,
+    navigation,
+    store,
+  };
 }
 
 /** Shows the pin of post "a". Later searches stay pending. */
@@ -136,6 +151,24 @@ it.each(['posts.delete', 'posts.updateLocation', 'posts.updateSharing'])(
     expect(screen.queryByTestId('map pin')).toBeNull();
   },
 );
+
+it('removes the pin of a post that another user deletes', async () => {
+  const { subscribeToStalePostIds } = await renderMapWithPin();
+  const [, reportStaleIds] = subscribeToStalePostIds.mock.lastCall;
+
+  act(() => reportStaleIds(['a']));
+
+  expect(screen.queryByTestId('map pin')).toBeNull();
+});
+
+it('stops listening to its posts while another screen is shown', async () => {
+  const { subscribeToStalePostIds, navigation } = await renderMapWithPin();
+
+  act(() => navigation.navigate('Other'));
+
+  const unsubscribeFunctions = subscribeToStalePostIds.mock.results.map(({ value }) => value);
+  expect(unsubscribeFunctions.at(-1)).toHaveBeenCalled();
+});
 
 it('removes the pin of a reported post before the next result', async () => {
   const { store } = await renderMapWithPin();

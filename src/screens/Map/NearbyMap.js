@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 import { MAP_RADII_KM } from '../../../functions/shared/enums.js';
 import { Button } from '../../components/Button.js';
 import { PlaceSearch } from '../../components/location/PlaceSearch.js';
 import { TileMap } from '../../components/location/TileMap.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
-import { useTheme } from '../../styles/theme.js';
 import { shadows } from '../../styles/tokens.js';
 import { getDistanceKm } from '../../utilities/mapGeometry.js';
 import { getSearchCamera } from './getSearchCamera.js';
@@ -24,7 +24,6 @@ const ZOOM_MARGIN = 0.2;
 
 export function NearbyMap({ origin, userPosition, searchProps, onOriginChange }) {
   const navigation = useNavigation();
-  const { isDark } = useTheme();
   const { width, height } = useWindowDimensions();
   const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
   const search = useNearbyPosts(origin, radiusKm);
@@ -80,17 +79,18 @@ export function NearbyMap({ origin, userPosition, searchProps, onOriginChange })
             options={RADIUS_OPTIONS}
             value={radiusKm}
             onChange={setRadiusKm}
-            trackColor={isDark ? 'surface' : 'fill'}
             style={styles.radius}
           />
           {panDistanceKm > radiusKm * MIN_PAN_FRACTION && (
-            <Button
-              label="Search this area"
-              icon={RotateCw}
-              size="small"
-              onPress={searchVisibleArea}
-              style={styles.searchAgain}
-            />
+            <Animated.View entering={FadeInUp} style={styles.searchAgain}>
+              <Button
+                label="Search this area"
+                icon={RotateCw}
+                size="small"
+                onPress={searchVisibleArea}
+                style={shadows.floating}
+              />
+            </Animated.View>
           )}
         </PlaceSearch>
       </TileMap>
@@ -109,5 +109,5 @@ export function NearbyMap({ origin, userPosition, searchProps, onOriginChange })
 
 const styles = StyleSheet.create({
   radius: { alignSelf: 'center', width: 228, ...shadows.floating },
-  searchAgain: { alignSelf: 'center', ...shadows.floating },
+  searchAgain: { alignSelf: 'center' },
 });

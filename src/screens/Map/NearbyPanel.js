@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { MAP_RADII_KM } from '../../../functions/shared/enums.js';
 import { AppText } from '../../components/AppText.js';
@@ -7,7 +8,8 @@ import { PostImage } from '../../components/posts/PostImage.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { Touchable } from '../../components/Touchable.js';
-import { radii, spacing } from '../../styles/tokens.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { radii, spacing, typography } from '../../styles/tokens.js';
 import { getErrorMessage } from '../../utilities/errorMessages.js';
 import { formatCount } from '../../utilities/formatCount.js';
 import { describeNearbyPost } from './describeNearbyPost.js';
@@ -15,15 +17,23 @@ import { describeNearbyPost } from './describeNearbyPost.js';
 const THUMBNAIL_SIZE = 74;
 const SKELETON_COUNT = 5;
 
+/** The panel is far from the controls that change it, so a screen reader announces its title. */
+function PanelTitle({ title, trailing }) {
+  useAnnouncement(useIsFocused() ? title : null);
+  return <SectionTitle trailing={trailing}>{title}</SectionTitle>;
+}
+
 function MessagePanel({ title, message, action }) {
   return (
     <MapPanel>
-      <SectionTitle>{title}</SectionTitle>
-      <View style={styles.row}>
-        <AppText color="textSecondary" style={styles.message}>
-          {message}
-        </AppText>
-        {action && <Button variant="accent" size="small" {...action} />}
+      <View style={styles.message}>
+        <PanelTitle title={title} />
+        <View style={styles.row}>
+          <AppText color="textSecondary" style={styles.messageText}>
+            {message}
+          </AppText>
+          {action && <Button variant="accent" size="small" {...action} />}
+        </View>
       </View>
     </MapPanel>
   );
@@ -97,7 +107,7 @@ export function NearbyPanel({
     return (
       <MessagePanel
         title={`No photos ${area}`}
-        message="Move the map to look elsewhere, or share a photo with its location."
+        message="Move the map, or be the first to share one here."
         action={
           widerRadiusKm && {
             label: `Try ${widerRadiusKm} km`,
@@ -121,9 +131,10 @@ export function NearbyPanel({
     );
     return (
       <MapPanel>
-        <SectionTitle
+        <PanelTitle
+          title={`${formatCount(groupPosts.length, 'photo')} at this spot`}
           trailing={closeButton}
-        >{`${formatCount(groupPosts.length, 'photo')} at this spot`}</SectionTitle>
+        />
         <PhotoStrip posts={groupPosts} onPostPress={onPostPress} />
       </MapPanel>
     );
@@ -132,7 +143,7 @@ export function NearbyPanel({
   return (
     <MapPanel>
       <View>
-        <SectionTitle>{`${formatCount(posts.length, 'photo')} ${area}`}</SectionTitle>
+        <PanelTitle title={`${formatCount(posts.length, 'photo')} ${area}`} />
         {isTruncated && (
           <AppText variant="caption" color="textSecondary">
             It’s busy here, so these are only some of the photos.
@@ -145,8 +156,13 @@ export function NearbyPanel({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: THUMBNAIL_SIZE },
-  message: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // As tall as a title over the photo strip, so that the map keeps its size between states.
+  message: {
+    gap: spacing.sm,
+    minHeight: typography.heading.lineHeight + spacing.sm + THUMBNAIL_SIZE,
+  },
+  messageText: { flex: 1 },
   link: { marginVertical: -spacing.sm },
   strip: { flexGrow: 0, marginHorizontal: -spacing.lg },
   stripContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },

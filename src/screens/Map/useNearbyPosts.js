@@ -3,12 +3,24 @@ import { useSelector } from 'react-redux';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive.js';
 import { useRequest } from '../../hooks/useRequest.js';
 import { useApi } from '../../hooks/useServices.js';
+import { useSubscription } from '../../hooks/useSubscription.js';
 import { useVisibleItems } from '../../hooks/useVisibleItems.js';
 import { selectIsOnline } from '../../store/sessionSlice.js';
 
+/** Leaves out each of `posts` that is no longer at its coordinates. It listens only while `isActive`. */
+function useCurrentPosts(posts, isActive) {
+  const api = useApi();
+  const subscribe = useCallback(
+    (onChange) => api.map.subscribeToStalePostIds(posts, onChange),
+    [api, posts],
+  );
+  const { data: staleIds } = useSubscription(posts && isActive ? subscribe : null, subscribe);
+  return useMemo(() => posts?.filter((post) => !staleIds?.includes(post.id)), [posts, staleIds]);
+}
+
 /**
- * The search is not live. It repeats when the map is shown again and when the network returns, and
- * its result is discarded as soon as the user changes one of their own posts.
+ * The search repeats when the map is shown again and when the network returns, and its result is
+ * discarded as soon as the user changes one of their own posts.
  */
 export function useNearbyPosts(origin, radiusKm) {
   const api = useApi();
@@ -23,7 +35,7 @@ export function useNearbyPosts(origin, radiusKm) {
     useCallback(() => api.map.searchNearby(query.origin, query.radiusKm), [api, query]),
     { isPaused: !isScreenActive || !isOnline },
   );
-  const posts = useVisibleItems(data?.posts, 'ownerId');
+  const posts = useVisibleItems(useCurrentPosts(data?.posts, isScreenActive), 'ownerId');
 
   return {
     posts,
