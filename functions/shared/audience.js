@@ -49,3 +49,13 @@ export function canContribute(album, { userId, role }) {
 export function limitAlbumVisibility(visibility, maxVisibility) {
   return ALBUM_VISIBILITIES.findLast((value) => value === visibility || value === maxVisibility);
 }
+
+/** Whether a post can be hidden from a reader of its album. Only the album's owner can add one. */
+export function isPersonalVisibility(visibility) {
+  return visibility === 'friends' || visibility === 'private';
+}
+
+/** Returns the visibility of a post after it loses its album. */
+export function getVisibilityWithoutAlbum(visibility) {
+  return visibility === 'album' ? 'private' : visibility;
+}

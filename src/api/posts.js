@@ -34,7 +34,7 @@ export function createPostsApi({ firestore, callAction }) {
 
     createPost: (postId, shareOptions) => callAction('posts.create', { postId, ...shareOptions }),
 
-    cancelUpload: (postId) => callAction('posts.cancelUpload', { postId }),
+    cancelUpload: (postId, newAlbumId) => callAction('posts.cancelUpload', { postId, newAlbumId }),
 
     updateCaption: (postId, caption) => callAction('posts.updateCaption', { postId, caption }),
 

@@ -13,7 +13,7 @@ function parseErrorCode({ status, body }) {
 }
 
 /** Resolves to the body of a 2xx response, and otherwise throws a `CodedError`. */
-async function checkResponse(description, responsePromise) {
+async function readResponseBody(description, responsePromise) {
   const response = await responsePromise.catch((cause) => {
     if (cause instanceof CodedError) throw cause;
     throw new CodedError(ErrorCode.NETWORK, `${description} received no response`, { cause });
@@ -74,8 +74,8 @@ export function createHttpMediaStore({ mediaUrl, getIdToken, putFile }) {
   return {
     urlFor,
     upload: (localUri, key, onProgress, signal) =>
-      checkResponse(`PUT ${key}`, sendPutRequest(localUri, key, onProgress, signal)),
-    download: (key) => checkResponse(`GET ${key}`, sendRequest('GET', key)),
-    remove: (key) => checkResponse(`DELETE ${key}`, sendRequest('DELETE', key)),
+      readResponseBody(`PUT ${key}`, sendPutRequest(localUri, key, onProgress, signal)),
+    download: (key) => readResponseBody(`GET ${key}`, sendRequest('GET', key)),
+    remove: (key) => readResponseBody(`DELETE ${key}`, sendRequest('DELETE', key)),
   };
 }

@@ -1,5 +1,11 @@
 import { publishJob } from './publishJob.js';
-import { canUseNetwork, getFailureChanges, getRetryDelayMs, JobState } from './uploadJob.js';
+import {
+  canUseNetwork,
+  getFailureChanges,
+  getRetryDelayMs,
+  getUnusedNewAlbumId,
+  JobState,
+} from './uploadJob.js';
 
 const MAX_CONCURRENT_UPLOADS = 2;
 const { QUEUED, UPLOADING, WAITING_NETWORK, DONE, CANCELLED } = JobState;
@@ -74,7 +80,8 @@ export function createJobScheduler({ jobStore, fileStore, mediaStore, postsApi }
   // A cancelled job is kept until the server confirms that it has no file and no post for it.
   function startServerCleanup(job) {
     runRequest(job, {
-      sendRequest: () => postsApi.cancelUpload(job.id),
+      sendRequest: () =>
+        postsApi.cancelUpload(job.id, getUnusedNewAlbumId(job, jobStore.getJobs())),
       onSuccess: () => jobStore.removeJob(job).catch(ignoreWriteError),
       onFailure() {
         startRetryDelay(job.id, job.attempts + 1);

@@ -1,7 +1,9 @@
+import {
+  getVisibilityWithoutAlbum,
+  isPersonalVisibility,
+} from '../../functions/shared/audience.js';
 import { MAX_CAPTION_LENGTH } from '../../functions/shared/limits.js';
 import { countGraphemes } from '../../functions/shared/text.js';
-
-const PERSONAL_VISIBILITIES = ['friends', 'private'];
 
 /** Completes `options` with the defaults, which share the least. */
 export function createShareOptions(options = {}) {
@@ -30,11 +32,16 @@ export function areOptionsValid({ caption = '', ...options }) {
 
 /** A post in another user's album is visible to that album or to the public. */
 export function canStayInAlbum(visibility, album, userId) {
-  return !album || album.ownerId === userId || !PERSONAL_VISIBILITIES.includes(visibility);
+  return !album || album.ownerId === userId || !isPersonalVisibility(visibility);
+}
+
+/** Whether some readers of `album` may not see the post, which its count and cover then omit. */
+export function isNarrowerThanAlbum(visibility, album) {
+  return isPersonalVisibility(visibility) && album.visibility !== 'private';
 }
 
 /** Returns the visibility of a post after it moves to `album`, or out of its album if null. */
 export function getVisibilityForAlbum(visibility, album, userId) {
-  if (!album) return visibility === 'album' ? 'private' : visibility;
+  if (!album) return getVisibilityWithoutAlbum(visibility);
   return canStayInAlbum(visibility, album, userId) ? visibility : 'album';
 }

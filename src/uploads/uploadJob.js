@@ -13,13 +13,15 @@ export const MAX_ATTEMPT_COUNT = 8;
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
 const TRANSIENT_ERROR_CODES = [ErrorCode.NETWORK, ErrorCode.INTERNAL];
 
+// Relative to the document directory, which moves between iOS installs.
+const getPhotoPath = (jobId) => `uploads/${jobId}.jpg`;
+
 /** `id` is also the id of the post that the job creates. */
 export function createJob({ id, ownerId, shareOptions }) {
   return {
     id,
     ownerId,
-    // Relative to the document directory, which moves between iOS installs.
-    localUri: `uploads/${id}.jpg`,
+    localUri: getPhotoPath(id),
     draftShareOptions: shareOptions,
     hasChangedOptions: false,
     isCellularAllowed: false,
@@ -34,9 +36,10 @@ export function createJob({ id, ownerId, shareOptions }) {
 
 export function isValidJob(job) {
   return (
-    [job?.id, job?.ownerId, job?.localUri, job?.draftShareOptions?.caption].every(
+    [job?.id, job?.ownerId, job?.draftShareOptions?.caption].every(
       (value) => typeof value === 'string',
     ) &&
+    job.localUri === getPhotoPath(job.id) &&
     Object.values(JobState).includes(job.state) &&
     Number.isInteger(job.attempts)
   );
@@ -47,8 +50,19 @@ export function isPendingJob(job) {
   return job.state !== JobState.DONE && job.state !== JobState.CANCELLED;
 }
 
-export function canUseNetwork(job, { isConnected, isWifi, isWifiOnly }) {
-  return isConnected && (isWifi || !isWifiOnly || job.isCellularAllowed);
+/** Returns the id of a cancelled job's new album, or null if one of `jobs` still adds to it. */
+export function getUnusedNewAlbumId({ draftShareOptions: { albumId, newAlbum } }, jobs) {
+  const isUsed = jobs.some((job) => isPendingJob(job) && job.draftShareOptions.albumId === albumId);
+  return newAlbum && !isUsed ? albumId : null;
+}
+
+/** Returns true if only the Wi-Fi-only preference keeps `job` off the current connection. */
+export function isWifiRequired(job, { isConnected, isWifi, isWifiOnly }) {
+  return isConnected && !isWifi && isWifiOnly && !job.isCellularAllowed;
+}
+
+export function canUseNetwork(job, conditions) {
+  return conditions.isConnected && !isWifiRequired(job, conditions);
 }
 
 export function getRetryDelayMs(attemptCount) {

@@ -1,5 +1,6 @@
 import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import { createTestDevice, setUpFakeTimers } from '../../tests/support/uploads/testDevice.js';
+import { getUnusedNewAlbumId } from './uploadJob.js';
 
 setUpFakeTimers();
 
@@ -73,7 +74,7 @@ describe('errors', () => {
     expect(device.server.createdPosts).toHaveLength(1);
   });
 
-  it('keeps the photo, caption and error after status 500, and retries', async () => {
+  it('keeps the photo, caption and error after status 500', async () => {
     await enqueuePhotos('a');
     await device.settleRequest('a', 'serverError');
 
@@ -83,11 +84,17 @@ describe('errors', () => {
       lastError: ErrorCode.NETWORK,
       draftShareOptions: { caption: 'Caption a' },
     });
+  });
+
+  it('retries after status 500', async () => {
+    await enqueuePhotos('a');
+    await device.settleRequest('a', 'serverError');
     await device.advanceTime(5_000);
+
     expect(getStates()).toEqual(['uploading']);
   });
 
-  it('waits 5 s, 30 s, 2 min and then 10 min, and fails after 8 attempts', async () => {
+  it('waits 5 s, 30 s, 2 min and then 10 min between attempts', async () => {
     await enqueuePhotos('a');
     for (const delaySeconds of [5, 30, 120, 600, 600, 600, 600]) {
       await device.settleRequest('a', 'lostRequest');
@@ -96,7 +103,14 @@ describe('errors', () => {
       await device.advanceTime(1);
       expect(getStates()).toEqual(['uploading']);
     }
-    await device.settleRequest('a', 'lostRequest');
+  });
+
+  it('moves the job to failed after 8 attempts', async () => {
+    await enqueuePhotos('a');
+    for (let attemptCount = 0; attemptCount < 8; attemptCount += 1) {
+      await device.settleRequest('a', 'lostRequest');
+      await device.advanceTime(600_000);
+    }
 
     expect(getFirstJob()).toMatchObject({ state: 'failed', attempts: 8 });
   });
@@ -231,6 +245,27 @@ describe('cancelling', () => {
 
     expect(await device.queue.cancelJob('a')).toBe(false);
     expect(getStates()).toEqual(['done']);
+  });
+});
+
+describe('the album of a cancelled job', () => {
+  const NEW_ALBUM_OPTIONS = { albumId: 'coast', newAlbum: { title: 'Coast' } };
+  const cancelledJob = { state: 'cancelled', draftShareOptions: NEW_ALBUM_OPTIONS };
+
+  it('is unused if the job was to create it', () => {
+    expect(getUnusedNewAlbumId(cancelledJob, [cancelledJob])).toBe('coast');
+  });
+
+  it('is kept while another job adds to it', () => {
+    const otherJob = { state: 'failed', draftShareOptions: NEW_ALBUM_OPTIONS };
+
+    expect(getUnusedNewAlbumId(cancelledJob, [cancelledJob, otherJob])).toBeNull();
+  });
+
+  it('is kept if it existed before the job', () => {
+    const job = { state: 'cancelled', draftShareOptions: { albumId: 'coast', newAlbum: null } };
+
+    expect(getUnusedNewAlbumId(job, [job])).toBeNull();
   });
 });
 

@@ -211,6 +211,58 @@ describe('posts', () => {
     });
   });
 
+  describe('posts.cancelUpload with newAlbumId', () => {
+    const newAlbum = { title: 'Coast' };
+    const readAlbum = ({ newAlbumId }) => backend.readDocument(`albums/${newAlbumId}`);
+
+    async function createPostWithAlbum() {
+      const newAlbumId = randomUUID();
+      return { newAlbumId, postId: await createTestPost(owner, { albumId: newAlbumId, newAlbum }) };
+    }
+
+    it('deletes the album that the post created', async () => {
+      const input = await createPostWithAlbum();
+      await owner.call('posts.cancelUpload', input);
+      expect(await findStoredReferences(backend, input.newAlbumId)).toEqual([
+        `uploads/${input.postId}`,
+      ]);
+    });
+
+    it('leaves no album when posts.create is already running', async (test) => {
+      const input = { postId: await uploadTestPhoto(owner), newAlbumId: randomUUID() };
+      const { firestore } = backend;
+      const cancelBeforeTransaction = async (writeChange) => {
+        await owner.call('posts.cancelUpload', input);
+        return firestore.runTransaction(writeChange);
+      };
+      test.mock.method(firestore, 'runTransaction', cancelBeforeTransaction, { times: 1 });
+      const options = { postId: input.postId, albumId: input.newAlbumId, newAlbum };
+      await expectErrorCode(owner.call('posts.create', options), 'postDeleted');
+      expect(await readAlbum(input)).toBeNull();
+    });
+
+    const ADDITIONS = {
+      'another post': (albumId) => createTestPost(owner, { albumId, visibility: 'private' }),
+      'a member': (albumId) =>
+        owner.call('albums.invite', { albumId, userIds: [friend.id], role: 'viewer' }),
+      'a description': (albumId) => owner.call('albums.update', { albumId, description: 'June' }),
+    };
+    for (const [addition, changeAlbum] of Object.entries(ADDITIONS)) {
+      it(`keeps an album that has ${addition}`, async () => {
+        const input = await createPostWithAlbum();
+        await changeAlbum(input.newAlbumId);
+        await owner.call('posts.cancelUpload', input);
+        expect(await readAlbum(input)).toMatchObject(newAlbum);
+      });
+    }
+
+    it('keeps the album of another user', async () => {
+      const input = { postId: randomUUID(), newAlbumId: await createTestAlbum(friend, newAlbum) };
+      await owner.call('posts.cancelUpload', input);
+      expect(await readAlbum(input)).toMatchObject(newAlbum);
+    });
+  });
+
   describe('posts.setLike', () => {
     it('counts a repeated like once', async () => {
       const postId = await createTestPost(owner);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { INVITED_ROLES } from '../../shared/enums.js';
 import { MAX_FRIEND_COUNT } from '../../shared/limits.js';
 import { getOwnedItem } from '../access/readAccess.js';
 import { idSchema } from '../framework/schemas.js';
@@ -9,10 +10,13 @@ import { createAlbum, updateAlbum } from './albums.js';
 import { albumChangesSchema, newAlbumSchema } from './albumSchemas.js';
 import { deleteAlbum } from './deleteAlbum.js';
 
-const roleSchema = z.enum(['contributor', 'viewer']);
+const roleSchema = z.enum(INVITED_ROLES);
 
 export const actions = {
-  'albums.create': { schema: newAlbumSchema.extend({ albumId: idSchema }), run: createAlbum },
+  'albums.create': {
+    schema: newAlbumSchema.extend({ albumId: idSchema }),
+    run: (context, callerId, input) => createAlbum(context, callerId, input),
+  },
 
   'albums.update': { schema: albumChangesSchema.extend({ albumId: idSchema }), run: updateAlbum },
 

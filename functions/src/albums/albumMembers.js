@@ -36,12 +36,14 @@ function assertCanInvite(album, ownerAudienceKeys, inviteeIds) {
 
 /** Users who are already members keep their role. */
 export async function inviteMembers(context, callerId, { albumId, userIds, role }) {
-  const newMemberIds = await context.firestore.runTransaction(async (transaction) => {
+  await getEditableAlbum(context, callerId, albumId);
+  const payload = { albumId, userIds: [...new Set(userIds)] };
+  await commitWithFollowUp(context, 'albums.completeInvitation', payload, async (transaction) => {
     const album = await getEditableAlbum(context, callerId, albumId, transaction);
     const { audienceKeys } = await getAccessGrants(context, callerId, transaction);
     const references = userIds.map((userId) => getMemberReference(context, albumId, userId));
     const memberIds = (await getExistingDocuments(transaction, references)).map(({ id }) => id);
-    const inviteeIds = [...new Set(userIds)].filter((userId) => !memberIds.includes(userId));
+    const inviteeIds = payload.userIds.filter((userId) => !memberIds.includes(userId));
     assertCanInvite(album, audienceKeys, inviteeIds);
 
     inviteeIds.forEach((userId) =>
@@ -50,9 +52,7 @@ export async function inviteMembers(context, callerId, { albumId, userIds, role 
     transaction.update(getAlbumReference(context, albumId), {
       memberCount: FieldValue.increment(inviteeIds.length),
     });
-    return inviteeIds;
   });
-  await context.runTask('albums.completeInvitation', { albumId, userIds: newMemberIds });
 }
 
 /** Notifies those of `userIds` who are still members, and updates their feeds. */

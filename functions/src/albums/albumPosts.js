@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Timestamp } from 'firebase-admin/firestore';
+import { getVisibilityWithoutAlbum } from '../../shared/audience.js';
 import { getPostAudience } from '../access/audiences.js';
 import { forEachPage, getDocument, getExistingDocuments } from '../framework/documents.js';
 import { commitWithFollowUp } from '../framework/followUps.js';
@@ -36,7 +37,7 @@ export async function syncAlbumPosts(context, albumId) {
 }
 
 function getDetachedFields(post) {
-  const visibility = post.visibility === 'album' ? 'private' : post.visibility;
+  const visibility = getVisibilityWithoutAlbum(post.visibility);
   return {
     albumId: null,
     maxAlbumVisibility: null,

@@ -29,7 +29,7 @@ async function assertBelowAlbumLimit(context, transaction, ownerId) {
   }
 }
 
-async function announceAlbum(context, album) {
+async function notifyFriendsOfAlbum(context, album) {
   if (['public', 'friends'].includes(album.visibility)) await notifyAlbumCreated(context, album);
 }
 
@@ -52,11 +52,12 @@ function writeAlbum(context, transaction, ownerId, input) {
   writeMembership(context, transaction, { albumId, userId: ownerId, role: 'owner' });
 }
 
-async function insertAlbum(context, ownerId, input) {
+async function insertAlbum(context, ownerId, input, assertPrecondition) {
   const tombstone = await getTombstoneReference(context, input.albumId).get();
   if (tombstone.exists) throw createNotFoundError(`albums/${input.albumId}`);
   try {
     await context.firestore.runTransaction(async (transaction) => {
+      await assertPrecondition?.(transaction);
       await assertBelowAlbumLimit(context, transaction, ownerId);
       writeAlbum(context, transaction, ownerId, input);
     });
@@ -66,11 +67,14 @@ async function insertAlbum(context, ownerId, input) {
   }
 }
 
-/** Leaves an existing album of `ownerId` unchanged, so that a retry is safe. */
-export async function createAlbum(context, ownerId, input) {
+/**
+ * Leaves an existing album of `ownerId` unchanged, so that a retry is safe. The optional
+ * `assertPrecondition(transaction)` throws to prevent the creation.
+ */
+export async function createAlbum(context, ownerId, input, { assertPrecondition } = {}) {
   const snapshot = await getAlbumReference(context, input.albumId).get();
-  if (!snapshot.exists) await insertAlbum(context, ownerId, input);
-  await announceAlbum(context, await getEditableAlbum(context, ownerId, input.albumId));
+  if (!snapshot.exists) await insertAlbum(context, ownerId, input, assertPrecondition);
+  await notifyFriendsOfAlbum(context, await getEditableAlbum(context, ownerId, input.albumId));
 }
 
 function getVisibilityFields(album, visibility = album.visibility) {
@@ -101,5 +105,5 @@ export async function updateAlbum(context, callerId, { albumId, visibility, loca
   });
   if (!visibility) return;
   await syncAlbumPosts(context, albumId);
-  await announceAlbum(context, updatedAlbum);
+  await notifyFriendsOfAlbum(context, updatedAlbum);
 }

@@ -8,16 +8,29 @@ import {
   getTombstoneReference,
   writeMembershipDeletion,
 } from './albumDocuments.js';
-import { detachAlbumPosts } from './albumPosts.js';
+import { detachAlbumPosts, queryAlbumPosts } from './albumPosts.js';
 
 /** Closes the album to readers, photos and members first, so that nothing is added meanwhile. */
-export async function deleteAlbum(context, albumId) {
+async function deleteAlbumIf(context, albumId, shouldDelete) {
   const reference = getAlbumReference(context, albumId);
   await commitWithFollowUp(context, 'albums.purge', { albumId }, async (transaction) => {
     const album = await getDocument(reference, transaction);
-    if (!album) return;
+    if (!album || !(await shouldDelete(album, transaction))) return;
     const audience = getAlbumAudience({ ...album, visibility: 'private' });
     transaction.update(reference, { isDeleting: true, visibility: 'private', audience });
+  });
+}
+
+export function deleteAlbum(context, albumId) {
+  return deleteAlbumIf(context, albumId, () => true);
+}
+
+/** Deletes an album of `ownerId` that has no post, invited member, description or location. */
+export function deleteUnusedAlbum(context, ownerId, albumId) {
+  return deleteAlbumIf(context, albumId, async (album, transaction) => {
+    const isEdited = album.memberCount > 1 || album.description !== '' || album.lat !== null;
+    if (album.ownerId !== ownerId || isEdited) return false;
+    return (await transaction.get(queryAlbumPosts(context, albumId).limit(1))).empty;
   });
 }
 

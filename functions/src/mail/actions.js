@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { MAIL_KINDS } from '../../shared/enums.js';
 import { ErrorCode } from '../../shared/errorCodes.js';
-import { MAIL_KINDS, MAX_MAIL_NOTE_LENGTH } from '../../shared/mail.js';
+import { MAX_MAIL_NOTE_LENGTH } from '../../shared/limits.js';
 import { createNotFoundError } from '../access/readAccess.js';
 import { getDocument } from '../framework/documents.js';
 import { createTextSchema, idSchema } from '../framework/schemas.js';

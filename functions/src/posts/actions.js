@@ -64,7 +64,10 @@ export const actions = {
 
   'posts.delete': { schema: postSchema, run: deleteOwnPost },
 
-  'posts.cancelUpload': { schema: postSchema, run: cancelUpload },
+  'posts.cancelUpload': {
+    schema: postSchema.extend({ newAlbumId: idSchema.nullable().default(null) }),
+    run: cancelUpload,
+  },
 
   'posts.setLike': { schema: postSchema.extend({ isLiked: z.boolean() }), run: setLike },
 };

@@ -43,8 +43,15 @@ function insertPost(context, ownerId, input) {
 /** A repeat leaves the post unchanged and only completes its distribution. */
 export async function createPost(context, ownerId, input) {
   const { postId, albumId, newAlbum, networks, emailRecipients } = input;
-  if (newAlbum && (await findUnpostedUpload(context, { ownerId, postId }))) {
-    await createAlbum(context, ownerId, { albumId, ...newAlbum });
+  const findUpload = (transaction) => findUnpostedUpload(context, { ownerId, postId }, transaction);
+  if (newAlbum && (await findUpload())) {
+    // The second read makes a concurrent cancellation either prevent the album or find it.
+    await createAlbum(
+      context,
+      ownerId,
+      { albumId, ...newAlbum },
+      { assertPrecondition: findUpload },
+    );
   }
   await insertPost(context, ownerId, input);
   await context.runTask('posts.distribute', {

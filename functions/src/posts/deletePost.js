@@ -3,6 +3,7 @@ import { getStorageKey } from '../../shared/mediaKeys.js';
 import { createNotFoundError, getOwnedItem } from '../access/readAccess.js';
 import { deleteNotifications } from '../activity/notifications.js';
 import { refreshAlbumSummary } from '../albums/albumSummary.js';
+import { deleteUnusedAlbum } from '../albums/deleteAlbum.js';
 import { deleteCrossPosts } from '../crossPosts/crossPosts.js';
 import { syncPostFeeds } from '../feed/syncPostFeeds.js';
 import { deleteDocuments, getDocument } from '../framework/documents.js';
@@ -44,8 +45,11 @@ export async function deleteOwnPost(context, callerId, { postId }) {
   await deletePost(context, postId);
 }
 
-/** Leaves no post and no file, whether the upload has not begun, is in flight or is complete. */
-export async function cancelUpload(context, callerId, { postId }) {
+/**
+ * Leaves no post and no file, whether the upload has not begun, is in flight or is complete.
+ * `newAlbumId` is an album that exists only for this post, if at all, or null.
+ */
+export async function cancelUpload(context, callerId, { postId, newAlbumId }) {
   await context.firestore.runTransaction(async (transaction) => {
     const { post, upload } = await readPostAndUpload(context, postId, transaction);
     const record = post ?? upload ?? { id: postId, ownerId: callerId };
@@ -53,6 +57,7 @@ export async function cancelUpload(context, callerId, { postId }) {
     writeTombstone(context, transaction, record);
   });
   await context.runTask('posts.purge', { postId });
+  if (newAlbumId) await deleteUnusedAlbum(context, callerId, newAlbumId);
 }
 
 /** Removes everything that belonged to a post that has a tombstone. */

@@ -1,12 +1,14 @@
-import { canContribute, limitAlbumVisibility } from '../../shared/audience.js';
+import {
+  canContribute,
+  isPersonalVisibility,
+  limitAlbumVisibility,
+} from '../../shared/audience.js';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { getPostAudience } from '../access/audiences.js';
 import { assertNotBlocked, canViewItem, createNotFoundError } from '../access/readAccess.js';
 import { getAlbumReference, getMemberReference } from '../albums/albumDocuments.js';
 import { getDocument } from '../framework/documents.js';
 
-/** The visibilities that a post can have in another user's album. */
-const CONTRIBUTION_VISIBILITIES = ['album', 'public'];
 const NO_ALBUM = Object.freeze({ album: null, maxAlbumVisibility: null });
 
 async function assertCanContribute(context, transaction, album, userId) {
@@ -31,7 +33,7 @@ async function resolveAlbum(context, transaction, post, sharing) {
   if (!album || album.isDeleting) throw createNotFoundError(`albums/${albumId}`);
 
   if (album.ownerId === post.ownerId) return { album, maxAlbumVisibility: null };
-  if (!CONTRIBUTION_VISIBILITIES.includes(visibility)) return NO_ALBUM;
+  if (isPersonalVisibility(visibility)) return NO_ALBUM;
   // A photo stays in the album after its owner has lost the right to add more.
   if (post.albumId === albumId) return { album, maxAlbumVisibility: post.maxAlbumVisibility };
   await assertCanContribute(context, transaction, album, post.ownerId);

@@ -37,12 +37,9 @@ export async function updateSharing(context, callerId, input) {
     context.firestore.doc(`posts/${postId}`),
   );
   if (newAlbum) await createAlbum(context, callerId, { albumId: input.albumId, ...newAlbum });
-  if (currentAlbumId) {
-    await scheduleRepair(context, 'albums.completePostRemoval', {
-      albumId: currentAlbumId,
-      postIds: [postId],
-    });
-  }
+  // The repair also runs if the change is refused, so it names no outside network.
+  const payload = { postId, previousAlbumId: currentAlbumId, networks: [], emailRecipients: [] };
+  await scheduleRepair(context, 'posts.distribute', payload);
   const previousPost = await updateOwnPost(context, callerId, postId, async (transaction, post) => {
     const { albumId = post.albumId, hideLocation = post.hideLocation } = input;
     const sharing = { albumId, visibility, maxAlbumVisibility };
@@ -53,9 +50,8 @@ export async function updateSharing(context, callerId, input) {
     };
   });
   await context.runTask('posts.distribute', {
-    postId,
+    ...payload,
     previousAlbumId: previousPost.albumId,
     networks,
-    emailRecipients: [],
   });
 }

@@ -3,7 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { MAX_MAIL_NOTE_LENGTH } from '../../../functions/shared/mail.js';
+import { MAX_MAIL_NOTE_LENGTH } from '../../../functions/shared/limits.js';
 import { parseRecipients } from '../../../functions/shared/recipients.js';
 import { FormWithSubmitBar } from '../../components/FormWithSubmitBar.js';
 import { formatRecipients } from '../../components/mail/formatRecipients.js';

@@ -26,7 +26,7 @@ function ItemCard({ thumbnail, title, detail }) {
     <Card style={styles.card}>
       {thumbnail}
       <View style={styles.texts}>
-        <AppText variant="bodyBold" numberOfLines={1}>
+        <AppText variant="bodyBold" numberOfLines={2}>
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary">
