@@ -1,5 +1,6 @@
 import { collection, collectionGroup, doc, limit, orderBy, query, where } from 'firebase/firestore';
 import { PUBLIC_KEY } from '../../functions/shared/audience.js';
+import { INVITED_ROLES } from '../../functions/shared/enums.js';
 import { findDocument } from './findDocument.js';
 import { getDocuments, subscribeToDocument, subscribeToQuery } from './snapshots.js';
 
@@ -34,11 +35,11 @@ export function createAlbumsApi({ firestore, callAction }) {
         query(
           collectionGroup(firestore, 'members'),
           where('userId', '==', userId),
+          where('role', 'in', INVITED_ROLES),
           orderBy('createdAt', 'desc'),
         ),
       );
-      const albums = memberships.filter(({ role }) => role !== 'owner').map(findSharedAlbum);
-      return (await Promise.all(albums)).filter(Boolean);
+      return (await Promise.all(memberships.map(findSharedAlbum))).filter(Boolean);
     },
 
     /** Lists members in the order they joined, which puts the owner first. */

@@ -1,7 +1,10 @@
-import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
+import { createAsyncThunk, createSelector, createSlice } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { getAlbumIds } from '../../functions/shared/audience.js';
 import { createRecordStore } from '../utilities/recordStore.js';
 import {
   selectAudienceKeys,
+  selectHasLoadedGrants,
   selectIsOnline,
   selectUserId,
   subscribeWhileSignedIn,
@@ -91,6 +94,13 @@ export const {
   selectStoredAlbum,
 } = albumsSlice.selectors;
 
+// The result keeps its identity until the user joins or leaves an album.
+const selectMemberAlbumIds = createSelector(
+  [selectHasLoadedGrants, selectAudienceKeys],
+  (hasLoadedGrants, audienceKeys) => (hasLoadedGrants ? getAlbumIds(audienceKeys) : null),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
 function subscribeToAlbumLists({ store, api }, userId) {
   const reloadSharedAlbums = () => store.dispatch(loadSharedAlbums());
   const subscribeToOwnAlbums = () =>
@@ -101,14 +111,13 @@ function subscribeToAlbumLists({ store, api }, userId) {
     );
 
   let unsubscribeFromOwnAlbums = subscribeToOwnAlbums();
-  reloadSharedAlbums();
+  if (selectHasLoadedGrants(store.getState())) reloadSharedAlbums();
   const stopFunctions = [
     subscribeToSelector(store, selectOwnAttemptCount, () => {
       unsubscribeFromOwnAlbums();
       unsubscribeFromOwnAlbums = subscribeToOwnAlbums();
     }),
-    // Joining or leaving an album changes the user's audience keys.
-    subscribeToSelector(store, selectAudienceKeys, reloadSharedAlbums),
+    subscribeToSelector(store, selectMemberAlbumIds, reloadSharedAlbums),
     subscribeToSelector(store, selectIsOnline, (isOnline) => isOnline && reloadSharedAlbums()),
     () => unsubscribeFromOwnAlbums(),
   ];

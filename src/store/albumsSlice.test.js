@@ -3,7 +3,7 @@ import { createMemoryKeyValueStore } from '../../tests/support/memoryKeyValueSto
 import { selectAlbumChoices } from './albumChoices.js';
 import { loadSharedAlbums, startAlbums } from './albumsSlice.js';
 import { createStore } from './createStore.js';
-import { setAccount } from './sessionSlice.js';
+import { setAccount, setGrants } from './sessionSlice.js';
 
 const OWN_ALBUM = { id: 'own', ownerId: 'maya', title: 'Pepper' };
 const SHARED_ALBUM = { id: 'shared', ownerId: 'ken', title: 'Trails', contributorMode: 'members' };
@@ -61,6 +61,20 @@ it('offers, once, an album that only queued uploads name', async () => {
   const job = { ownerId: 'maya', state: 'waitingNetwork', draftShareOptions };
 
   expect(getChoiceIds({ ...store.getState(), uploads: { jobs: [job, job] } })).toEqual(['unsaved']);
+});
+
+it.each([
+  ['reloads the shared albums when the user joins an album', 'album:trails', 1],
+  ['does not reload the shared albums when the user gains a friend', 'friends:ken', 0],
+])('%s', async (_, audienceKey, expectedCallCount) => {
+  const getSharedAlbums = jest.fn(ONLINE_API.getSharedAlbums);
+  const { store } = await launchStore({ albumsApi: { ...ONLINE_API, getSharedAlbums } });
+  store.dispatch(setGrants({ audienceKeys: ['public'] }));
+  getSharedAlbums.mockClear();
+
+  store.dispatch(setGrants({ audienceKeys: ['public', audienceKey] }));
+
+  expect(getSharedAlbums).toHaveBeenCalledTimes(expectedCallCount);
 });
 
 it('does not offer the stored albums to another user', async () => {
