@@ -61,10 +61,15 @@ it('limits a photo to the visibility that the album had when it was picked', asy
   expect(jobs[0].draftShareOptions.maxAlbumVisibility).toBe('members');
 });
 
-it('queues neither the metadata nor the location of a picked file', async () => {
-  const { jobs, files } = await addPhotos([await createGeotaggedPhoto()]);
+it('queues a geotagged photo without a location', async () => {
+  const { jobs } = await addPhotos([await createGeotaggedPhoto()]);
 
   expect(jobs[0].draftShareOptions.location).toBeNull();
+});
+
+it('queues a file without the metadata of the picked one', async () => {
+  const { files } = await addPhotos([await createGeotaggedPhoto()]);
+
   expect(files).toHaveLength(1);
   expect((await sharp(Buffer.from(files[0])).metadata()).exif).toBeUndefined();
 });

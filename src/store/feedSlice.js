@@ -29,12 +29,12 @@ const feedSlice = createSlice({
   name: 'feed',
   initialState,
   reducers: {
-    feedReset(state, { payload: { userId, posts = [] } }) {
+    resetFeed(state, { payload: { userId, posts = [] } }) {
       const entries = posts.map(({ id, ownerId, createdAt }) => ({ id, ownerId, createdAt }));
       const postsById = Object.fromEntries(posts.map((post) => [post.id, post]));
       return { userId, entries: entries.length > 0 ? entries : null, postsById, hasMore: false };
     },
-    newestEntriesReceived(state, { payload: { entries, shouldKeepOlder } }) {
+    setNewestEntries(state, { payload: { entries, shouldKeepOlder } }) {
       const isFullPage = entries.length === LIVE_ENTRY_COUNT;
       const loadedEntries = shouldKeepOlder && isFullPage ? (state.entries ?? []) : [];
       // Older pages are kept only if they continue from this page, so the list has no gap.
@@ -44,18 +44,18 @@ const feedSlice = createSlice({
       if (olderEntries.length === 0) state.hasMore = isFullPage;
       removeUnlistedPosts(state);
     },
-    olderEntriesReceived(state, { payload: { afterId, entries } }) {
+    appendOlderEntries(state, { payload: { afterId, entries } }) {
       if (state.entries?.at(-1)?.id !== afterId) return;
       state.entries.push(...entries);
       state.hasMore = entries.length === OLDER_PAGE_SIZE;
     },
-    postsReceived(state, { payload: posts }) {
+    mergePosts(state, { payload: posts }) {
       posts.forEach((post) => mergePost(state, post));
     },
-    likeReceived(state, { payload: { postId, isLiked } }) {
+    setIsLiked(state, { payload: { postId, isLiked } }) {
       if (state.postsById[postId]) state.postsById[postId].isLiked = isLiked;
     },
-    postRemoved(state, { payload: postId }) {
+    removeFeedPost(state, { payload: postId }) {
       state.entries = state.entries?.filter(({ id }) => id !== postId) ?? null;
       delete state.postsById[postId];
     },
@@ -63,14 +63,9 @@ const feedSlice = createSlice({
 });
 
 export const feedReducer = feedSlice.reducer;
-const { feedReset } = feedSlice.actions;
-export const {
-  newestEntriesReceived,
-  olderEntriesReceived,
-  postsReceived,
-  likeReceived,
-  postRemoved,
-} = feedSlice.actions;
+const { resetFeed } = feedSlice.actions;
+export const { setNewestEntries, appendOlderEntries, mergePosts, setIsLiked, removeFeedPost } =
+  feedSlice.actions;
 
 export const selectFeed = (state) =>
   state.feed.userId === selectUserId(state) ? state.feed : initialState;
@@ -114,10 +109,10 @@ export async function startFeed({ store, services }) {
   const launchUserId = selectUserId(store.getState());
   const [record] = await cache.loadAll();
   if (record && record.userId !== launchUserId) await clearCache();
-  store.dispatch(feedReset(record?.userId === launchUserId ? record : { userId: launchUserId }));
+  store.dispatch(resetFeed(record?.userId === launchUserId ? record : { userId: launchUserId }));
 
   const stopUserListener = subscribeToSelector(store, selectUserId, (userId, previousUserId) => {
-    store.dispatch(feedReset({ userId }));
+    store.dispatch(resetFeed({ userId }));
     if (previousUserId) services.system.clearImageCache();
   });
   const stopCaching = subscribeToSelector(store, selectPostsToCache, (posts, previousPosts) => {

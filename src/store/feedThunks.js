@@ -1,12 +1,12 @@
 import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import {
-  likeReceived,
+  setIsLiked,
   LIVE_ENTRY_COUNT,
-  newestEntriesReceived,
+  setNewestEntries,
   OLDER_PAGE_SIZE,
-  olderEntriesReceived,
-  postRemoved,
-  postsReceived,
+  appendOlderEntries,
+  removeFeedPost,
+  mergePosts,
   selectFeed,
   selectFeedPost,
 } from './feedSlice.js';
@@ -22,7 +22,7 @@ function preloadPosts(entries) {
     const isMissing = ({ id }) => !selectFeedPost(getState(), id);
     const reads = entries.filter(isMissing).map(({ id }) => api.posts.getPost(id));
     const posts = (await Promise.allSettled(reads)).flatMap((read) => read.value ?? []);
-    if (selectUserId(getState()) === userId) dispatch(postsReceived(posts.filter(isMissing)));
+    if (selectUserId(getState()) === userId) dispatch(mergePosts(posts.filter(isMissing)));
   };
 }
 
@@ -31,7 +31,7 @@ export function subscribeToFeed(onChange, onError) {
   return (dispatch, getState, { api }) => {
     const page = { userId: selectUserId(getState()), maxCount: LIVE_ENTRY_COUNT };
     const receiveEntries = (entries) => {
-      dispatch(newestEntriesReceived({ entries, shouldKeepOlder: true }));
+      dispatch(setNewestEntries({ entries, shouldKeepOlder: true }));
       dispatch(preloadPosts(entries));
       onChange(entries);
     };
@@ -44,7 +44,7 @@ export function refreshFeed() {
     const userId = selectUserId(getState());
     const entries = await api.feed.getEntries({ userId, maxCount: LIVE_ENTRY_COUNT });
     if (selectUserId(getState()) !== userId) return;
-    dispatch(newestEntriesReceived({ entries, shouldKeepOlder: false }));
+    dispatch(setNewestEntries({ entries, shouldKeepOlder: false }));
   };
 }
 
@@ -55,7 +55,7 @@ export function loadOlderEntries() {
     const afterEntry = loadedEntries.at(-1);
     const entries = await api.feed.getEntries({ userId, maxCount: OLDER_PAGE_SIZE, afterEntry });
     await dispatch(preloadPosts(entries));
-    dispatch(olderEntriesReceived({ afterId: afterEntry?.id, entries }));
+    dispatch(appendOlderEntries({ afterId: afterEntry?.id, entries }));
   };
 }
 
@@ -68,16 +68,16 @@ export function subscribeToFeedPost(postId, { isOlderEntry }) {
     const ids = { postId, userId: selectUserId(getState()) };
     let isLiked;
 
-    const removePost = () => dispatch(postRemoved(postId));
+    const removePost = () => dispatch(removeFeedPost(postId));
     const removeIfDenied = (error) => error.errorCode === ErrorCode.NOT_FOUND && removePost();
 
     function receiveLike(value) {
       isLiked = value;
-      dispatch(likeReceived({ postId, isLiked }));
+      dispatch(setIsLiked({ postId, isLiked }));
     }
 
     function receivePost(post) {
-      dispatch(post ? postsReceived([post]) : postRemoved(postId));
+      dispatch(post ? mergePosts([post]) : removeFeedPost(postId));
       // The like can arrive before the post.
       if (isLiked) receiveLike(isLiked);
     }

@@ -1,10 +1,10 @@
-import { postRemoved } from './feedSlice.js';
+import { removeFeedPost } from './feedSlice.js';
 import { cancelUpload, clearDoneUploads } from './uploadsSlice.js';
 
 export function deletePost(postId) {
   return async (dispatch, getState, { api }) => {
     await api.posts.deletePost(postId);
-    dispatch(postRemoved(postId));
+    dispatch(removeFeedPost(postId));
     await dispatch(clearDoneUploads([postId]));
     // After a lost response, the post's job is still waiting to retry.
     await dispatch(cancelUpload(postId));

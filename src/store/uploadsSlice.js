@@ -10,12 +10,12 @@ const uploadsSlice = createSlice({
   name: 'uploads',
   initialState: { jobs: [], network: { isConnected: false, isWifi: false } },
   reducers: {
-    jobsChanged: (state, { payload: jobs }) => ({ ...state, jobs }),
-    networkChanged: (state, { payload: network }) => ({ ...state, network }),
+    setJobs: (state, { payload: jobs }) => ({ ...state, jobs }),
+    setNetwork: (state, { payload: network }) => ({ ...state, network }),
   },
 });
 
-const { jobsChanged, networkChanged } = uploadsSlice.actions;
+const { setJobs, setNetwork } = uploadsSlice.actions;
 export const uploadsReducer = uploadsSlice.reducer;
 
 const selectOwnJobs = createSelector(
@@ -69,7 +69,7 @@ export const discardUserUploads = (userId) =>
 
 export async function startUploads({ store, services }) {
   const uploadQueue = store.dispatch(createQueueThunk((queue) => queue));
-  const unsubscribeFromJobs = uploadQueue.subscribe((jobs) => store.dispatch(jobsChanged(jobs)));
+  const unsubscribeFromJobs = uploadQueue.subscribe((jobs) => store.dispatch(setJobs(jobs)));
   await uploadQueue.load();
 
   function reportSettings() {
@@ -80,7 +80,7 @@ export async function startUploads({ store, services }) {
   reportSettings();
   const unsubscribeFromStore = store.subscribe(reportSettings);
   const unsubscribeFromNetwork = services.networkMonitor.subscribe((network) => {
-    store.dispatch(networkChanged(network));
+    store.dispatch(setNetwork(network));
     uploadQueue.setConditions(network);
   });
 
