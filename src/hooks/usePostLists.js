@@ -6,13 +6,13 @@ import { usePagedSubscription } from './usePagedSubscription.js';
 import { useApi } from './useServices.js';
 import { useVisibleItems } from './useVisibleItems.js';
 
-function usePostList(subscribe) {
-  const { data, ...subscription } = usePagedSubscription(subscribe);
+function usePostList(subscribe, pageSize) {
+  const { data, ...subscription } = usePagedSubscription(subscribe, pageSize);
   return { ...subscription, posts: useVisibleItems(data, 'ownerId') };
 }
 
 /** Returns the live, paged posts of `album` that the user can see, for PhotoGrid. */
-export function useAlbumPosts(album) {
+export function useAlbumPosts(album, pageSize) {
   const api = useApi();
   const store = useStore();
   const { id, ownerId } = album ?? {};
@@ -31,11 +31,11 @@ export function useAlbumPosts(album) {
     },
     [api, store, id, ownerId],
   );
-  return usePostList(album ? subscribe : null);
+  return usePostList(album ? subscribe : null, pageSize);
 }
 
 /** Returns all of the signed-in user's posts, live and paged, for PhotoGrid. */
-export function useOwnPosts(isEnabled = true) {
+export function useOwnPosts() {
   const api = useApi();
   const userId = useSelector(selectUserId);
   const subscribe = useCallback(
@@ -43,5 +43,5 @@ export function useOwnPosts(isEnabled = true) {
       api.posts.subscribeToOwnPosts({ userId, maxCount }, onChange, onError),
     [api, userId],
   );
-  return usePostList(isEnabled && userId ? subscribe : null);
+  return usePostList(userId ? subscribe : null);
 }

@@ -11,26 +11,21 @@ function getConsequence(post, userId) {
     : 'The photo stays on your profile.';
 }
 
-/** Returns `removeFromAlbum(album, post)`, which asks first and resolves to whether it removed. */
+/** Returns `removeFromAlbum(post)`, which asks first. */
 export function useRemoveFromAlbum() {
   const api = useApi();
   const userId = useSelector(selectUserId);
 
-  return async function removeFromAlbum(album, post) {
+  return async function removeFromAlbum(post) {
     const isConfirmed = await requestConfirmation({
       title: 'Remove this photo from the album?',
       message: getConsequence(post, userId),
       confirmLabel: 'Remove',
       isDestructive: true,
     });
-    if (!isConfirmed) return false;
-    try {
-      await api.albums.removePost(album.id, post.id);
-      showToast('Removed from the album');
-      return true;
-    } catch (error) {
-      showErrorToast(error);
-      return false;
-    }
+    if (!isConfirmed) return;
+    await api.albums
+      .removePost(post.albumId, post.id)
+      .then(() => showToast('Removed from the album'), showErrorToast);
   };
 }

@@ -117,7 +117,7 @@ test('three members share an album while one has intermittent connectivity', asy
     await signIn(memberPage, member);
     await getControl(memberPage, 'Albums', 'tab').tap();
     await getControl(memberPage, 'Shared with me', 'radio').tap();
-    await getControl(memberPage, 'Test album, Members · 0 photos').tap();
+    await getControl(memberPage, 'Test album, Members').tap();
   }
 
   async function addPhotosOffline(photoCount) {

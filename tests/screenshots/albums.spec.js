@@ -6,7 +6,8 @@ import {
   setPermission,
 } from '../support/browserPhotoLibrary.js';
 import { captureWithText } from '../support/captureWithText.js';
-import { captureMenu, tapMenuAction } from '../support/browserMenu.js';
+import { captureMenu, choosePhotoOption, tapMenuAction } from '../support/browserMenu.js';
+import { createSamplePost } from '../support/createSamplePost.js';
 import { backend, getServerUrl } from '../support/emulatorBackend.js';
 import { createTestAlbum, createTestUser } from '../support/factories.js';
 import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
@@ -31,7 +32,7 @@ test('album lists', async ({ page }) => {
   await getControl(page, 'Public', 'radio').tap();
   await captureWithText(page, 'Newest', 'albums-public');
   await getControl(page, 'Shared with me', 'radio').tap();
-  await captureWithText(page, '2 albums', 'albums-shared');
+  await captureWithText(page, '2 albums', 'albums-shared', WITH_SMALL_VARIANT);
 
   await openAlbum(page, SEED_ALBUMS.longest);
   await captureScreen(page, 'album-longest-texts', WITH_SMALL_VARIANT);
@@ -51,7 +52,11 @@ test('an album and its settings', async ({ page }) => {
   await tapMenuAction(page, 'Cancel');
 
   await getControl(page, '4 members').tap();
-  await captureWithText(page, 'Viewer', 'album-members-owner');
+  await captureWithText(page, 'Viewer', 'album-members-owner', WITH_SMALL_VARIANT);
+  await captureMenu(page, 'album-members-menu', () => getControl(page, 'Manage Ken Sato').tap());
+  await tapMenuAction(page, 'Remove from album');
+  await captureWithText(page, 'Remove Ken Sato?', 'album-members-remove');
+  await getControl(page, 'Cancel').tap();
   await getControl(page, 'Back').tap();
   await getControl(page, 'Album settings').tap();
   await captureScreen(page, 'album-settings-default', WITH_SMALL_VARIANT);
@@ -64,6 +69,9 @@ test('an album and its settings', async ({ page }) => {
 
   await page.goto(`/albums/${SEED_ALBUMS.recipes.id}`);
   await getControl(page, 'Invite').tap();
+  await getControl(page, 'Search friends', 'textbox').fill('Ravi');
+  await captureWithText(page, 'has that name', 'album-invite-no-match');
+  await getControl(page, 'Clear search').tap();
   await getControl(page, 'Ken Sato', 'checkbox').tap();
   await captureScreen(page, 'album-invite-selected', WITH_SMALL_VARIANT);
   await getControl(page, 'Invite 1 friend').tap();
@@ -108,12 +116,29 @@ test('a first album, online and offline', async ({ page }) => {
   await getControl(page, 'Dismiss').tap();
 
   await page.context().setOffline(true);
-  await captureWithText(page, 'will upload later', 'album-offline');
+  await captureWithText(page, 'will upload later', 'album-offline', WITH_SMALL_VARIANT);
   await getControl(page, 'Back').tap();
   await getControl(page, 'Albums', 'tab').tap();
   await captureScreen(page, 'albums-offline');
   await getControl(page, 'Public', 'radio').tap();
   await captureWithText(page, 'No connection', 'albums-error');
+});
+
+test('an album with photos that its members cannot see', async ({ page }) => {
+  const user = await createTestUser(backend, { displayName: 'Noor Haddad' });
+  const album = { title: 'Slow mornings' };
+  const albumId = await createTestAlbum(user, album);
+  await createSamplePost(user, 'coffee', { albumId, visibility: 'private' });
+  await createSamplePost(user, 'living-room', { albumId, visibility: 'friends' });
+  await signIn(page, user);
+  await getControl(page, 'Albums', 'tab').tap();
+  await expect(getAlbumCard(page, album).locator('img').last()).toBeVisible();
+  await openAlbum(page, album);
+  await captureWithText(page, 'Only me', 'album-narrower-photos');
+
+  await getControl(page, 'Photo').tap();
+  await choosePhotoOption(page, 'Remove from album');
+  await captureWithText(page, 'Remove this photo from the album?', 'photo-remove-from-album');
 });
 
 test('albums while signed out or without access', async ({ page }) => {
@@ -137,6 +162,7 @@ test('albums while loading', async ({ page }) => {
   await page.goto(`/albums/${SEED_ALBUMS.goldenHour.id}`);
   await expect(getControl(page, 'Loading the album', 'progressbar')).toBeVisible();
   await captureScreen(page, 'album-loading');
+  await captureWithText(page, 'No connection', 'album-error');
   await page.goto('/');
   await getControl(page, 'Albums', 'tab').tap();
   await captureScreen(page, 'albums-loading');

@@ -1,23 +1,32 @@
 import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
+import { SEED_ALBUMS } from '../../dev/seed/albums.js';
 import { SEED_POSTS } from '../../dev/seed/posts.js';
 import { captureWithText } from '../support/captureWithText.js';
 import { captureMenu, choosePhotoOption, tapMenuAction } from '../support/browserMenu.js';
+import { createSamplePost } from '../support/createSamplePost.js';
 import { backend, getServerUrl } from '../support/emulatorBackend.js';
-import { createTestPost, createTestUser } from '../support/factories.js';
+import {
+  createFriendship,
+  createTestAlbum,
+  createTestPost,
+  createTestUser,
+} from '../support/factories.js';
 import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
 
 const { brushes, longest, privateCoffee, redBowl } = SEED_POSTS;
+const LONGEST_NAME = 'Bartholomew Featherstonehaugh-Villanueva';
 const WITH_SMALL = { hasSmallVariant: true };
 const FIRESTORE_URLS = `${getServerUrl('firestore')}/**`;
 
 test('feed and photo, signed out', async ({ page }) => {
   await page.goto(`/photos/${privateCoffee.id}`);
-  await captureWithText(page, 'You don’t have access', 'photo-denied');
+  await captureWithText(page, 'You don’t have access', 'photo-denied-signed-out');
   await getControl(page, 'Back to feed').tap();
   await captureWithText(page, 'Edit a photo', 'feed-signed-out', WITH_SMALL);
   await page.goto(`/photos/${longest.id}`);
+  await captureWithText(page, TEST_ACCOUNTS.maximiliana.displayName, 'photo-longest', WITH_SMALL);
   await page.getByText('No comments yet').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'photo-longest', WITH_SMALL);
+  await captureScreen(page, 'photo-signed-out');
 });
 
 test('photo while the server is unreachable', async ({ page, context }) => {
@@ -53,6 +62,26 @@ test('feed without posts', async ({ page, context }) => {
   await captureWithText(page, 'No connection', 'feed-error');
 });
 
+test('feed with the longest texts, and a new post', async ({ page }) => {
+  const reader = await createTestUser(backend, { displayName: 'Noor Haddad' });
+  const friend = await createTestUser(backend, { displayName: LONGEST_NAME });
+  await createFriendship(friend, reader);
+  const albumId = await createTestAlbum(friend, {
+    title: SEED_ALBUMS.longest.title,
+    visibility: 'friends',
+  });
+  await createSamplePost(friend, 'mountain-trail', { caption: 'Day one.' });
+  await createSamplePost(friend, 'autumn-ridge', { albumId, caption: longest.caption });
+  await signIn(page, reader);
+  await captureWithText(page, SEED_ALBUMS.longest.title, 'feed-longest', WITH_SMALL);
+
+  await page.getByText('You’re all caught up').scrollIntoViewIfNeeded();
+  await createSamplePost(friend, 'sunset');
+  await captureWithText(page, 'New photos', 'feed-new-photos');
+  await page.goto(`/photos/${privateCoffee.id}`);
+  await captureWithText(page, 'Ask its owner', 'photo-denied');
+});
+
 test('feed and photo', async ({ page, context }) => {
   await signIn(page, TEST_ACCOUNTS.maya);
   await captureWithText(page, redBowl.caption, 'feed-default', WITH_SMALL);
@@ -76,12 +105,20 @@ test('feed and photo', async ({ page, context }) => {
   for (const label of ['Edit caption', 'Edit location', 'Change sharing']) {
     await choosePhotoOption(page, label);
     await expect(getControl(page, 'Save')).toBeVisible();
-    await captureScreen(page, `${label.toLowerCase().replace(' ', '-')}-default`);
+    await captureScreen(page, `${label.toLowerCase().replace(' ', '-')}-default`, WITH_SMALL);
     await getControl(page, 'Back').tap();
   }
 
   await getControl(page, 'Comment, 3 comments').tap();
-  await captureScreen(page, 'photo-comments');
+  await captureScreen(page, 'photo-comments', WITH_SMALL);
+  await captureMenu(page, 'photo-comment-menu', () => page.getByText('Trying this tonight.').tap());
+  await tapMenuAction(page, 'Cancel');
+  await captureMenu(page, 'photo-send-menu', () => getControl(page, 'Send photo').tap());
+  await tapMenuAction(page, 'Cancel');
+  await getControl(page, 'Add a comment', 'textbox').fill(
+    'That blue is something else. '.repeat(35),
+  );
+  await captureWithText(page, 'too long', 'photo-comment-too-long');
   await context.setOffline(true);
   await getControl(page, 'Add a comment', 'textbox').fill('Bring yours next time!');
   await getControl(page, 'Send comment').tap();
@@ -90,4 +127,9 @@ test('feed and photo', async ({ page, context }) => {
   await getControl(page, 'Discard').tap();
   await getControl(page, 'Feed', 'tab').tap();
   await captureScreen(page, 'feed-offline');
+
+  await page.route(FIRESTORE_URLS, (route) => route.abort());
+  await context.setOffline(false);
+  await page.goto('/');
+  await captureWithText(page, 'Showing saved photos', 'feed-server-unreachable');
 });

@@ -1,4 +1,8 @@
 import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
+import { captureWithText } from '../support/captureWithText.js';
+import { createSamplePost } from '../support/createSamplePost.js';
+import { backend } from '../support/emulatorBackend.js';
+import { createTestUser } from '../support/factories.js';
 import {
   captureScreen,
   dragTouches,
@@ -31,11 +35,14 @@ test('map without a position', async ({ page }) => {
   await expect(page.getByText('Oregon, United States')).toBeVisible();
   await captureScreen(page, 'map-suggestions');
 
+  await page.getByLabel('Search a place').fill('rivendell');
+  await captureWithText(page, 'No place found', 'map-no-place');
+
   await page.getByLabel('Search a place').fill('daly city');
   await page.getByText('California, United States').tap();
   await getControl(page, '1 km', 'radio').tap();
   await expect(page.getByText('No photos within 1 km of Daly City')).toBeVisible();
-  await captureScreen(page, 'map-empty');
+  await captureScreen(page, 'map-empty', { hasSmallVariant: true });
 });
 
 test('map with photos', async ({ page, context }) => {
@@ -62,6 +69,22 @@ test('map with photos', async ({ page, context }) => {
   await context.setOffline(false);
   await expect(getControl(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'map-error');
+
+  await page.route('**/api', () => {});
+  await getControl(page, 'Retry').tap();
+  await captureWithText(page, 'Looking for photos', 'map-loading');
+});
+
+test('map with several photos at one spot', async ({ page }) => {
+  const user = await createTestUser(backend, { displayName: 'Noor Haddad' });
+  const location = { lat: 37.735, lng: -122.45, placeName: 'Mount Davidson' };
+  for (const photoName of ['dandelions', 'forest-stream', 'sunset']) {
+    await createSamplePost(user, photoName, { location, hideLocation: false });
+  }
+  await signIn(page, user);
+  await openMap(page, 'granted');
+  await page.getByAltText('Group of 3 photos').click();
+  await captureWithText(page, '3 photos at this spot', 'map-group');
 });
 
 test('location picker', async ({ page }) => {

@@ -5,6 +5,7 @@ import { addAlbumMember, createTestAlbum, createTestUser } from '../support/fact
 import { expect, getControl, test } from '../support/playwright.js';
 
 const WITH_SMALL = { hasSmallVariant: true };
+const MEDIA_URLS = '**/media/posts/**';
 
 async function limitUploadSpeed(page, bytesPerSecond) {
   const session = await page.context().newCDPSession(page);
@@ -44,7 +45,21 @@ test('share sheet and upload queue', async ({ page, context }) => {
   await page.getByLabel('Password', { exact: true }).fill(user.password);
   await getControl(page, 'Sign in').tap();
   await captureWithText(page, 'Who can see it', 'share-default', WITH_SMALL);
+  await getControl(page, 'Back').tap();
+  await captureWithText(page, 'Discard this post?', 'share-discard');
+  await getControl(page, 'Keep editing').tap();
+
+  await context.setOffline(true);
+  await captureWithText(page, 'It will post when you’re back', 'share-offline');
   await getControl(page, 'Post').tap();
+  await captureWithText(page, '1 photo waiting to post', 'feed-upload-waiting', WITH_SMALL);
+  await page.getByText('1 photo waiting to post').tap();
+  await page.route(MEDIA_URLS, (route) => route.abort());
+  await context.setOffline(false);
+  await captureWithText(page, '2 of 8 tries', 'uploads-retrying');
+  await page.unroute(MEDIA_URLS);
+  await getControl(page, 'Retry now').tap();
+  await getControl(page, 'Back').tap();
   await expect(getControl(page, 'Photo: The last fig of the season')).toBeVisible();
 
   await openShare(page, 'forest-stream', 'We followed the water all the way down. '.repeat(13));

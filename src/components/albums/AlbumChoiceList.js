@@ -23,7 +23,7 @@ function Choice({ label, leading, detail, isSelected, ...touchableProps }) {
     >
       {leading}
       <View style={styles.labels}>
-        <AppText variant="bodyBold" numberOfLines={1}>
+        <AppText variant="bodyBold" numberOfLines={2}>
           {label}
         </AppText>
         {detail}

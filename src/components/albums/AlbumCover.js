@@ -24,7 +24,7 @@ function CoverFallback({ albumId, iconSize }) {
 }
 
 /** A square with the album's cover, a pending upload or an icon. `style` gives its size. */
-export function AlbumCover({ album: { id, cover }, iconSize = 22, style, children }) {
+export function AlbumCover({ album, cover = album.cover, iconSize = 22, style, children }) {
   const { colors } = useTheme();
   const hasPhoto = useSelector((state) => Boolean(cover) && !selectIsCoverHidden(state, cover));
   return (
@@ -32,7 +32,7 @@ export function AlbumCover({ album: { id, cover }, iconSize = 22, style, childre
       {hasPhoto ? (
         <PostImage post={cover} rendition="thumbnail" style={StyleSheet.absoluteFill} />
       ) : (
-        <CoverFallback albumId={id} iconSize={iconSize} />
+        <CoverFallback albumId={album.id} iconSize={iconSize} />
       )}
       {children}
     </View>

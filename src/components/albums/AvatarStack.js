@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { UserAvatar } from '../UserAvatar.js';
 
+export const MAX_AVATAR_COUNT = 4;
+
 export function AvatarStack({ members, size, style }) {
   return (
     <View style={[styles.row, style]}>

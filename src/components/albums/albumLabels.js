@@ -27,6 +27,8 @@ export const ALBUM_VISIBILITY_LABELS = {
 export const ROLE_LABELS = { owner: 'Owner', contributor: 'Contributor', viewer: 'Viewer' };
 
 export function getAlbumSummary(album) {
-  const contents = isAlbumSaved(album) ? formatCount(album.photoCount, 'photo') : 'Pending';
-  return `${ALBUM_VISIBILITY_LABELS[album.visibility].label} · ${contents}`;
+  const { label } = ALBUM_VISIBILITY_LABELS[album.visibility];
+  if (!isAlbumSaved(album)) return `${label} · Pending`;
+  // An album with a count of 0 can still hold pending uploads and photos with a narrower audience.
+  return album.photoCount > 0 ? `${label} · ${formatCount(album.photoCount, 'photo')}` : label;
 }

@@ -2,24 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../styles/theme.js';
-import { spacing } from '../../styles/tokens.js';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectUploadConditions } from '../../store/uploadsSlice.js';
 import { JobState } from '../../uploads/uploadJob.js';
-import { AppText } from '../AppText.js';
-import { ProgressBar } from '../ProgressBar.js';
 import { Touchable } from '../Touchable.js';
 import { JobImage } from './JobImage.js';
-import { JOB_STATE_LABELS } from './jobStateLabels.js';
+import { getJobStateColor, getJobStateLabel } from './jobLabels.js';
+import { TileBadge } from './TileBadge.js';
 
-const ICONS = { [JobState.UPLOADING]: CloudUpload, [JobState.FAILED]: CircleAlert };
+const JOB_STATE_ICONS = { [JobState.UPLOADING]: CloudUpload, [JobState.FAILED]: CircleAlert };
 
 /** A grid tile for a photo that is still in the upload queue. */
 export function PendingPhotoTile({ job, style }) {
-  const { colors } = useTheme();
   const navigation = useNavigation();
-  const Icon = ICONS[job.state] ?? Clock;
-  const label = JOB_STATE_LABELS[job.state];
+  const label = getJobStateLabel(job, useSelector(selectUploadConditions));
 
   return (
     <Touchable
@@ -27,28 +24,16 @@ export function PendingPhotoTile({ job, style }) {
       style={style}
       onPress={() => navigation.navigate('UploadQueue')}
     >
-      <JobImage job={job} style={StyleSheet.absoluteFill} />
-      <View style={[styles.overlay, { backgroundColor: colors.scrim }]}>
-        <Icon size={24} color={colors.onPrimary} />
-        <AppText variant="captionBold" color="onPrimary" style={styles.label}>
-          {label}
-        </AppText>
-        {job.state === JobState.UPLOADING && (
-          <ProgressBar label="Upload progress" progress={job.progress} style={styles.progress} />
-        )}
-      </View>
+      <JobImage job={job} style={styles.photo} />
+      <TileBadge
+        icon={JOB_STATE_ICONS[job.state] ?? Clock}
+        label={label}
+        color={getJobStateColor(job)}
+      />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.md,
-  },
-  label: { textAlign: 'center' },
-  progress: { width: '70%' },
+  photo: { position: 'absolute', inset: 0, opacity: 0.6 },
 });

@@ -25,9 +25,7 @@ export function PostByline({ post, detail, style }) {
       <Avatar user={owner} />
       <View style={styles.texts}>
         {owner ? (
-          <AppText variant="bodyBold" numberOfLines={1}>
-            {owner.displayName}
-          </AppText>
+          <AppText variant="bodyBold">{owner.displayName}</AppText>
         ) : (
           <Skeleton style={styles.nameSkeleton} />
         )}

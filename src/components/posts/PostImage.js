@@ -49,7 +49,7 @@ function useImageRequest(storageKey, rendition) {
 }
 
 /** A post's photo, over its ThumbHash. Without a `rendition` it loads the original. */
-export function PostImage({ post, rendition, contentFit = 'cover', style, ...imageProps }) {
+export function PostImage({ post, rendition, style, ...imageProps }) {
   const { colors } = useTheme();
   const { storageKey, thumbhash } = post;
   const placeholder = useMemo(() => (thumbhash ? { thumbhash } : undefined), [thumbhash]);
@@ -61,8 +61,7 @@ export function PostImage({ post, rendition, contentFit = 'cover', style, ...ima
       key={request.source ? 'requested' : 'failed'}
       {...request}
       placeholder={placeholder}
-      placeholderContentFit={contentFit}
-      contentFit={contentFit}
+      placeholderContentFit="cover"
       recyclingKey={storageKey}
       cachePolicy="memory-disk"
       transition={FADE_DURATION_MS}

@@ -67,6 +67,11 @@ export function PostMenuButton({ post, album, onRemoved, ...buttonProps }) {
     icon: Share,
     onPress: () => openPostSendMenu(post),
   };
+  const removeAction = {
+    label: 'Remove from album',
+    icon: ImageMinus,
+    onPress: () => removeFromAlbum(post),
+  };
   const ownerActions = [
     { label: 'Edit caption', icon: Pencil, onPress: () => openScreen('EditCaption') },
     { label: 'Edit location', icon: MapPin, onPress: () => openScreen('EditLocation') },
@@ -77,6 +82,7 @@ export function PostMenuButton({ post, album, onRemoved, ...buttonProps }) {
       icon: Download,
       onPress: () => saveToGallery().catch(handleSaveError),
     },
+    post.albumId && removeAction,
     {
       label: 'Delete photo',
       icon: Trash,
@@ -85,12 +91,8 @@ export function PostMenuButton({ post, album, onRemoved, ...buttonProps }) {
     },
   ];
   const viewerActions = [
-    { ...sendAction, label: 'Share link' },
-    album?.ownerId === userId && {
-      label: 'Remove from album',
-      icon: ImageMinus,
-      onPress: () => removeFromAlbum(album, post),
-    },
+    sendAction,
+    album?.ownerId === userId && removeAction,
     userId && {
       label: 'Report photo',
       icon: Flag,

@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { getFriendIds } from '../../../functions/shared/audience.js';
 import { POST_VISIBILITIES } from '../../../functions/shared/enums.js';
@@ -12,12 +12,12 @@ import {
   isAlbumMissing,
 } from '../../uploads/shareOptions.js';
 import { AlbumRow } from '../albums/AlbumRow.js';
-import { AppText } from '../AppText.js';
 import { requestConfirmation } from '../ConfirmDialog.js';
 import { VISIBILITY_LABELS } from '../posts/postLabels.js';
 import { RowGroup } from '../RowGroup.js';
 import { SectionTitle } from '../SectionTitle.js';
 import { SegmentedControl } from '../SegmentedControl.js';
+import { StatusText } from '../StatusText.js';
 import { describeAudience } from './describeAudience.js';
 
 const VISIBILITY_OPTIONS = POST_VISIBILITIES.map((value) => ({
@@ -48,6 +48,9 @@ export function AudienceFields({ form: { control, setValue }, post, children }) 
   const existingAlbum = albumId && (storedAlbum ?? UNREADABLE_ALBUM);
   const album = newAlbum ? { ...newAlbum, ownerId: userId } : existingAlbum;
   const needsAlbum = isAlbumMissing({ visibility, albumId });
+  const description = needsAlbum
+    ? 'Choose an album below.'
+    : describeAudience({ visibility, album, post, userId, friendCount });
 
   function setFields(fields) {
     Object.entries(fields).forEach(([name, value]) => setValue(name, value, { shouldDirty: true }));
@@ -66,7 +69,7 @@ export function AudienceFields({ form: { control, setValue }, post, children }) 
   }
 
   return (
-    <>
+    <View style={styles.section}>
       <SectionTitle>Who can see it</SectionTitle>
       <SegmentedControl
         label="Who can see it"
@@ -74,24 +77,21 @@ export function AudienceFields({ form: { control, setValue }, post, children }) 
         value={visibility}
         onChange={changeVisibility}
       />
-      <AppText
-        aria-live="polite"
+      <StatusText
+        message={description}
         variant="caption"
         color={needsAlbum ? 'error' : 'textSecondary'}
-        style={styles.sentence}
-      >
-        {needsAlbum
-          ? 'Choose an album below.'
-          : describeAudience({ visibility, album, post, userId, friendCount })}
-      </AppText>
+        style={styles.description}
+      />
       <RowGroup>
         <AlbumRow value={{ albumId, newAlbum }} onChange={changeAlbum} />
         {children}
       </RowGroup>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sentence: { marginTop: -spacing.xs },
+  section: { gap: spacing.sm },
+  description: { marginBottom: spacing.xs },
 });

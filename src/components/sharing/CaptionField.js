@@ -21,6 +21,7 @@ export function CaptionField({ control, photo, ...inputProps }) {
         errorMessage={getLengthError(value, MAX_CAPTION_LENGTH)}
         footer={<CharacterCounter text={value} maxLength={MAX_CAPTION_LENGTH} />}
         style={styles.field}
+        fieldStyle={styles.frame}
         inputStyle={styles.input}
         {...inputProps}
       />
@@ -32,5 +33,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   photo: { width: 97, height: 97, overflow: 'hidden', borderRadius: radii.card },
   field: { flex: 1 },
-  input: { minHeight: 68, maxHeight: 160, paddingBottom: 0 },
+  // Scrolled text stays clear of the border.
+  frame: { paddingTop: spacing.sm },
+  input: { minHeight: 60, maxHeight: 160, paddingTop: spacing.xs, paddingBottom: 0 },
 });

@@ -3,8 +3,7 @@ import { useController } from 'react-hook-form';
 import { usePlaces } from '../../hooks/usePlaces.js';
 import { getPlaceName } from '../../utilities/gazetteer.js';
 import { LocationRow } from '../location/LocationRow.js';
-import { Row } from '../Row.js';
-import { Toggle } from '../Toggle.js';
+import { ToggleRow } from '../ToggleRow.js';
 
 export function LocationField({ control }) {
   const { value, onChange } = useController({ control, name: 'location' }).field;
@@ -17,6 +16,5 @@ export function LocationField({ control }) {
 
 export function HideLocationField({ control }) {
   const { value, onChange } = useController({ control, name: 'hideLocation' }).field;
-  const toggle = <Toggle label="Hide location" value={value} onChange={onChange} />;
-  return <Row icon={MapPinOff} label="Hide location" trailing={toggle} />;
+  return <ToggleRow icon={MapPinOff} label="Hide location" value={value} onChange={onChange} />;
 }

@@ -1,4 +1,5 @@
 import { limitAlbumVisibility } from '../../../functions/shared/audience.js';
+import { isNarrowerThanAlbum } from '../../uploads/shareOptions.js';
 import { formatCount } from '../../utilities/formatCount.js';
 
 function describeAlbumAudience(album, post, userId) {
@@ -18,8 +19,7 @@ function describeAlbumAudience(album, post, userId) {
   }
 }
 
-/** Returns the sentence that tells the user who will see a post. */
-export function describeAudience({ visibility, album, post, userId, friendCount }) {
+function describeReaders({ visibility, album, post, userId, friendCount }) {
   switch (visibility) {
     case 'public':
       return 'Anyone can see this photo, even without an account.';
@@ -30,4 +30,12 @@ export function describeAudience({ visibility, album, post, userId, friendCount 
     default:
       return 'Only you can see this photo.';
   }
+}
+
+/** Returns the text that tells the user who will see a post. */
+export function describeAudience(sharing) {
+  const { visibility, album } = sharing;
+  return album && isNarrowerThanAlbum(visibility, album)
+    ? `${describeReaders(sharing)} Choose Album to show it to everyone who sees the album.`
+    : describeReaders(sharing);
 }

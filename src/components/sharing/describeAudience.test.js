@@ -16,3 +16,11 @@ it('names the current audience of the album that a post moves to', () => {
     'Anyone can see this photo, because the album is public.',
   );
 });
+
+it('suggests Album when some readers of the album will not see the post', () => {
+  const album = { ...PUBLIC_ALBUM, ownerId: 'maya' };
+
+  expect(describeAudience({ visibility: 'friends', album, userId: 'maya' })).toMatch(
+    /Choose Album/,
+  );
+});

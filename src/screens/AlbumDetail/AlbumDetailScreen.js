@@ -1,4 +1,5 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AlbumPlaceholder } from '../../components/albums/AlbumPlaceholder.js';
 import { AppBar } from '../../components/AppBar.js';
@@ -11,9 +12,22 @@ import { useAlbumPosts } from '../../hooks/usePostLists.js';
 import { useRemoveFromAlbum } from '../../hooks/useRemoveFromAlbum.js';
 import { isAlbumSaved } from '../../store/albumChoices.js';
 import { selectUserId } from '../../store/sessionSlice.js';
+import { spacing } from '../../styles/tokens.js';
+import { isNarrowerThanAlbum } from '../../uploads/shareOptions.js';
 import { AlbumBarButtons } from './AlbumBarButtons.js';
 import { AlbumHeader } from './AlbumHeader.js';
 import { useCanAddPhotos } from './useCanAddPhotos.js';
+
+function EmptyAlbum({ canAddPhotos }) {
+  const message = canAddPhotos
+    ? 'Tap Add photo to put the first one in.'
+    : 'Photos show up here as soon as they’re added.';
+  return (
+    <View style={styles.emptyAlbum}>
+      <EmptyState icon={ImagePlus} title="No photos yet" message={message} isScrollable={false} />
+    </View>
+  );
+}
 
 function AlbumPhotos({ album }) {
   const userId = useSelector(selectUserId);
@@ -21,30 +35,24 @@ function AlbumPhotos({ album }) {
   const canAddPhotos = useCanAddPhotos(album);
   const removeFromAlbum = useRemoveFromAlbum();
   const isOwner = album.ownerId === userId;
+  const hasOwnerAvatar = postList.posts.some((post) => post.ownerId !== album.ownerId);
 
-  function offerRemoval(post) {
-    if (isOwner || post.ownerId === userId) removeFromAlbum(album, post);
+  function getTileProps(post) {
+    const canRemove = isOwner || post.ownerId === userId;
+    return {
+      hasOwnerAvatar,
+      hasAudienceBadge: isOwner && isNarrowerThanAlbum(post.visibility, album),
+      onLongPress: canRemove ? () => removeFromAlbum(post) : undefined,
+    };
   }
 
   return (
     <PhotoGrid
       postList={postList}
       uploadAlbumId={album.id}
-      shouldShowOwners={postList.posts.some((post) => post.ownerId !== album.ownerId)}
+      getTileProps={getTileProps}
       header={<AlbumHeader album={album} isOwner={isOwner} canAddPhotos={canAddPhotos} />}
-      emptyState={
-        <EmptyState
-          icon={ImagePlus}
-          title="No photos yet"
-          message={
-            canAddPhotos
-              ? 'Tap Add photo to put the first one in.'
-              : 'Photos show up here as soon as they’re added.'
-          }
-          isScrollable={false}
-        />
-      }
-      onLongPressPost={offerRemoval}
+      emptyState={<EmptyAlbum canAddPhotos={canAddPhotos} />}
     />
   );
 }
@@ -62,3 +70,7 @@ export function AlbumDetailScreen({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyAlbum: { paddingTop: spacing.xxl },
+});

@@ -7,6 +7,7 @@ import { AlbumSummary } from '../../components/albums/AlbumSummary.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Chip } from '../../components/Chip.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { isAlbumSaved } from '../../store/albumChoices.js';
 import { spacing } from '../../styles/tokens.js';
 import { AlbumPeople } from './AlbumPeople.js';
@@ -24,6 +25,8 @@ export function AlbumHeader({ album, isOwner, canAddPhotos }) {
   const navigation = useNavigation();
   const { openAddMenu, ...importStatus } = useAddPhotos(album);
   const { id: albumId, title, description, lat, lng, placeName } = album;
+  const isNarrowScreen = useIsNarrowScreen();
+  const buttonStyle = [styles.button, !isNarrowScreen && styles.equalButton];
 
   return (
     <View style={styles.header}>
@@ -67,7 +70,7 @@ export function AlbumHeader({ album, isOwner, canAddPhotos }) {
             label="Add photo"
             icon={ImagePlus}
             isDisabled={importStatus.progress !== null}
-            style={styles.button}
+            style={buttonStyle}
             onPress={openAddMenu}
           />
           {isOwner && isAlbumSaved(album) && (
@@ -75,7 +78,7 @@ export function AlbumHeader({ album, isOwner, canAddPhotos }) {
               label="Invite"
               icon={UserRoundPlus}
               variant="secondary"
-              style={styles.button}
+              style={buttonStyle}
               onPress={() => navigation.navigate('AlbumInvite', { albumId })}
             />
           )}
@@ -87,7 +90,7 @@ export function AlbumHeader({ album, isOwner, canAddPhotos }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingTop: 14, paddingBottom: 6 },
+  header: { gap: 10, paddingTop: 14, paddingBottom: 6 },
   texts: { gap: spacing.xs },
   people: {
     flexDirection: 'row',
@@ -99,5 +102,6 @@ const styles = StyleSheet.create({
   },
   note: { marginBottom: spacing.xs },
   buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1, minHeight: 46, paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, minHeight: 46, paddingHorizontal: spacing.sm },
+  equalButton: { flexBasis: 0 },
 });

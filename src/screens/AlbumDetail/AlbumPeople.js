@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { AvatarStack } from '../../components/albums/AvatarStack.js';
+import { AvatarStack, MAX_AVATAR_COUNT } from '../../components/albums/AvatarStack.js';
 import { AppText } from '../../components/AppText.js';
 import { Avatar } from '../../components/Avatar.js';
 import { Touchable } from '../../components/Touchable.js';
@@ -9,7 +9,6 @@ import { useUserSummary } from '../../hooks/useUserSummary.js';
 import { spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens.js';
 import { formatCount } from '../../utilities/formatCount.js';
 
-const MAX_AVATAR_COUNT = 4;
 const AVATAR_SIZE = 36;
 
 /** The album's members, or only its owner for a reader who may not list the members. */
@@ -31,7 +30,7 @@ export function AlbumPeople({ album }) {
       ) : (
         <Avatar user={owner} size={AVATAR_SIZE} hasRing />
       )}
-      <AppText variant="captionBold" numberOfLines={1} style={styles.label}>
+      <AppText variant="captionBold" style={styles.label}>
         {label}
       </AppText>
     </Touchable>

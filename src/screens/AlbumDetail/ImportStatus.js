@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
+import { ErrorNotice } from '../../components/ErrorNotice.js';
 import { IconButton } from '../../components/IconButton.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { spacing } from '../../styles/tokens.js';
@@ -21,22 +22,23 @@ export function ImportStatus({ progress, importErrors, clearImportErrors }) {
   }
   if (importErrors.length === 0) return null;
   return (
-    <Card role="alert" style={styles.errors}>
-      <View style={styles.errorText}>
-        <AppText variant="bodyBold" color="error">
-          {`${formatCount(importErrors.length, 'photo')} couldn’t be added`}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {[...new Set(importErrors.map(getErrorMessage))].join('\n')}
-        </AppText>
-      </View>
-      <IconButton icon={X} iconSize={20} label="Dismiss" onPress={clearImportErrors} />
-    </Card>
+    <ErrorNotice
+      title={`${formatCount(importErrors.length, 'photo')} couldn’t be added`}
+      message={[...new Set(importErrors.map(getErrorMessage))].join('\n')}
+      trailing={
+        <IconButton
+          icon={X}
+          iconSize={20}
+          label="Dismiss"
+          style={styles.dismiss}
+          onPress={clearImportErrors}
+        />
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
   progress: { gap: spacing.sm },
-  errors: { flexDirection: 'row', alignItems: 'center', paddingRight: 0 },
-  errorText: { flex: 1 },
+  dismiss: { marginHorizontal: -spacing.sm },
 });

@@ -9,10 +9,8 @@ import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { ChoiceField } from '../../components/ChoiceField.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { ErrorState } from '../../components/ErrorState.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { UserList } from '../../components/people/UserList.js';
-import { UserListSkeleton } from '../../components/people/UserListSkeleton.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
 import { useAlbum } from '../../hooks/useAlbum.js';
@@ -58,8 +56,7 @@ function InviteForm({ album }) {
     );
   }
 
-  if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (isLoading) return <UserListSkeleton isPadded />;
+  if (error || isLoading) return <UserList data={[]} isLoading error={error} onRetry={retry} />;
   if (invitableCount === 0 && !isInviting) {
     return (
       <EmptyState

@@ -6,10 +6,8 @@ import { useSelector } from 'react-redux';
 import { AlbumPlaceholder } from '../../components/albums/AlbumPlaceholder.js';
 import { AppBar } from '../../components/AppBar.js';
 import { Button } from '../../components/Button.js';
-import { ErrorState } from '../../components/ErrorState.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { UserList } from '../../components/people/UserList.js';
-import { UserListSkeleton } from '../../components/people/UserListSkeleton.js';
 import { Screen } from '../../components/Screen.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { useAlbum } from '../../hooks/useAlbum.js';
@@ -26,7 +24,6 @@ function MemberList({ album }) {
   const { members, isLoading, error, retry } = useAlbumMembers(album);
   const [leaveAlbum, isLeaving] = useLeaveAlbum(album.id);
 
-  if (error && !isLeaving) return <ErrorState error={error} onRetry={retry} />;
   const button = isOwner ? (
     <Button
       label="Invite"
@@ -48,6 +45,10 @@ function MemberList({ album }) {
   return (
     <UserList
       data={members}
+      isLoading={isLoading}
+      // The listener is denied before the request to leave returns.
+      error={isLeaving ? null : error}
+      onRetry={retry}
       keyExtractor={(member) => member.userId}
       renderItem={({ item }) => <MemberRow member={item} canManage={isOwner} />}
       ListHeaderComponent={
@@ -55,7 +56,6 @@ function MemberList({ album }) {
           {formatCount(album.memberCount, 'member')}
         </SectionTitle>
       }
-      ListEmptyComponent={isLoading ? <UserListSkeleton /> : null}
     />
   );
 }

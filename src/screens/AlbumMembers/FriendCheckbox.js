@@ -24,7 +24,7 @@ export function FriendCheckbox({ userId, isChecked, onToggle }) {
       onPress={() => onToggle(userId)}
     >
       <Avatar user={friend} size={USER_ROW_AVATAR_SIZE} />
-      <AppText variant="bodyBold" numberOfLines={2} style={styles.name}>
+      <AppText variant="bodyBold" style={styles.name}>
         {friend?.displayName}
       </AppText>
       <View style={[styles.box, boxColors]}>

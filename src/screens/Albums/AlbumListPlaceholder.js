@@ -4,7 +4,6 @@ import Images from 'lucide-react-native/icons/images';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { AlbumGridSkeleton } from '../../components/albums/AlbumGrid.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ErrorState } from '../../components/ErrorState.js';
@@ -56,11 +55,9 @@ export function AlbumListPlaceholder({ listName, list: { hasLoaded, error, retry
     const onPress = () => navigation.navigate(action.routeName, action.params);
     return <EmptyState {...stateProps} actions={[{ label: action.label, onPress }]} />;
   }
-  if (error || !isOnline) {
-    return <ErrorState error={error ?? { errorCode: ErrorCode.NETWORK }} onRetry={retry} />;
-  }
+  if (error || !isOnline) return <ErrorState error={error} onRetry={retry} />;
   return (
-    <View accessible role="progressbar" aria-label="Loading albums" style={styles.skeletons}>
+    <View style={styles.skeletons}>
       <Skeleton style={styles.heading} />
       <AlbumGridSkeleton />
     </View>

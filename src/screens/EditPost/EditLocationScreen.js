@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { AppText } from '../../components/AppText.js';
-import { PostFallback } from '../../components/posts/PostFallback.js';
+import { PostPlaceholder } from '../../components/posts/PostPlaceholder.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { HideLocationField, LocationField } from '../../components/sharing/LocationFields.js';
 import { OptionsForm } from '../../components/sharing/OptionsForm.js';
+import { StatusText } from '../../components/StatusText.js';
 import { showToast } from '../../components/Toasts.js';
 import { useApi } from '../../hooks/useServices.js';
 import { useSubscription } from '../../hooks/useSubscription.js';
@@ -35,9 +35,7 @@ function LocationForm({ post, location }) {
         <LocationField control={form.control} />
         <HideLocationField control={form.control} />
       </RowGroup>
-      <AppText aria-live="polite" variant="caption" color="textSecondary">
-        {description}
-      </AppText>
+      <StatusText message={description} variant="caption" color="textSecondary" />
     </OptionsForm>
   );
 }
@@ -51,7 +49,7 @@ function StoredLocationForm({ post }) {
       [api, post.id],
     ),
   );
-  if (data === undefined) return <PostFallback error={error} retry={retry} />;
+  if (data === undefined) return <PostPlaceholder error={error} retry={retry} />;
 
   const location = data && { lat: data.lat, lng: data.lng, placeName: data.placeName };
   return <LocationForm post={post} location={location} />;

@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { AppBar } from '../../components/AppBar.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { PostFallback } from '../../components/posts/PostFallback.js';
+import { PostPlaceholder } from '../../components/posts/PostPlaceholder.js';
 import { Screen } from '../../components/Screen.js';
 import { usePost } from '../../hooks/usePost.js';
 
@@ -12,7 +12,7 @@ export function EditPostFrame({ title, Form }) {
     <Screen>
       <AppBar title={title} />
       <OfflineBanner message="You’re offline. Go online to save changes." />
-      {post ? <Form post={post} /> : <PostFallback {...status} />}
+      {post ? <Form post={post} /> : <PostPlaceholder {...status} />}
     </Screen>
   );
 }

@@ -19,7 +19,7 @@ function clampFraction(value) {
 }
 
 /** Shows `after` to the left of a draggable divider, and `before` to its right. */
-export function BeforeAfterSlider({ before, after, label, width, height }) {
+export function BeforeAfterSlider({ before, after, label, width, style }) {
   const { colors } = useTheme();
   const [restingFraction, setRestingFraction] = useState(INITIAL_FRACTION);
   // The divider starts at the left edge, so that its first move shows the effect being applied.
@@ -56,12 +56,12 @@ export function BeforeAfterSlider({ before, after, label, width, height }) {
         aria-valuenow={Math.round(restingFraction * 100)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={stepDivider}
-        style={[styles.frame, { width, height }]}
+        style={[styles.frame, { width }, style]}
       >
         <View style={styles.layers}>
-          <Image source={before} style={{ width, height }} />
+          <Image source={before} style={[styles.image, { width }]} />
           <Animated.View style={[styles.after, afterStyle]}>
-            <Image source={after} style={{ width, height }} />
+            <Image source={after} style={[styles.image, { width }]} />
           </Animated.View>
           <Animated.View style={[styles.divider, dividerStyle]}>
             <View style={[styles.line, { backgroundColor: colors.onPrimary }]} />
@@ -77,8 +77,9 @@ export function BeforeAfterSlider({ before, after, label, width, height }) {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: radii.photo },
-  layers: { pointerEvents: 'none' },
-  after: { position: 'absolute', overflow: 'hidden' },
+  layers: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  image: { height: '100%' },
+  after: { position: 'absolute', top: 0, bottom: 0, overflow: 'hidden' },
   divider: {
     position: 'absolute',
     top: 0,

@@ -1,12 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useRef } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
+import { List } from '../../components/List.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { LIVE_ENTRY_COUNT, selectFeed } from '../../store/feedSlice.js';
 import { loadOlderEntries, refreshFeed } from '../../store/feedThunks.js';
@@ -15,8 +16,6 @@ import { shadows, spacing } from '../../styles/tokens.js';
 import { FeedCard } from './FeedCard.js';
 import { useDeferredEntries } from './useDeferredEntries.js';
 
-// With an anchor, FlashList would insert a new post above the visible area.
-const NO_SCROLL_ANCHOR = { disabled: true };
 const DRAW_DISTANCE = 600;
 
 const getEntryKey = (entry) => entry.id;
@@ -65,11 +64,10 @@ export function FeedList({ entries, isOffline }) {
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <List
         ref={listRef}
         testID="feed"
         data={shownEntries}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         keyExtractor={getEntryKey}
         renderItem={renderEntry}
         drawDistance={DRAW_DISTANCE}
@@ -91,13 +89,15 @@ export function FeedList({ entries, isOffline }) {
         ListFooterComponentStyle={styles.footer}
       />
       {shownEntries.length < entries.length && (
-        <Button
-          label="New photos"
-          icon={ArrowUp}
-          size="small"
-          style={styles.newPostsButton}
-          onPress={showNewestPost}
-        />
+        <Animated.View entering={FadeInUp} style={styles.newPosts}>
+          <Button
+            label="New photos"
+            icon={ArrowUp}
+            size="small"
+            style={shadows.floating}
+            onPress={showNewestPost}
+          />
+        </Animated.View>
       )}
     </View>
   );
@@ -105,12 +105,7 @@ export function FeedList({ entries, isOffline }) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  newPostsButton: {
-    position: 'absolute',
-    top: spacing.md,
-    alignSelf: 'center',
-    ...shadows.floating,
-  },
+  newPosts: { position: 'absolute', top: spacing.md, alignSelf: 'center' },
   footer: { alignItems: 'center', paddingTop: spacing.lg, paddingBottom: spacing.xxl + spacing.lg },
   endNote: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -159,11 +159,18 @@ describe('likes', () => {
     expect(api.likes.setLike.mock.calls).toEqual([['post0', true]]);
   });
 
-  it('shows a like at once and rolls it back when the request fails', async () => {
+  it('shows a like before the server has stored it', async () => {
+    const { api } = await renderFeed({ postCount: 1 });
+    api.likes.setLike.mockReturnValue(new Promise(() => {}));
+    fireEvent.press(screen.getByLabelText('Like, 0 likes'));
+
+    expect(screen.getByLabelText('Unlike, 1 like')).toBeOnTheScreen();
+  });
+
+  it('rolls a like back when the request fails', async () => {
     const { api } = await renderFeed({ postCount: 1 });
     api.likes.setLike.mockRejectedValue(createNetworkError());
     fireEvent.press(screen.getByLabelText('Like, 0 likes'));
-    expect(screen.getByLabelText('Unlike, 1 like')).toBeOnTheScreen();
 
     await screen.findByText(/Can’t reach the server/);
     expect(screen.getByLabelText('Like, 0 likes')).toBeOnTheScreen();

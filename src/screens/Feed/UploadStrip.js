@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { JobImage } from '../../components/posts/JobImage.js';
@@ -13,7 +14,7 @@ import {
 } from '../../store/uploadsSlice.js';
 import { useTheme } from '../../styles/theme.js';
 import { radii, spacing } from '../../styles/tokens.js';
-import { canUseNetwork, JobState } from '../../uploads/uploadJob.js';
+import { isWifiRequired, JobState } from '../../uploads/uploadJob.js';
 import { formatCount } from '../../utilities/formatCount.js';
 
 // Photos that finished while these were waiting count too, so the bar does not move backward.
@@ -27,7 +28,7 @@ function getTotalProgress(activeJobs, doneJobs) {
 
 function getWaitingDetail(job, conditions) {
   if (!conditions.isConnected) return 'Continues when you’re back online';
-  return canUseNetwork(job, conditions) ? 'Trying again soon' : 'Continues on Wi-Fi';
+  return isWifiRequired(job, conditions) ? 'Continues on Wi-Fi' : 'Trying again soon';
 }
 
 function summarizeJobs(pendingJobs, doneJobs, conditions) {
@@ -67,34 +68,35 @@ export function UploadStrip() {
     conditions,
   );
   return (
-    <Touchable
-      label={`Uploads: ${title}`}
-      style={[
-        styles.strip,
-        { backgroundColor: hasFailed ? colors.primarySubtle : colors.accentSubtle },
-      ]}
-      onPress={() => navigation.navigate('UploadQueue')}
-    >
-      <JobImage job={job} style={styles.thumbnail} />
-      <View style={styles.texts}>
-        <AppText variant="captionBold" numberOfLines={1}>
-          {title}
-        </AppText>
-        {detail ? (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {detail}
-          </AppText>
-        ) : (
-          <ProgressBar
-            label={title}
-            progress={progress}
-            trackColor="background"
-            style={styles.progress}
-          />
-        )}
-      </View>
-      <ChevronRight size={18} color={colors.text} />
-    </Touchable>
+    <Animated.View entering={FadeIn}>
+      <Touchable
+        label={`Uploads: ${title}`}
+        accessibilityHint={detail}
+        style={[
+          styles.strip,
+          { backgroundColor: hasFailed ? colors.primarySubtle : colors.accentSubtle },
+        ]}
+        onPress={() => navigation.navigate('UploadQueue')}
+      >
+        <JobImage job={job} style={styles.thumbnail} />
+        <View style={styles.texts}>
+          <AppText variant="captionBold">{title}</AppText>
+          {detail ? (
+            <AppText variant="caption" color="textSecondary">
+              {detail}
+            </AppText>
+          ) : (
+            <ProgressBar
+              label={title}
+              progress={progress}
+              trackColor="background"
+              style={styles.progress}
+            />
+          )}
+        </View>
+        <ChevronRight size={18} color={colors.text} />
+      </Touchable>
+    </Animated.View>
   );
 }
 

@@ -8,11 +8,10 @@ import { Button } from '../../components/Button.js';
 import { spacing } from '../../styles/tokens.js';
 import { BeforeAfterSlider } from './BeforeAfterSlider.js';
 
-// The height of the bars, text and buttons. The photo gets the rest of the screen.
-const RESERVED_HEIGHT = 480;
-const MIN_PHOTO_HEIGHT = 160;
 // On a narrower screen the title would wrap in display type.
 const MIN_DISPLAY_TITLE_WIDTH = 385;
+// A shorter screen has room for one button; the app bar still offers Sign in.
+const MIN_TWO_BUTTON_HEIGHT = 640;
 
 /** The Feed tab of a signed-out user. */
 export function Welcome() {
@@ -26,14 +25,14 @@ export function Welcome() {
         before={beforeImage}
         after={afterImage}
         width={width - 2 * spacing.lg}
-        height={Math.max(height - RESERVED_HEIGHT, MIN_PHOTO_HEIGHT)}
+        style={styles.photo}
       />
       <AppText
         role="heading"
         variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'}
         style={styles.title}
       >
-        Color just the part you love
+        Color just the part you&nbsp;love
       </AppText>
       <AppText color="textSecondary" style={styles.message}>
         Edit without an account. Sign in to see your friends’ photos and share your own.
@@ -43,13 +42,16 @@ export function Welcome() {
         icon={Sparkles}
         onPress={() => navigation.navigate('LibraryPicker')}
       />
-      <Button label="Sign in" variant="secondary" onPress={() => navigation.navigate('SignIn')} />
+      {height >= MIN_TWO_BUTTON_HEIGHT && (
+        <Button label="Sign in" variant="secondary" onPress={() => navigation.navigate('SignIn')} />
+      )}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xxl },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xxl },
+  photo: { flexGrow: 1, height: 130 },
   title: { marginTop: spacing.xs },
-  message: { marginTop: -spacing.xs, marginBottom: spacing.sm },
+  message: { marginTop: -spacing.xs, marginBottom: spacing.xs },
 });

@@ -9,6 +9,7 @@ import { radii, spacing } from '../../styles/tokens.js';
 import { formatRelativeTime } from '../../utilities/formatRelativeTime.js';
 
 const TAIL_RADIUS = 6;
+const MENU_HINT = 'Opens the comment’s options';
 
 /** The user's own comment, at the right. It is dimmed until the server has it. */
 export function OwnCommentBubble({ comment, onPress }) {
@@ -17,6 +18,7 @@ export function OwnCommentBubble({ comment, onPress }) {
     <View style={[styles.row, styles.ownRow]}>
       <Touchable
         label={`You: ${comment.body}`}
+        accessibilityHint={MENU_HINT}
         isDisabled={comment.isPending}
         hitSlop={spacing.xs}
         style={[
@@ -52,15 +54,16 @@ export function CommentBubble({ comment, onPress }) {
       </Touchable>
       <Touchable
         label={`${name}: ${comment.body}`}
+        accessibilityHint={MENU_HINT}
         style={[styles.bubble, styles.otherBubble, { backgroundColor: colors.accentSubtle }]}
         onPress={onPress}
         onLongPress={onPress}
       >
         <View style={styles.byline}>
-          <AppText variant="captionBold" numberOfLines={1} style={styles.name}>
+          <AppText variant="captionBold" style={styles.name}>
             {name}
           </AppText>
-          <AppText variant="caption" color="textSecondary" style={styles.time}>
+          <AppText variant="caption" color="textSecondary">
             {formatRelativeTime(comment.createdAt)}
           </AppText>
         </View>
@@ -83,7 +86,6 @@ const styles = StyleSheet.create({
   ownBubble: { borderTopRightRadius: TAIL_RADIUS },
   otherBubble: { borderTopLeftRadius: TAIL_RADIUS },
   pending: { opacity: 0.7 },
-  byline: { flexDirection: 'row', gap: 6 },
+  byline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   name: { flexShrink: 1 },
-  time: { flexShrink: 0 },
 });

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_COMMENT_LENGTH } from '../../../functions/shared/limits.js';
 import { countGraphemes } from '../../../functions/shared/text.js';
-import { AppText } from '../../components/AppText.js';
 import { CharacterCounter } from '../../components/CharacterCounter.js';
+import { ErrorText } from '../../components/ErrorText.js';
 import { IconButton } from '../../components/IconButton.js';
 import { TextField } from '../../components/TextField.js';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt.js';
-import { spacing } from '../../styles/tokens.js';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens.js';
 import { getErrorMessage } from '../../utilities/errorMessages.js';
 import { getLengthError } from '../../utilities/getLengthError.js';
 
@@ -51,18 +51,13 @@ export function CommentComposer({ inputRef, onSend }) {
   const isCounterVisible = countGraphemes(body) > COUNTER_THRESHOLD;
   return (
     <>
-      {Boolean(errorMessage) && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="error">
-          {errorMessage}
-        </AppText>
-      )}
+      <ErrorText message={errorMessage} />
       <View style={styles.row}>
         <TextField
           ref={inputRef}
           label="Add a comment"
           placeholder="Add a comment…"
           multiline
-          rows={text ? undefined : 1}
           value={text}
           onChangeText={changeText}
           footer={
@@ -90,13 +85,11 @@ export function CommentComposer({ inputRef, onSend }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   field: { flex: 1 },
-  pill: { borderRadius: 22 },
+  pill: { borderRadius: radii.sheet },
   input: {
-    minHeight: 41,
+    minHeight: TOUCH_TARGET_SIZE,
     maxHeight: 120,
     paddingHorizontal: 14,
-    paddingTop: 11,
-    paddingBottom: 10,
   },
-  send: { padding: 0 },
+  send: { marginBottom: 1.5, padding: 0 },
 });

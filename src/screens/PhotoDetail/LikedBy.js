@@ -47,7 +47,7 @@ export function LikedBy({ post }) {
           ))}
         </View>
       )}
-      <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.label}>
+      <AppText variant="caption" color="textSecondary" style={styles.label}>
         {label}
       </AppText>
     </Touchable>

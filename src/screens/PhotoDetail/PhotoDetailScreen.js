@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { AppBar } from '../../components/AppBar.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { PostFallback } from '../../components/posts/PostFallback.js';
+import { PostPlaceholder } from '../../components/posts/PostPlaceholder.js';
 import { PostMenuButton } from '../../components/posts/PostMenuButton.js';
 import { Screen } from '../../components/Screen.js';
 import { useAlbum } from '../../hooks/useAlbum.js';
@@ -34,7 +34,7 @@ export function PhotoDetailScreen({ navigation, route }) {
           shouldShowComments={shouldShowComments}
         />
       ) : (
-        <PostFallback {...status} />
+        <PostPlaceholder {...status} />
       )}
     </Screen>
   );

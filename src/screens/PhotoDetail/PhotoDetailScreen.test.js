@@ -10,8 +10,8 @@ import {
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
 import { PhotoDetailScreen } from './PhotoDetailScreen.js';
 
-async function renderPhotoDetail({ ownerId = 'theo', comments = [] } = {}) {
-  const { api } = createFakePostsApi({ posts: [createPostDocument(0, { ownerId })], comments });
+async function renderPhotoDetail({ comments = [], ...postFields } = {}) {
+  const { api } = createFakePostsApi({ posts: [createPostDocument(0, postFields)], comments });
   const dependencies = createTestDependencies({ userId: 'maya', api });
   const routes = { Tabs: () => null, PhotoDetail: PhotoDetailScreen };
   const { navigation } = renderScreen(routes, { dependencies });
@@ -66,6 +66,18 @@ it('offers the system settings when saving to the gallery is refused', async () 
   expect(await screen.findByLabelText('Open settings')).toBeOnTheScreen();
 });
 
+it('takes the user’s photo out of an album that they can no longer read', async () => {
+  const { api } = await renderPhotoDetail({ ownerId: 'maya', albumId: 'trails' });
+  api.albums.removePost = jest.fn(async () => {});
+
+  fireEvent.press(screen.getByLabelText('Photo options'));
+  await chooseMenuAction('Remove from album');
+  fireEvent.press(await screen.findByLabelText('Remove'));
+
+  await screen.findByText('Removed from the album');
+  expect(api.albums.removePost).toHaveBeenCalledWith('trails', 'post0');
+});
+
 it('resends a failed comment under the same id', async () => {
   const { api } = await renderPhotoDetail();
   api.comments.createComment.mockRejectedValueOnce(createNetworkError());
@@ -78,12 +90,17 @@ it('resends a failed comment under the same id', async () => {
   expect(screen.getAllByLabelText('You: Lovely')).toHaveLength(1);
 });
 
-it('allows a comment of 1,000 graphemes and no more', async () => {
+it('allows a comment of 1,000 graphemes', async () => {
   await renderPhotoDetail();
   fireEvent.changeText(getCommentField(), '👍🏽'.repeat(1000));
-  expect(screen.getByLabelText('Send comment')).toBeEnabled();
 
+  expect(screen.getByLabelText('Send comment')).toBeEnabled();
+});
+
+it('blocks a comment of 1,001 graphemes', async () => {
+  await renderPhotoDetail();
   fireEvent.changeText(getCommentField(), '👍🏽'.repeat(1001));
+
   expect(screen.getByLabelText('Send comment')).toBeDisabled();
 });
 

@@ -103,7 +103,7 @@ export function PhotoThread({ post, album, shouldShowComments = false }) {
           <CommentComposer inputRef={inputRef} onSend={sendComment} />
         ) : (
           <Button
-            label="Sign in to like and comment"
+            label="Sign in to comment"
             onPress={() => navigation.navigate('SignIn', { shouldReturn: true })}
           />
         )}

@@ -2,9 +2,9 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppBar } from '../../components/AppBar.js';
-import { AppText } from '../../components/AppText.js';
-import { getJobErrorMessage } from '../../components/posts/getJobErrorMessage.js';
+import { ErrorNotice } from '../../components/ErrorNotice.js';
 import { JobImage } from '../../components/posts/JobImage.js';
+import { getJobErrorMessage } from '../../components/posts/jobLabels.js';
 import { Screen } from '../../components/Screen.js';
 import { CaptionField } from '../../components/sharing/CaptionField.js';
 import { OptionsForm } from '../../components/sharing/OptionsForm.js';
@@ -25,9 +25,7 @@ export function EditUploadScreen({ route }) {
       {job && (
         <OptionsForm form={form} submitLabel="Post" onSubmit={retryJob}>
           {Boolean(job.lastError) && (
-            <AppText role="alert" variant="captionBold" color="error">
-              Couldn’t post. {getJobErrorMessage(job)}
-            </AppText>
+            <ErrorNotice title="Couldn’t post" message={getJobErrorMessage(job)} />
           )}
           <CaptionField
             control={form.control}

@@ -66,12 +66,17 @@ it('names the place where the photo was taken', async () => {
   });
 });
 
-it('allows a caption of 500 graphemes and no more', async () => {
+it('allows a caption of 500 graphemes', async () => {
   await renderShare();
   typeCaption('👍🏽'.repeat(500));
-  expect(screen.getByLabelText('Post')).toBeEnabled();
 
+  expect(screen.getByLabelText('Post')).toBeEnabled();
+});
+
+it('blocks Post with a counter for a caption of 501 graphemes', async () => {
+  await renderShare();
   typeCaption('👍🏽'.repeat(501));
+
   expect(screen.getByText('501 / 500')).toBeOnTheScreen();
   expect(screen.getByLabelText('Post')).toBeDisabled();
 });

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { AppText } from '../../components/AppText.js';
-import { Button } from '../../components/Button.js';
 import { requestConfirmation } from '../../components/ConfirmDialog.js';
 import { IconButton } from '../../components/IconButton.js';
-import { getJobErrorMessage } from '../../components/posts/getJobErrorMessage.js';
-import { JOB_STATE_LABELS } from '../../components/posts/jobStateLabels.js';
+import {
+  getJobErrorMessage,
+  getJobStateColor,
+  getJobStateLabel,
+} from '../../components/posts/jobLabels.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { showErrorToast } from '../../components/Toasts.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
@@ -19,9 +21,9 @@ import {
   selectUploadConditions,
 } from '../../store/uploadsSlice.js';
 import { spacing } from '../../styles/tokens.js';
-import { canUseNetwork, JobState, MAX_ATTEMPT_COUNT } from '../../uploads/uploadJob.js';
+import { isWifiRequired, JobState, MAX_ATTEMPT_COUNT } from '../../uploads/uploadJob.js';
 import { formatCount } from '../../utilities/formatCount.js';
-import { JobCard } from './JobCard.js';
+import { getJobTitle, JobCard } from './JobCard.js';
 
 // The errors of posts.create that another album would avoid.
 const ALBUM_ERROR_CODES = [
@@ -57,7 +59,7 @@ export function PendingJobCard({ job }) {
   const navigation = useNavigation();
   const conditions = useSelector(selectUploadConditions);
   const hasFailed = job.state === JobState.FAILED;
-  const needsWifi = conditions.isConnected && !canUseNetwork(job, conditions);
+  const stateLabel = getJobStateLabel(job, conditions);
 
   const [cancelJob] = useAsyncAction(async () => {
     if (!(await requestConfirmation(CANCEL_CONFIRMATION))) return;
@@ -66,20 +68,27 @@ export function PendingJobCard({ job }) {
   });
 
   const [retryJob] = useAsyncAction(async () => {
-    const isCellularAllowed = needsWifi && (await requestConfirmation(CELLULAR_CONFIRMATION));
+    const isCellularAllowed =
+      isWifiRequired(job, conditions) && (await requestConfirmation(CELLULAR_CONFIRMATION));
     await dispatch(isCellularAllowed ? retryUploadOnCellular(job.id) : retryUpload(job.id));
     if (!conditions.isConnected) showErrorToast('You’re offline. It will post when you’re back.');
   });
 
   if (job.state === JobState.QUEUED || job.state === JobState.UPLOADING) {
     const cancelButton = (
-      <IconButton icon={X} iconSize={20} label="Cancel" style={styles.cancel} onPress={cancelJob} />
+      <IconButton
+        icon={X}
+        iconSize={20}
+        label="Cancel"
+        accessibilityHint={getJobTitle(job)}
+        style={styles.cancel}
+        onPress={cancelJob}
+      />
     );
     return (
       <JobCard job={job} trailing={cancelButton}>
         <AppText variant="caption" color="textSecondary">
-          {JOB_STATE_LABELS[job.state]}
-          {job.state === JobState.UPLOADING && ` · ${Math.round(job.progress * 100)}%`}
+          {stateLabel}
           {job.attempts > 0 && ` · try ${job.attempts + 1} of ${MAX_ATTEMPT_COUNT}`}
         </AppText>
         <ProgressBar label="Upload progress" progress={job.progress} style={styles.progress} />
@@ -97,10 +106,10 @@ export function PendingJobCard({ job }) {
   ].filter(Boolean);
 
   return (
-    <JobCard job={job}>
+    <JobCard job={job} actions={actions}>
       <AppText variant="caption" color="textSecondary">
-        <AppText variant="captionBold" color={hasFailed ? 'error' : 'warning'}>
-          {needsWifi && !hasFailed ? 'Waiting for Wi-Fi' : JOB_STATE_LABELS[job.state]}
+        <AppText variant="captionBold" color={getJobStateColor(job)}>
+          {stateLabel}
         </AppText>
         {job.attempts > 0 && ` · ${describeAttempts(job)}`}
       </AppText>
@@ -109,16 +118,6 @@ export function PendingJobCard({ job }) {
           {getJobErrorMessage(job)}
         </AppText>
       )}
-      <View style={styles.actions}>
-        {actions.map((action, index) => (
-          <Button
-            key={action.label}
-            size="small"
-            variant={index === 0 ? 'accent' : 'secondary'}
-            {...action}
-          />
-        ))}
-      </View>
     </JobCard>
   );
 }
@@ -126,5 +125,4 @@ export function PendingJobCard({ job }) {
 const styles = StyleSheet.create({
   cancel: { marginHorizontal: -spacing.sm },
   progress: { marginTop: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
 });
