@@ -3,6 +3,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 
 const SUPPORT_DIRECTORY = '<rootDir>/tests/support/jest';
 const LOGIC_DIRECTORIES = '{api,imaging,store,uploads,utilities}';
+const SOURCE_PATTERN = '\\.[jt]sx?$';
 
 // Packages that ship only ES modules or untranspiled source.
 const TRANSFORMED_PACKAGES = [
@@ -17,14 +18,42 @@ const TRANSFORMED_PACKAGES = [
   'supercluster',
 ];
 
+function createSwcTransformer(parser) {
+  // React Native declares class fields only for their types; they must not become properties.
+  const transform = { useDefineForClassFields: false, react: { runtime: 'automatic' } };
+  return [
+    '@swc/jest',
+    { jsc: { parser, transform }, module: { strictMode: false }, inputSourceMap: false },
+  ];
+}
+
+/** Babel compiles the app for Hermes, as in a release. SWC, which is faster, compiles packages. */
+function createTransform(preset) {
+  const [babelTransformer, { caller }] = preset.transform[SOURCE_PATTERN];
+  return {
+    '/node_modules/.+\\.tsx?$': createSwcTransformer({ syntax: 'typescript' }),
+    '/node_modules/.+\\.jsx?$': createSwcTransformer({
+      syntax: 'flow',
+      components: true,
+      enums: true,
+      jsx: true,
+      patternMatching: true,
+    }),
+    ...preset.transform,
+    [SOURCE_PATTERN]: [babelTransformer, { caller: { ...caller, engine: 'hermes' } }],
+  };
+}
+
 const sharedOptions = {
   resolver: `${SUPPORT_DIRECTORY}/resolver.cjs`,
   roots: ['<rootDir>/src', '<rootDir>/tests'],
+  // Reading a global is slow in Jest's sandbox, and React and the pixel loops read these the most.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
 };
 
 function createAppProject(displayName, preset, testMatch) {
-  const { haste, moduleFileExtensions, setupFiles, testEnvironment, transform } = preset;
+  const { haste, moduleFileExtensions, setupFiles, testEnvironment } = preset;
   return {
     ...sharedOptions,
     displayName,
@@ -32,8 +61,10 @@ function createAppProject(displayName, preset, testMatch) {
     haste,
     moduleFileExtensions,
     testEnvironment,
-    transform,
+    transform: createTransform(preset),
+    globals: { testPlatform: haste.defaultPlatform },
     setupFiles: [
+      `${SUPPORT_DIRECTORY}/setExpoPlatform.cjs`,
       `${SUPPORT_DIRECTORY}/saveNodeGlobals.cjs`,
       `${SUPPORT_DIRECTORY}/loadCanvasKit.cjs`,
       ...setupFiles,
@@ -43,14 +74,16 @@ function createAppProject(displayName, preset, testMatch) {
 }
 
 module.exports = {
-  // With an empty cache, a file's first test also waits for Babel to transform React Native.
+  // The default leaves one core idle.
+  maxWorkers: '100%',
+  // With an empty cache, a file's first test also waits for its modules to be compiled.
   testTimeout: 300_000,
   projects: [
     {
       ...sharedOptions,
       displayName: 'logic',
       testMatch: [`<rootDir>/src/${LOGIC_DIRECTORIES}/**/*.test.js`],
-      transform: iosPreset.transform,
+      transform: createTransform(iosPreset),
       setupFiles: [`${SUPPORT_DIRECTORY}/loadCanvasKit.cjs`],
       moduleNameMapper: { '^@shopify/react-native-skia$': `${SUPPORT_DIRECTORY}/headlessSkia.cjs` },
     },

@@ -1,9 +1,8 @@
-import { Skia } from '@shopify/react-native-skia';
 import { readFile } from 'node:fs/promises';
 import { createFakeMediaStore } from '../../dev/fakeMediaStore.js';
 import { createMemoryFileStore } from '../../dev/memoryFileStore.js';
 import { createStandInLocation } from '../../dev/standInLocation.js';
-import { createNodeImagingRuntime } from '../../scripts/nodeImagingRuntime.js';
+import { runtime } from '../../src/imaging/testSupport/testImages.js';
 import { createGazetteer } from '../../src/utilities/gazetteer.js';
 import { FakeMapView } from './FakeMapView.js';
 import { createFakeNetworkMonitor } from './fakeNetworkMonitor.js';
@@ -45,7 +44,8 @@ export function createTestServices({
     fileStore,
     gazetteer: createGazetteer(() => readFile('assets/gazetteer.tsv', 'utf8')),
     haptics: createAsyncMocks('playImpact', 'playSelection', 'playSuccess'),
-    imagingRuntime: createNodeImagingRuntime(Skia),
+    // The copies share their fonts, which take a second to decode.
+    imagingRuntime: { ...runtime },
     keyValueStore: createMemoryKeyValueStore(),
     location: createStandInLocation(locationState),
     MapView: FakeMapView,

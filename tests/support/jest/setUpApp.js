@@ -28,6 +28,9 @@ globalThis.fetch = (url, options) => {
   return globalThis.nodeGlobals.fetch(url, { ...options, headers });
 };
 
+// React Native's preset makes this a mock function, which would record each of React's many calls.
+performance.now = Date.now;
+
 configure({ asyncUtilTimeout: 90_000 });
 
 // Listeners and uploads update the app at any time, as on a phone, so updates outside act() are expected.
