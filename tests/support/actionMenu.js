@@ -9,9 +9,12 @@ const showIosSheet = jest
 /** Chooses `label` in the open action menu. */
 export async function chooseMenuAction(label) {
   if (Platform.OS === 'android') {
-    const buttons = await screen.findAllByRole('button', { name: label });
-    fireEvent.press(buttons.at(-1));
-    await waitFor(() => expect(buttons.at(-1)).not.toBeOnTheScreen());
+    const button = (await screen.findAllByRole('button', { name: label })).at(-1);
+    // The menu ignores a press while it slides in, so this retries.
+    await waitFor(() => {
+      fireEvent.press(button);
+      expect(screen.queryAllByLabelText(label).includes(button)).toBe(false);
+    });
     return;
   }
   await waitFor(() => expect(showIosSheet.mock.lastCall[0].options).toContain(label));
