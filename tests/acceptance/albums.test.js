@@ -22,6 +22,12 @@ function openAlbumLink(albumId, options) {
   return renderApp({ initialUrl: `dapple://albums/${albumId}`, ...options });
 }
 
+async function createSharedAlbum(fields) {
+  const albumId = await createTestAlbum(owner, fields);
+  await addAlbumMember(owner, albumId, otherUser);
+  return albumId;
+}
+
 async function confirmDialog(label) {
   fireEvent.press(within(await screen.findByTestId('confirm dialog')).getByLabelText(label));
 }
@@ -55,8 +61,7 @@ it('check 10: a non-member who opens the link to a private album is denied acces
 });
 
 it('check 12: a deleted photo with comments leaves the album that another member has open', async () => {
-  const albumId = await createTestAlbum(owner);
-  await addAlbumMember(owner, albumId, otherUser);
+  const albumId = await createSharedAlbum();
   const postId = await createTestPost(owner, { albumId, caption: 'Red umbrella' });
   await createTestComment(otherUser, postId);
   await openAlbumLink(albumId, { user: otherUser });
@@ -75,25 +80,34 @@ it('shows a missing album as a forbidden one, when the link reaches the running 
   expect(await screen.findByText(ACCESS_DENIED_TITLE)).toBeOnTheScreen();
 });
 
-it('keeps a removed contribution out of the album after a restart, and with its owner', async () => {
-  const albumId = await createTestAlbum(owner);
-  await addAlbumMember(owner, albumId, otherUser);
-  const postId = await createTestPost(otherUser, { albumId, caption: 'Red umbrella' });
-  await openAlbumLink(albumId, { user: owner });
+describe('a contribution that the album’s owner removes', () => {
+  let albumId;
+  let postId;
 
-  fireEvent(await screen.findByLabelText(/Red umbrella/), 'longPress');
-  await confirmDialog('Remove');
-  await screen.findByText('Removed from the album');
+  beforeEach(async () => {
+    albumId = await createSharedAlbum();
+    postId = await createTestPost(otherUser, { albumId, caption: 'Red umbrella' });
+    await openAlbumLink(albumId, { user: owner });
+    fireEvent(await screen.findByLabelText(/Red umbrella/), 'longPress');
+    await confirmDialog('Remove');
+    await screen.findByText('Removed from the album');
+  });
 
-  await openAlbumLink(albumId, { user: owner });
-  expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
-  await renderApp({ user: otherUser, initialUrl: `dapple://photos/${postId}` });
-  expect(await screen.findByText('Red umbrella')).toBeOnTheScreen();
+  it('stays out of the album after a restart', async () => {
+    await openAlbumLink(albumId, { user: owner });
+
+    expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+  });
+
+  it('stays with its contributor', async () => {
+    await renderApp({ user: otherUser, initialUrl: `dapple://photos/${postId}` });
+
+    expect(await screen.findByText('Red umbrella')).toBeOnTheScreen();
+  });
 });
 
 it('takes an album out of Shared with me when the member leaves it', async () => {
-  const albumId = await createTestAlbum(owner);
-  await addAlbumMember(owner, albumId, otherUser);
+  const albumId = await createSharedAlbum();
   await openAlbumLink(albumId, { user: otherUser });
 
   await pressControl('Album options');
@@ -105,8 +119,7 @@ it('takes an album out of Shared with me when the member leaves it', async () =>
 });
 
 it('removes an album from the open Activity screen when it becomes private', async () => {
-  const albumId = await createTestAlbum(owner, { title: 'Surprise party' });
-  await addAlbumMember(owner, albumId, otherUser);
+  const albumId = await createSharedAlbum({ title: 'Surprise party' });
   await renderApp({ user: otherUser });
   await pressControl('Activity, unread');
   await screen.findByLabelText('Maya Lind invited you to Surprise party');
@@ -117,7 +130,7 @@ it('removes an album from the open Activity screen when it becomes private', asy
   expect(screen.getByLabelText('Maya Lind is now your friend')).toBeOnTheScreen();
 });
 
-it('opens an album made offline from the Albums tab, and keeps it open once it is saved', async () => {
+it('keeps an album that was made offline open when the server saves it', async () => {
   const { networkMonitor, photoLibrary } = await renderApp({ user: owner });
   act(() => networkMonitor.setState({ isConnected: false }));
   photoLibrary.setNextPhotos([{ bytes: await createJpeg() }]);

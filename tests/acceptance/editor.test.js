@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { decodePixels } from '../../src/imaging/testSupport/testImages.js';
 import {
   dragOnStage,
@@ -42,7 +42,7 @@ beforeEach(async () => {
   await openStage('Library');
 });
 
-test('check 1: signed out, sepia on the whole photo is saved to the gallery and the Feed prompts sign-in', async () => {
+it('check 1: signed out, sepia on the whole photo is saved to the gallery and the Feed prompts sign-in', async () => {
   await pressControlAndFlush('Sepia');
   const savedColors = await saveToGallery(photoLibrary);
   for (const [red, green, blue] of Object.values(savedColors)) {
@@ -54,7 +54,7 @@ test('check 1: signed out, sepia on the whole photo is saved to the gallery and 
   expect(await screen.findByText(/Sign in to see your friends’ photos/)).toBeOnTheScreen();
 });
 
-test('check 2: Black & White on a red selection with tolerance 30 keeps the red and turns the rest gray', async () => {
+it('check 2: Black & White on a red selection with tolerance 30 keeps the red and turns the rest gray', async () => {
   await openStage('Selection');
   await tapStage({ x: 0.25, y: 0.5 });
   expect(screen.getByLabelText('Tolerance')).toHaveAccessibilityValue({ text: '30' });
@@ -66,7 +66,7 @@ test('check 2: Black & White on a red selection with tolerance 30 keeps the red 
   expect(getChroma(blueHalf)).toBeLessThanOrEqual(JPEG_TOLERANCE);
 });
 
-test('check 3: Undo after Blur on a brush mask restores the image', async () => {
+it('check 3: Undo after Blur on a brush mask restores the image', async () => {
   // Both points are beside the edge between the two colors, where a blur is visible.
   const paintedPoint = { x: 0.48, y: 0.3 };
   const unpaintedPoint = { x: 0.48, y: 0.8 };
@@ -87,4 +87,16 @@ test('check 3: Undo after Blur on a brush mask restores the image', async () => 
 
   await pressControlAndFlush('Undo');
   await waitForColor(paintedPoint, sharpColor);
+});
+
+it('check 4: input stops at 140 when a text bubble is given 141 characters', async () => {
+  await openStage('Text');
+  await tapStage({ x: 0.5, y: 0.5 });
+  const field = await screen.findByLabelText('Bubble text');
+
+  await userEvent.paste(field, 'a'.repeat(138));
+  await userEvent.type(field, 'xyz');
+
+  expect(field).toHaveDisplayValue(`${'a'.repeat(138)}xy`);
+  expect(screen.getByText('140 / 140')).toBeOnTheScreen();
 });

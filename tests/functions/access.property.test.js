@@ -1,8 +1,8 @@
 import { it } from 'node:test';
-import { checkAccessProperty } from '../support/accessModel/checkAccessProperty.js';
+import { assertAccessProperty } from '../support/accessModel/assertAccessProperty.js';
 import { setUpBackend } from '../support/functionsHarness.js';
 
 const backend = setUpBackend();
 
 it('gives each reader the access that the sharing rules state, through 60 random changes', () =>
-  checkAccessProperty(backend, { seed: 1, runCount: 2, stepCount: 30 }));
+  assertAccessProperty(backend, { seed: 1, runCount: 2, stepCount: 30 }));

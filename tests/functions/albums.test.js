@@ -228,11 +228,16 @@ describe('albums', () => {
       await expectErrorCode(createTestAlbum(nonMemberUser, { albumId }), 'notFound');
     });
 
-    it('makes its `album` posts private and keeps its public posts public', async () => {
+    it('makes its `album` posts private', async () => {
       const { albumId, postId } = await createContribution();
-      const publicPostId = await createTestPost(member, { albumId, visibility: 'public' });
       await owner.call('albums.delete', { albumId });
       expect(await readPost(postId)).toMatchObject({ visibility: 'private' });
+    });
+
+    it('keeps its public posts public', async () => {
+      const { albumId } = await createContribution();
+      const publicPostId = await createTestPost(member, { albumId, visibility: 'public' });
+      await owner.call('albums.delete', { albumId });
       expect(await readPost(publicPostId)).toMatchObject({ visibility: 'public' });
     });
   });

@@ -152,7 +152,7 @@ describe('the content of a cross-post', () => {
     });
   }
 
-  it('links a hashtag on Bluesky, and leaves an unknown handle as text', async () => {
+  it('links only the hashtag of a Bluesky caption that also has an unknown handle', async () => {
     const { user, account } = await createLinkedUser('bluesky');
     await publishPost(user, 'bluesky', { caption: '#rain with @unknown.test' });
     const [post] = await account.getPosts();

@@ -40,30 +40,31 @@ const sendAsAlbumOwner = (action, getInput) => (clients, values) =>
 const isMember = (model, { album, member }) => album.roles.has(member);
 
 /**
- * Each change has `send(clients, values)` for the server, `apply(model, values)` for the model,
- * and optionally `isAllowed(model, values)`, which predicts whether the server accepts it.
+ * Each change has `sendRequest(clients, values)`, `applyToModel(model, values)` and optionally
+ * `isAllowed(model, values)`, which predicts whether the server accepts it.
  */
 export const CHANGES = {
   befriend: {
     isAllowed: (model, { user, otherUser }) => !isBlocked(model, user, otherUser),
-    send: (clients, { user, otherUser }) => createFriendship(clients[user], clients[otherUser]),
-    apply: (model, { user, otherUser }) =>
+    sendRequest: (clients, { user, otherUser }) =>
+      createFriendship(clients[user], clients[otherUser]),
+    applyToModel: (model, { user, otherUser }) =>
       model.friendships.add(getPairKey(user, otherUser)).add(getPairKey(otherUser, user)),
   },
   unfriend: {
     isAllowed: (model, { user, otherUser }) => areFriends(model, user, otherUser),
-    send: sendToUser('friendships.unfriend'),
-    apply: (model, { user, otherUser }) => endFriendship(model, user, otherUser),
+    sendRequest: sendToUser('friendships.unfriend'),
+    applyToModel: (model, { user, otherUser }) => endFriendship(model, user, otherUser),
   },
   setFeedRule: {
     isAllowed: (model, { user, otherUser }) => areFriends(model, user, otherUser),
-    send: sendToUser('friendships.setFeedRule'),
-    apply: (model, { user, otherUser, rule }) =>
+    sendRequest: sendToUser('friendships.setFeedRule'),
+    applyToModel: (model, { user, otherUser, rule }) =>
       model.feedRules.set(getPairKey(user, otherUser), rule),
   },
   block: {
-    send: sendToUser('friendships.block'),
-    apply(model, { user, otherUser }) {
+    sendRequest: sendToUser('friendships.block'),
+    applyToModel(model, { user, otherUser }) {
       model.blocks.add(getPairKey(user, otherUser));
       endFriendship(model, user, otherUser);
       removeFromAlbumsOf(model, user, otherUser);
@@ -72,84 +73,84 @@ export const CHANGES = {
   },
   unblock: {
     isAllowed: (model, { user, otherUser }) => model.blocks.has(getPairKey(user, otherUser)),
-    send: sendToUser('friendships.unblock'),
-    apply: (model, { user, otherUser }) => model.blocks.delete(getPairKey(user, otherUser)),
+    sendRequest: sendToUser('friendships.unblock'),
+    applyToModel: (model, { user, otherUser }) => model.blocks.delete(getPairKey(user, otherUser)),
   },
   invite: {
     isAllowed: (model, { album, member }) =>
       album.visibility !== 'private' &&
       (album.roles.has(member) || areFriends(model, album.owner, member)),
-    send: sendAsAlbumOwner('albums.invite', ({ member, role }, clients) => ({
+    sendRequest: sendAsAlbumOwner('albums.invite', ({ member, role }, clients) => ({
       userIds: [clients[member].id],
       role,
     })),
-    apply: (model, { album, member, role }) =>
+    applyToModel: (model, { album, member, role }) =>
       album.roles.set(member, album.roles.get(member) ?? role),
   },
   setRole: {
     isAllowed: isMember,
-    send: sendAsAlbumOwner('albums.setRole', ({ member, role }, clients) => ({
+    sendRequest: sendAsAlbumOwner('albums.setRole', ({ member, role }, clients) => ({
       userId: clients[member].id,
       role,
     })),
-    apply: (model, { album, member, role }) => album.roles.set(member, role),
+    applyToModel: (model, { album, member, role }) => album.roles.set(member, role),
   },
   removeMember: {
     isAllowed: isMember,
-    send: sendAsAlbumOwner('albums.removeMember', ({ member }, clients) => ({
+    sendRequest: sendAsAlbumOwner('albums.removeMember', ({ member }, clients) => ({
       userId: clients[member].id,
     })),
-    apply: (model, { album, member }) => album.roles.delete(member),
+    applyToModel: (model, { album, member }) => album.roles.delete(member),
   },
   leave: {
     isAllowed: isMember,
-    send: (clients, { album, member }) =>
+    sendRequest: (clients, { album, member }) =>
       clients[member].call('albums.leave', { albumId: album.id }),
-    apply: (model, { album, member }) => album.roles.delete(member),
+    applyToModel: (model, { album, member }) => album.roles.delete(member),
   },
   updateAlbum: {
-    send: sendAsAlbumOwner('albums.update', ({ albumSettings }) => albumSettings),
-    apply: (model, { album, albumSettings }) => Object.assign(album, albumSettings),
+    sendRequest: sendAsAlbumOwner('albums.update', ({ albumSettings }) => albumSettings),
+    applyToModel: (model, { album, albumSettings }) => Object.assign(album, albumSettings),
   },
   // Deletes the album and creates an empty one, so that the number of albums stays the same.
   replaceAlbum: {
-    async send(clients, { album, albumSettings }) {
+    async sendRequest(clients, { album, albumSettings }) {
       await clients[album.owner].call('albums.delete', { albumId: album.id });
       album.id = await createTestAlbum(clients[album.owner], albumSettings);
     },
-    apply(model, { album, albumSettings }) {
+    applyToModel(model, { album, albumSettings }) {
       model.posts.filter((post) => post.album === album).forEach(removeFromAlbum);
       Object.assign(album, albumSettings, { roles: new Map() });
     },
   },
   removePost: {
-    send: sendAsAlbumOwner('albums.removePost', ({ post }) => ({ postId: post.id })),
-    apply(model, { album, post }) {
+    sendRequest: sendAsAlbumOwner('albums.removePost', ({ post }) => ({ postId: post.id })),
+    applyToModel(model, { album, post }) {
       if (post.album === album) removeFromAlbum(post);
     },
   },
   shareWithoutAlbum: {
     isAllowed: (model, { visibility }) => visibility !== 'album',
-    send: (clients, { post, visibility }) =>
+    sendRequest: (clients, { post, visibility }) =>
       clients[post.owner].call('posts.updateSharing', {
         postId: post.id,
         visibility,
         albumId: null,
       }),
-    apply: (model, { post, visibility }) => Object.assign(post, { visibility, album: null }),
+    applyToModel: (model, { post, visibility }) => Object.assign(post, { visibility, album: null }),
   },
   shareToAlbum: {
     isAllowed: (model, values) =>
       shouldLeaveAlbum(values) ||
       values.post.album === values.album ||
       canAddPhoto(model, values.post.owner, values.album),
-    send: (clients, { post, album, visibility }) =>
+    sendRequest: (clients, { post, album, visibility }) =>
       clients[post.owner].call('posts.updateSharing', {
         postId: post.id,
         visibility,
         albumId: album.id,
       }),
-    apply(model, values) {
+    applyToModel(model, values) {
       const { post, album, visibility } = values;
       if (post.album !== album) post.albumVisibilityWhenAdded = album.visibility;
       Object.assign(post, { visibility, album: shouldLeaveAlbum(values) ? null : album });

@@ -78,13 +78,13 @@ async function runStep(
     otherUser: (rest.user + userOffset) % USER_COUNT,
     member: (album.owner + userOffset) % USER_COUNT,
   };
-  const { isAllowed = () => true, send, apply } = CHANGES[name];
+  const { isAllowed = () => true, sendRequest, applyToModel } = CHANGES[name];
   if (!isAllowed(model, values)) {
-    await expect(send(clients, values)).rejects.not.toMatchObject({ errorCode: 'internal' });
+    await expect(sendRequest(clients, values)).rejects.not.toMatchObject({ errorCode: 'internal' });
     return false;
   }
-  await send(clients, values);
-  apply(model, values);
+  await sendRequest(clients, values);
+  applyToModel(model, values);
   return true;
 }
 
@@ -166,7 +166,7 @@ async function expectReadableCovers({ backend, clients, model }) {
 }
 
 /** Applies random changes to the server and to the model, and compares them after each one. */
-export function checkAccessProperty(backend, { seed, runCount, stepCount }) {
+export function assertAccessProperty(backend, { seed, runCount, stepCount }) {
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: stepCount, maxLength: stepCount });
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     const scenario = await createScenario(backend);
