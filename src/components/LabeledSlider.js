@@ -1,11 +1,15 @@
 import Slider from '@react-native-community/slider';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../hooks/useFontScale.js';
 import { useServices } from '../hooks/useServices.js';
 import { useTheme } from '../styles/theme.js';
 import { spacing, TOUCH_TARGET_SIZE } from '../styles/tokens.js';
 import { AppText } from './AppText.js';
 
+// At the default text size. Stacked sliders align while their texts fit in these widths.
+const LABEL_WIDTH = 62;
+const VALUE_WIDTH = 30;
 const DETENT_RADIUS = 2;
 const SCREEN_READER_STEP_COUNT = 20;
 const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -28,6 +32,7 @@ export function LabeledSlider({
 }) {
   const { colors } = useTheme();
   const { haptics } = useServices();
+  const fontScale = useFontScale();
   const [draggedValue, setDraggedValue] = useState(null);
   const lastTickValue = useRef(null);
 
@@ -69,7 +74,11 @@ export function LabeledSlider({
       onAccessibilityAction={isDisabled ? undefined : stepValue}
       style={[styles.row, isDisabled && styles.disabled]}
     >
-      <AppText variant="caption" color="textSecondary" style={styles.label}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        style={{ minWidth: LABEL_WIDTH * fontScale }}
+      >
         {label}
       </AppText>
       <View style={styles.sliderArea}>
@@ -92,7 +101,7 @@ export function LabeledSlider({
           onSlidingComplete={commitValue}
         />
       </View>
-      <AppText variant="bodyBold" style={styles.value}>
+      <AppText variant="bodyBold" style={[styles.value, { minWidth: VALUE_WIDTH * fontScale }]}>
         {formatValue(draggedValue ?? value)}
       </AppText>
     </View>
@@ -102,8 +111,7 @@ export function LabeledSlider({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   disabled: { opacity: 0.4 },
-  label: { minWidth: 62 },
   sliderArea: { flex: 1, justifyContent: 'center' },
   slider: { height: TOUCH_TARGET_SIZE },
-  value: { minWidth: 30, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  value: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

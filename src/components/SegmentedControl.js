@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen.js';
 import { useTheme } from '../styles/theme.js';
 import { radii, shadows, spacing } from '../styles/tokens.js';
 import { AppText } from './AppText.js';
@@ -10,6 +11,7 @@ const SEGMENT_HIT_SLOP = { top: 5, bottom: 5 };
 /** `options` is a list of `{ value, label }`; `trackColor` is a palette key. */
 export function SegmentedControl({ label, options, value, onChange, trackColor = 'fill', style }) {
   const { colors } = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   // Segments have equal widths unless one label needs more.
   const hasLongLabel = options.some((option) => option.label.length > MAX_EQUAL_LABEL_LENGTH);
   const selectedStyle = [shadows.control, { backgroundColor: colors.onPrimary }];
@@ -40,6 +42,7 @@ export function SegmentedControl({ label, options, value, onChange, trackColor =
               variant="captionBold"
               color={isSelected ? 'onAccent' : 'textSecondary'}
               numberOfLines={1}
+              style={isNarrowScreen && styles.narrowLabel}
             >
               {option.label}
             </AppText>
@@ -53,6 +56,7 @@ export function SegmentedControl({ label, options, value, onChange, trackColor =
 const styles = StyleSheet.create({
   // With large text on a narrow screen, segments wrap to a second row and keep their whole labels.
   track: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, borderRadius: 20 },
+  narrowLabel: { fontSize: 12 },
   equalSegment: { flexBasis: 0 },
   segment: {
     flexGrow: 1,

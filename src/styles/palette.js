@@ -3,7 +3,6 @@ const brandColors = {
   onPrimary: '#FFFFFF',
   accent: '#94FEEC',
   onAccent: '#342E37',
-  scrim: 'rgba(23, 20, 26, 0.6)',
 };
 
 export const lightColors = {
@@ -15,6 +14,7 @@ export const lightColors = {
   surface: '#FFFFFF',
   fill: '#F5F5F5',
   track: '#D9D6DC',
+  scrim: 'rgba(23, 20, 26, 0.6)',
   text: '#342E37',
   textSecondary: '#6F6875',
   border: '#E8E6EA',
@@ -32,6 +32,7 @@ export const darkColors = {
   surface: '#241F27',
   fill: '#342E37',
   track: '#4C4551',
+  scrim: 'rgba(0, 0, 0, 0.65)',
   text: '#FFFFFF',
   textSecondary: '#B4ACBA',
   border: '#3A343E',

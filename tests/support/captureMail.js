@@ -5,7 +5,8 @@ import { captureScreen } from './playwright.js';
 export async function captureMail(page, email, name) {
   const response = await fetch(`${getServerUrl('inbox')}/messages?to=${encodeURIComponent(email)}`);
   const messages = await response.json();
-  await page.goto('about:blank');
+  // Chromium lets only a local page load an image from the local backend.
+  await page.goto(getServerUrl('inbox'));
   await page.setContent(messages.at(-1).html);
 
   const viewport = page.viewportSize();

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useFriendship } from '../../hooks/useFriendship.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { useApi } from '../../hooks/useServices.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import { radii } from '../../styles/tokens.js';
@@ -24,11 +25,20 @@ const BUTTON_PROPS = {
   },
 };
 
+// In a row on a narrow screen, these leave room for the person's name.
+const SHORT_LABELS = { none: 'Add', outgoing: 'Cancel', friends: 'Friends' };
+
+function getShortButtonProps(relationship) {
+  const { label, accessibilityLabel = label, variant } = BUTTON_PROPS[relationship];
+  return { label: SHORT_LABELS[relationship], accessibilityLabel, variant };
+}
+
 /** Offers the next step of the viewer's relationship with `user`, which is `{ id, displayName }`. */
 export function FriendButton({ user, size = 'small' }) {
   const { friendships } = useApi();
   const navigation = useNavigation();
   const viewerId = useSelector(selectUserId);
+  const isShortened = useIsNarrowScreen() && size === 'small';
   const { relationship, isLoading } = useFriendship(user.id);
   const [runAction, isRunning] = useAsyncAction((action) => action(user.id));
 
@@ -54,7 +64,7 @@ export function FriendButton({ user, size = 'small' }) {
   if (relationship === 'incoming') return <FriendRequestButtons userId={user.id} size={size} />;
   return (
     <Button
-      {...BUTTON_PROPS[relationship]}
+      {...(isShortened ? getShortButtonProps(relationship) : BUTTON_PROPS[relationship])}
       size={size}
       isLoading={isRunning}
       onPress={changeRelationship}

@@ -22,7 +22,9 @@ export function AboutScreen({ navigation }) {
       <FormScrollView>
         <View style={[styles.brand, { backgroundColor: colors.primary }]}>
           <Logo size={40} />
-          <AppText color="onPrimary">Color just the part you love.</AppText>
+          <AppText color="onPrimary" style={styles.centered}>
+            Color just the part you love.
+          </AppText>
         </View>
         <RowGroup>
           <SupportRow />
@@ -34,7 +36,7 @@ export function AboutScreen({ navigation }) {
           />
           <Row icon={Heart} label="Credits" onPress={() => navigation.navigate('Credits')} />
         </RowGroup>
-        <AppText variant="caption" color="textSecondary" style={styles.version}>
+        <AppText variant="caption" color="textSecondary" style={styles.centered}>
           Version {Constants.expoConfig?.version}
         </AppText>
       </FormScrollView>
@@ -43,6 +45,12 @@ export function AboutScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: 'center', gap: spacing.xs, paddingVertical: 40, borderRadius: radii.photo },
-  version: { textAlign: 'center' },
+  brand: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 40,
+    borderRadius: radii.photo,
+  },
+  centered: { textAlign: 'center' },
 });

@@ -8,10 +8,13 @@ import { FriendRequestButtons } from '../../components/people/FriendRequestButto
 import { USER_ROW_AVATAR_SIZE } from '../../components/people/UserRow.js';
 import { PostImage } from '../../components/posts/PostImage.js';
 import { Touchable } from '../../components/Touchable.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { useUserSummary } from '../../hooks/useUserSummary.js';
-import { radii, spacing } from '../../styles/tokens.js';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens.js';
 import { formatRelativeTime } from '../../utilities/formatRelativeTime.js';
 import { getActivityPredicate, getActivityRoute } from './describeActivity.js';
+
+const NARROW_IMAGE_SIZE = 32;
 
 export function ActivityRow({ item }) {
   const navigation = useNavigation();
@@ -21,6 +24,8 @@ export function ActivityRow({ item }) {
   const predicate = getActivityPredicate(item);
   const route = getActivityRoute(item);
   const relativeTime = formatRelativeTime(item.createdAt);
+  const imageSize = useIsNarrowScreen() ? NARROW_IMAGE_SIZE : USER_ROW_AVATAR_SIZE;
+  const thumbnailStyle = { width: imageSize, height: imageSize, borderRadius: imageSize / 4 };
   const hasPreviews = previewPosts.length > 0;
 
   return (
@@ -31,7 +36,7 @@ export function ActivityRow({ item }) {
         style={styles.row}
         onPress={() => navigation.navigate(route.name, route.params)}
       >
-        <Avatar user={actor} size={USER_ROW_AVATAR_SIZE} />
+        <Avatar user={actor} size={imageSize} />
         <View style={styles.body}>
           <AppText>
             <AppText variant="bodyBold">{actorName}</AppText> {predicate}
@@ -53,11 +58,11 @@ export function ActivityRow({ item }) {
             </View>
           )}
         </View>
-        {post && <PostImage post={post} rendition="thumbnail" style={styles.thumbnail} />}
-        {album && !hasPreviews && <AlbumCover album={album} style={styles.thumbnail} />}
+        {post && <PostImage post={post} rendition="thumbnail" style={thumbnailStyle} />}
+        {album && !hasPreviews && <AlbumCover album={album} style={thumbnailStyle} />}
       </Touchable>
       {item.type === NotificationType.FRIEND_REQUEST && (
-        <View style={styles.buttons}>
+        <View style={{ marginLeft: imageSize + spacing.md }}>
           <FriendRequestButtons key={item.actorId} userId={item.actorId} />
         </View>
       )}
@@ -66,15 +71,14 @@ export function ActivityRow({ item }) {
 }
 
 const styles = StyleSheet.create({
-  item: { gap: spacing.xs, paddingVertical: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  body: { flex: 1, alignSelf: 'center' },
-  thumbnail: {
-    width: USER_ROW_AVATAR_SIZE,
-    height: USER_ROW_AVATAR_SIZE,
-    borderRadius: radii.input,
+  item: { gap: spacing.sm, paddingVertical: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    minHeight: TOUCH_TARGET_SIZE,
   },
+  body: { flex: 1, alignSelf: 'center' },
   previews: { flexDirection: 'row', gap: 6, marginTop: 6 },
   preview: { width: '23%', aspectRatio: 1, borderRadius: radii.input },
-  buttons: { marginLeft: USER_ROW_AVATAR_SIZE + spacing.md },
 });

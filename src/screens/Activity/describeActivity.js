@@ -7,7 +7,7 @@ const MAX_EXCERPT_LENGTH = 70;
 function getExcerpt(text) {
   const line = text.replace(/\s+/g, ' ');
   const excerpt = truncateGraphemes(line, MAX_EXCERPT_LENGTH);
-  return excerpt === line ? line : `${excerpt.trimEnd()}…`;
+  return excerpt === line ? line : `${excerpt.replace(/[ .,]+$/, '')}…`;
 }
 
 const PREDICATE_GETTERS = {

@@ -14,6 +14,7 @@ import { useTheme } from '../../styles/theme.js';
 import { radii, shadows, spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens.js';
 
 const COMPACT_WINDOW_HEIGHT = 700;
+const DIAGONAL_HEIGHT = 135;
 
 function useAndroidBackButton(onPress) {
   useFocusEffect(
@@ -42,6 +43,7 @@ export function SignInLayout({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const diagonalTop = insets.top + (isCompact ? 110 : 210);
   const backgroundColor = isDark ? colors.accentSubtle : colors.accent;
   useAndroidBackButton(onClose);
 
@@ -49,8 +51,8 @@ export function SignInLayout({
     <View style={[styles.screen, { backgroundColor, paddingTop: insets.top }]}>
       <DiagonalBackdrop
         color={colors.primary}
-        leftHeight={insets.top + 210}
-        rightHeight={insets.top + 345}
+        leftHeight={diagonalTop}
+        rightHeight={diagonalTop + DIAGONAL_HEIGHT}
       />
       <FormScrollView contentContainerStyle={styles.content}>
         <View style={[styles.brand, isCompact ? styles.compactBrand : styles.tallBrand]}>

@@ -29,7 +29,7 @@ export function VerifyEmailScreen({ navigation, route }) {
     return (
       <SignInLayout
         icon={Mail}
-        title="Confirm your e-mail"
+        title="Confirm your address"
         message="Sign in first, so we know the account is yours."
       >
         <Button
@@ -50,7 +50,7 @@ export function VerifyEmailScreen({ navigation, route }) {
       </SignInLayout>
     );
   }
-  if (!error) return <LinkProgress title="Confirming your e-mail…" />;
+  if (!error) return <LinkProgress title="Confirming your address…" />;
   return (
     <LinkFailure
       error={error}
