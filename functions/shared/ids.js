@@ -3,6 +3,6 @@ export const ID_PATTERN = '[A-Za-z0-9-]{1,64}';
 
 const WHOLE_ID_PATTERN = new RegExp(`^${ID_PATTERN}$`);
 
-export function isValidId(text) {
-  return WHOLE_ID_PATTERN.test(text);
+export function isValidId(value) {
+  return typeof value === 'string' && WHOLE_ID_PATTERN.test(value);
 }

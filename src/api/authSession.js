@@ -1,4 +1,5 @@
 import { onIdTokenChanged } from 'firebase/auth';
+import { isValidId } from '../../functions/shared/ids.js';
 
 const STORAGE_KEY = 'session';
 const STORAGE_VERSION = 1;
@@ -7,7 +8,8 @@ const STORAGE_VERSION = 1;
 async function loadSession(authStorage) {
   try {
     const { version, session } = JSON.parse(await authStorage.getItem(STORAGE_KEY));
-    return version === STORAGE_VERSION ? session : undefined;
+    const isValid = session === null || isValidId(session.userId);
+    return version === STORAGE_VERSION && isValid ? session : undefined;
   } catch {
     return undefined;
   }
