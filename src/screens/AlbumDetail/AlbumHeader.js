@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { StyleSheet, View } from 'react-native';
 import { AlbumSummary } from '../../components/albums/AlbumSummary.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
-import { Chip } from '../../components/Chip.js';
+import { PlaceChip } from '../../components/location/PlaceChip.js';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { isAlbumSaved } from '../../store/albumChoices.js';
 import { spacing } from '../../styles/tokens.js';
@@ -24,7 +23,7 @@ const MAX_DISPLAY_TITLE_LENGTH = 40;
 export function AlbumHeader({ album, isOwner, canAddPhotos }) {
   const navigation = useNavigation();
   const { openAddMenu, ...importStatus } = useAddPhotos(album);
-  const { id: albumId, title, description, lat, lng, placeName } = album;
+  const { id: albumId, title, description } = album;
   const isNarrowScreen = useIsNarrowScreen();
   const buttonStyle = [styles.button, !isNarrowScreen && styles.equalButton];
 
@@ -51,18 +50,7 @@ export function AlbumHeader({ album, isOwner, canAddPhotos }) {
             You can invite people once the first photo is posted.
           </AppText>
         )}
-        {Boolean(placeName) && (
-          <Chip
-            icon={MapPin}
-            label={placeName}
-            onPress={() =>
-              navigation.popTo('Tabs', {
-                screen: 'Map',
-                params: { center: { lat, lng, placeName } },
-              })
-            }
-          />
-        )}
+        {Number.isFinite(album.lat) && <PlaceChip item={album} />}
       </View>
       {canAddPhotos && (
         <View style={styles.buttons}>

@@ -20,7 +20,11 @@ function describeLocation({ location, hideLocation }) {
 
 function LocationForm({ post, location }) {
   const api = useApi();
-  const form = useForm({ defaultValues: { location, hideLocation: post.hideLocation } });
+  // `location` can start as Firestore's cached copy, from before the last change.
+  const form = useForm({
+    values: { location, hideLocation: post.hideLocation },
+    resetOptions: { keepDirtyValues: true },
+  });
   const description = useWatch({ control: form.control, compute: describeLocation });
 
   async function saveLocation(values) {

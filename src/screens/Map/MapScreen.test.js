@@ -79,6 +79,15 @@ it('searches around the center that another screen passes', async () => {
   expect(searchNearby.mock.calls).toEqual([[center, 5]]);
 });
 
+it('keeps the center that another screen passed when the params are cleared', async () => {
+  const { navigation } = renderMap({ permission: 'denied', params: { center: POSITION } });
+  await screen.findByText('No photos within 5 km');
+
+  act(() => navigation.setParams({ center: undefined }));
+
+  expect(screen.getByText('No photos within 5 km')).toBeOnTheScreen();
+});
+
 it('searches again with a new radius', async () => {
   const { searchNearby } = renderMap();
 

@@ -12,22 +12,24 @@ import { useServices } from '../../hooks/useServices.js';
 export function useSearchOrigin(linkedCenter) {
   const { location } = useServices();
   const isScreenActive = useIsScreenActive();
-  const [choice, setChoice] = useState(null);
+  const [origin, setOrigin] = useState(linkedCenter);
+  const [lastLinkedCenter, setLastLinkedCenter] = useState(linkedCenter);
   const [userPosition, setUserPosition] = useState(null);
   const [locationError, setLocationError] = useState(null);
   const [hasCheckedPermission, setHasCheckedPermission] = useState(false);
 
-  const origin = choice && choice.linkedCenter === linkedCenter ? choice.origin : linkedCenter;
-  const setOrigin = (nextOrigin) => setChoice({ linkedCenter, origin: nextOrigin });
+  // Pressing the tab clears the route's params, which must not clear the origin.
+  if (linkedCenter && linkedCenter !== lastLinkedCenter) {
+    setLastLinkedCenter(linkedCenter);
+    setOrigin(linkedCenter);
+  }
 
   const [locateUser, isLocating] = useAsyncAction(
     async () => {
       const position = await location.getCurrentPosition();
       setUserPosition(position);
       // A place chosen while the position was pending takes precedence.
-      setChoice((latest) =>
-        latest === choice ? { linkedCenter, origin: { ...position } } : latest,
-      );
+      setOrigin((latestOrigin) => (latestOrigin === origin ? { ...position } : latestOrigin));
     },
     origin ? showErrorToast : setLocationError,
   );

@@ -59,14 +59,9 @@ export function CommentBubble({ comment, onPress }) {
         onPress={onPress}
         onLongPress={onPress}
       >
-        <View style={styles.byline}>
-          <AppText variant="captionBold" style={styles.name}>
-            {name}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {formatRelativeTime(comment.createdAt)}
-          </AppText>
-        </View>
+        <AppText variant="caption" color="textSecondary">
+          <AppText variant="captionBold">{name}</AppText> · {formatRelativeTime(comment.createdAt)}
+        </AppText>
         <AppText>{comment.body}</AppText>
       </Touchable>
     </View>
@@ -86,6 +81,4 @@ const styles = StyleSheet.create({
   ownBubble: { borderTopRightRadius: TAIL_RADIUS },
   otherBubble: { borderTopLeftRadius: TAIL_RADIUS },
   pending: { opacity: 0.7 },
-  byline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  name: { flexShrink: 1 },
 });

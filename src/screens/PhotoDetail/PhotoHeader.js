@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { Chip } from '../../components/Chip.js';
+import { PlaceChip } from '../../components/location/PlaceChip.js';
 import { PostMailStatus } from '../../components/mail/PostMailStatus.js';
 import { CrossPostStatus } from '../../components/networks/CrossPostStatus.js';
 import { LikeablePhoto } from '../../components/posts/LikeablePhoto.js';
@@ -31,17 +31,15 @@ function useIsLikeStored(postId, userId) {
   return useSubscription(userId ? subscribe : null).data ?? isLikedInFeed;
 }
 
-function PostChips({ post: { lat, lng, placeName }, album }) {
+function PostChips({ post, album }) {
   const navigation = useNavigation();
-  const hasLocation = Number.isFinite(lat);
+  const hasLocation = Number.isFinite(post.lat);
   if (!hasLocation && !album) return null;
 
-  const openMap = () =>
-    navigation.popTo('Tabs', { screen: 'Map', params: { center: { lat, lng } } });
   const openAlbum = () => navigation.push('AlbumDetail', { albumId: album.id });
   return (
     <View style={styles.chips}>
-      {hasLocation && <Chip icon={MapPin} label={placeName || 'On the map'} onPress={openMap} />}
+      {hasLocation && <PlaceChip item={post} />}
       {album && <Chip icon={Images} label={album.title} onPress={openAlbum} />}
     </View>
   );
