@@ -3,13 +3,19 @@ import { fileStore } from './fileStore.js';
 import { createMediaStore } from './mediaStore.js';
 
 // jest-expo supplies expo-file-system's own in-memory native module.
-async function uploadPhoto(onProgress) {
+async function uploadPhoto(onProgress, options) {
   await fileStore.writeBytes('photo.jpg', Uint8Array.of(1, 2, 3, 4));
   const mediaStore = createMediaStore({
     mediaUrl: 'https://media.test',
     getIdToken: async () => 'token',
   });
-  return mediaStore.upload(fileStore.getUri('photo.jpg'), 'posts/maya/a', onProgress);
+  return mediaStore.upload(
+    fileStore.getUri('photo.jpg'),
+    'posts/maya/a',
+    onProgress,
+    undefined,
+    options,
+  );
 }
 
 const spyOnUpload = () => jest.spyOn(File.prototype, 'upload');
@@ -26,6 +32,16 @@ it('sends a PUT request with the ID token', async () => {
     httpMethod: 'PUT',
     headers: { Authorization: 'Bearer token', 'Content-Type': 'image/jpeg' },
   });
+});
+
+it.each([
+  [true, 'foreground'],
+  [false, 'background'],
+])('when isWifiOnly is %s, uploads in a %s session', async (isWifiOnly, expectedSessionType) => {
+  const uploadSpy = spyOnUpload();
+  await uploadPhoto(undefined, { isWifiOnly });
+
+  expect(uploadSpy.mock.lastCall[1].sessionType).toBe(expectedSessionType);
 });
 
 it('reports native progress as a fraction', async () => {

@@ -28,8 +28,9 @@ async function readResponseBody(description, responsePromise) {
 /**
  * Creates a MediaStore that talks to the media function.
  *
- * `putFile({ localUri, url, headers, onProgress, signal })` is the platform's transport. It reports
- * progress from 0 to 1, resolves to `{ status, body }` for any response, and rejects without one.
+ * `putFile({ localUri, url, headers, onProgress, signal, isWifiOnly })` is the platform's
+ * transport. It reports progress from 0 to 1, resolves to `{ status, body }` for any response, and
+ * rejects without one.
  */
 export function createHttpMediaStore({ mediaUrl, getIdToken, putFile }) {
   function urlFor(key, rendition) {
@@ -40,7 +41,7 @@ export function createHttpMediaStore({ mediaUrl, getIdToken, putFile }) {
     return { Authorization: `Bearer ${await getIdToken()}` };
   }
 
-  async function sendPutRequest(localUri, key, onProgress, signal) {
+  async function sendPutRequest(localUri, key, { onProgress, signal, isWifiOnly }) {
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
     if (signal?.aborted) abortRequest();
@@ -53,6 +54,7 @@ export function createHttpMediaStore({ mediaUrl, getIdToken, putFile }) {
         url: urlFor(key),
         headers: { ...(await getAuthorizationHeader()), 'Content-Type': 'image/jpeg' },
         signal: controller.signal,
+        isWifiOnly,
         onProgress(progress) {
           clearTimeout(stallTimer);
           stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
@@ -73,8 +75,11 @@ export function createHttpMediaStore({ mediaUrl, getIdToken, putFile }) {
 
   return {
     urlFor,
-    upload: (localUri, key, onProgress, signal) =>
-      readResponseBody(`PUT ${key}`, sendPutRequest(localUri, key, onProgress, signal)),
+    upload: (localUri, key, onProgress, signal, { isWifiOnly = false } = {}) =>
+      readResponseBody(
+        `PUT ${key}`,
+        sendPutRequest(localUri, key, { onProgress, signal, isWifiOnly }),
+      ),
     download: (key) => readResponseBody(`GET ${key}`, sendRequest('GET', key)),
     remove: (key) => readResponseBody(`DELETE ${key}`, sendRequest('DELETE', key)),
   };

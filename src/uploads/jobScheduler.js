@@ -4,6 +4,7 @@ import {
   getFailureChanges,
   getRetryDelayMs,
   getUnusedNewAlbumId,
+  isWifiOnlyJob,
   JobState,
 } from './uploadJob.js';
 
@@ -65,7 +66,8 @@ export function createJobScheduler({ jobStore, fileStore, mediaStore, postsApi }
         const onProgress = (progress) => {
           if (!signal.aborted) jobStore.setProgress(job.id, progress);
         };
-        return publishJob(job, { fileStore, mediaStore, postsApi, onProgress, signal });
+        const isWifiOnly = isWifiOnlyJob(job, conditions);
+        return publishJob(job, { fileStore, mediaStore, postsApi, onProgress, signal, isWifiOnly });
       },
       onSuccess: () =>
         updateJob(job, { state: DONE, progress: 1, lastError: null, postedAt: Date.now() }),

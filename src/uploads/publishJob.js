@@ -5,7 +5,10 @@ import { getStorageKey } from '../../functions/shared/mediaKeys.js';
  * Makes one attempt to upload the photo of `job` and create its post. Every step is idempotent.
  * No step starts after `signal` aborts, because the signed-in user may have changed.
  */
-export async function publishJob(job, { fileStore, mediaStore, postsApi, onProgress, signal }) {
+export async function publishJob(
+  job,
+  { fileStore, mediaStore, postsApi, onProgress, signal, isWifiOnly },
+) {
   if (!(await fileStore.hasFile(job.localUri))) {
     throw new CodedError(ErrorCode.LOCAL_FILE_MISSING, `${job.localUri} does not exist`);
   }
@@ -18,6 +21,7 @@ export async function publishJob(job, { fileStore, mediaStore, postsApi, onProgr
         getStorageKey(job.ownerId, job.id),
         onProgress,
         signal,
+        { isWifiOnly },
       ),
     () => postsApi.createPost(job.id, options),
   ];

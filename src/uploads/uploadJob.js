@@ -56,9 +56,13 @@ export function getUnusedNewAlbumId({ draftShareOptions: { albumId, newAlbum } }
   return newAlbum && !isUsed ? albumId : null;
 }
 
+export function isWifiOnlyJob(job, { isWifiOnly }) {
+  return isWifiOnly && !job.isCellularAllowed;
+}
+
 /** Returns true if only the Wi-Fi-only preference keeps `job` off the current connection. */
-export function isWifiRequired(job, { isConnected, isWifi, isWifiOnly }) {
-  return isConnected && !isWifi && isWifiOnly && !job.isCellularAllowed;
+export function isWifiRequired(job, conditions) {
+  return conditions.isConnected && !conditions.isWifi && isWifiOnlyJob(job, conditions);
 }
 
 export function canUseNetwork(job, conditions) {

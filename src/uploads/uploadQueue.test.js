@@ -24,6 +24,12 @@ async function loseCreateResponse(id) {
   await device.settleRequest(id, 'lostResponse');
 }
 
+async function spyOnUpload() {
+  const createClient = jest.spyOn(device.server, 'createClient');
+  await device.restart();
+  return jest.spyOn(createClient.mock.results[0].value.mediaStore, 'upload');
+}
+
 describe('posting', () => {
   it('creates the post with the photo and caption of the job', async () => {
     await enqueuePhotos('a');
@@ -187,6 +193,24 @@ describe('network', () => {
     await device.queue.retryJobOnCellular('b');
 
     expect(getStates()).toEqual(['waitingNetwork', 'uploading']);
+  });
+
+  it.each([true, false])('passes isWifiOnly %s to the MediaStore', async (isWifiOnly) => {
+    const upload = await spyOnUpload();
+    await device.setConditions({ isWifiOnly });
+    await enqueuePhotos('a');
+
+    expect(upload.mock.lastCall.at(-1)).toEqual({ isWifiOnly });
+  });
+
+  it('passes isWifiOnly false for a job that may use cellular data', async () => {
+    const upload = await spyOnUpload();
+    await device.setConditions({ isWifi: false, isWifiOnly: true });
+    await enqueuePhotos('a');
+    await device.queue.retryJobOnCellular('a');
+    await device.flushPromises();
+
+    expect(upload.mock.lastCall.at(-1)).toEqual({ isWifiOnly: false });
   });
 });
 
