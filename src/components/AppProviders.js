@@ -1,10 +1,10 @@
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ServicesContext } from '../hooks/useServices.js';
 import { SystemTheme } from '../styles/theme.js';
+import { ActionMenuHost } from './ActionMenuHost.js';
 import { ConfirmDialogHost } from './ConfirmDialog.js';
 import { ToastHost } from './Toasts.js';
 
@@ -18,7 +18,7 @@ export function AppProviders({ dependencies, children }) {
             <KeyboardProvider>
               <SystemTheme>
                 <ConfirmDialogHost>
-                  <ActionSheetProvider>{children}</ActionSheetProvider>
+                  <ActionMenuHost>{children}</ActionMenuHost>
                 </ConfirmDialogHost>
                 <ToastHost />
               </SystemTheme>

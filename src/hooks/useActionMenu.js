@@ -1,17 +1,18 @@
-import { useActionSheet } from '@expo/react-native-action-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../styles/theme.js';
 import { radii, spacing, typography } from '../styles/tokens.js';
+
+export const ActionSheetContext = createContext(null);
 
 /**
  * Returns `showActionMenu({ title?, message?, actions, onCancel? })`. An action is
  * `{ label, icon?, isDestructive?, onPress }`; falsy entries are skipped and Cancel is appended.
  */
 export function useActionMenu() {
-  const { showActionSheetWithOptions } = useActionSheet();
+  const sheetRef = useContext(ActionSheetContext);
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const [chosenAction, setChosenAction] = useState(null);
@@ -48,7 +49,9 @@ export function useActionMenu() {
       },
     };
     Keyboard.dismiss();
-    showActionSheetWithOptions(options, (index) => setChosenAction({ ...items[index] }));
+    sheetRef.current.showActionSheetWithOptions(options, (index) =>
+      setChosenAction({ ...items[index] }),
+    );
   };
 }
 
