@@ -4,9 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../styles/theme.js';
 import { spacing } from '../styles/tokens.js';
 import { Button } from './Button.js';
+import { ErrorText } from './ErrorText.js';
 
-/** A form's main button. It stays at the bottom of the screen, or above the keyboard. */
-export function SubmitBar(buttonProps) {
+/** A form's main button and `errorMessage`, at the bottom of the screen or above the keyboard. */
+export function SubmitBar({ errorMessage, ...buttonProps }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const barStyle = {
@@ -17,6 +18,7 @@ export function SubmitBar(buttonProps) {
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.bar, barStyle]}>
+      <ErrorText message={errorMessage} variant="label" style={styles.error} />
       <Button {...buttonProps} />
     </KeyboardStickyView>
   );
@@ -24,4 +26,5 @@ export function SubmitBar(buttonProps) {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, borderTopWidth: 1 },
+  error: { paddingTop: spacing.xs, paddingBottom: spacing.md, textAlign: 'center' },
 });
