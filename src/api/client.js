@@ -1,20 +1,22 @@
 import { initializeApp } from 'firebase/app';
-import { initializeAuth } from 'firebase/auth';
+import { beforeAuthStateChanged, initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions, httpsCallableFromURL } from 'firebase/functions';
 import { CodedError, ErrorCode } from '../../functions/shared/errorCodes.js';
 import { getIdToken } from './auth.js';
+import { disableCachedResults } from './snapshots.js';
 
 const REFUSED_LOGIN_ERROR_CODES = [ErrorCode.ACCOUNT_UNAVAILABLE, ErrorCode.UNAUTHENTICATED];
 
 export function createFirebaseClient({ firebaseOptions, persistence, appName }) {
   const app = initializeApp(firebaseOptions, appName);
-  return {
-    app,
-    auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
-    functions: getFunctions(app),
-  };
+  const auth = initializeAuth(app, { persistence });
+  const firestore = getFirestore(app);
+  // Firestore's memory cache outlives a sign-out, and would show its documents to the next user.
+  beforeAuthStateChanged(auth, (nextUser) => {
+    if (auth.currentUser && auth.currentUser.uid !== nextUser?.uid) disableCachedResults(firestore);
+  });
+  return { app, auth, firestore, functions: getFunctions(app) };
 }
 
 function getCallErrorCode(error) {

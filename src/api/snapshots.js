@@ -8,6 +8,8 @@ const FIRESTORE_ERROR_CODES = {
   'deadline-exceeded': ErrorCode.NETWORK,
 };
 
+const instancesWithDisabledCache = new WeakSet();
+
 function convertFirestoreError(error) {
   const errorCode = FIRESTORE_ERROR_CODES[error.code] ?? ErrorCode.INTERNAL;
   return new CodedError(errorCode, `Firestore returned ${error.code}: ${error.message}`, {
@@ -33,43 +35,64 @@ function readDocuments(querySnapshot) {
   return querySnapshot.docs.map(readDocument);
 }
 
-/**
- * When the server is unreachable, Firestore reads from its empty cache. That is reported as a
- * network error, not as an empty result, and the listener stays open.
- */
-function subscribeToSnapshots(source, readSnapshot, onChange, onError) {
-  let lastJson;
-  return onSnapshot(
-    source,
-    { includeMetadataChanges: true },
-    (snapshot) => {
-      const data = readSnapshot(snapshot);
-      const isEmpty = Array.isArray(data) ? data.length === 0 : data === null;
-      if (isEmpty && snapshot.metadata.fromCache) {
-        if (!lastJson) onError?.(new CodedError(ErrorCode.NETWORK, 'Firestore is unreachable'));
-        return;
-      }
-      const json = JSON.stringify(data);
-      if (json === lastJson) return;
-      lastJson = json;
-      onChange(data);
-    },
-    (error) => onError?.(convertFirestoreError(error)),
-  );
-}
-
-export function subscribeToDocument(reference, onChange, onError) {
-  return subscribeToSnapshots(reference, readDocument, onChange, onError);
-}
-
-export function subscribeToQuery(query, onChange, onError) {
-  return subscribeToSnapshots(query, readDocuments, onChange, onError);
-}
-
-export function getDocument(reference) {
+export async function getDocument(reference) {
   return getDocFromServer(reference).then(readDocument, rethrowFirestoreError);
 }
 
-export function getDocuments(query) {
+export async function getDocuments(query) {
   return getDocsFromServer(query).then(readDocuments, rethrowFirestoreError);
+}
+
+/** Makes the listeners of `firestore` report only what the server has confirmed. */
+export function disableCachedResults(firestore) {
+  instancesWithDisabledCache.add(firestore);
+}
+
+/**
+ * A listener's first snapshot can come from Firestore's cache, online too. An empty one is not
+ * reported: the server's result follows, or a network error, after which the listener stays open.
+ */
+function subscribeToSnapshots(source, { readSnapshot, getFromServer }, onChange, onError) {
+  let lastJson;
+  let isSubscribed = true;
+
+  function reportServerError(error) {
+    if (isSubscribed && !lastJson) onError?.(error);
+  }
+
+  function reportSnapshot(snapshot) {
+    const data = readSnapshot(snapshot);
+    const isEmpty = Array.isArray(data) ? data.length === 0 : data === null;
+    const needsServer = isEmpty || instancesWithDisabledCache.has(source.firestore);
+    if (needsServer && snapshot.metadata.fromCache) {
+      // This shares the listener's request, and rejects once Firestore finds itself offline.
+      if (!lastJson) getFromServer(source).catch(reportServerError);
+      return;
+    }
+    const json = JSON.stringify(data);
+    if (json === lastJson) return;
+    lastJson = json;
+    onChange(data);
+  }
+
+  const unsubscribe = onSnapshot(
+    source,
+    { includeMetadataChanges: true },
+    reportSnapshot,
+    (error) => onError?.(convertFirestoreError(error)),
+  );
+  return () => {
+    isSubscribed = false;
+    unsubscribe();
+  };
+}
+
+export function subscribeToDocument(reference, onChange, onError) {
+  const readers = { readSnapshot: readDocument, getFromServer: getDocument };
+  return subscribeToSnapshots(reference, readers, onChange, onError);
+}
+
+export function subscribeToQuery(query, onChange, onError) {
+  const readers = { readSnapshot: readDocuments, getFromServer: getDocuments };
+  return subscribeToSnapshots(query, readers, onChange, onError);
 }

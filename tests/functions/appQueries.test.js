@@ -1,11 +1,13 @@
-import { before, describe, it } from 'node:test';
+import { before, beforeEach, describe, it } from 'node:test';
 import { expect } from 'expect';
+import { disableNetwork } from 'firebase/firestore';
 import { createAlbumsApi } from '../../src/api/albums.js';
 import { createCommentsApi } from '../../src/api/comments.js';
 import { createLikesApi } from '../../src/api/likes.js';
 import { createMailApi } from '../../src/api/mail.js';
 import { createNetworksApi } from '../../src/api/networks.js';
 import { createPostsApi } from '../../src/api/posts.js';
+import { disableCachedResults } from '../../src/api/snapshots.js';
 import { getFirstValue, openAlbum } from '../support/appReads.js';
 import {
   addAlbumMember,
@@ -77,5 +79,35 @@ describe("the app's queries that need a composite index", () => {
       mailId: 'post',
     });
     expect(mail).toMatchObject({ status: 'pending' });
+  });
+});
+
+describe('a listener whose result Firestore has cached', () => {
+  let owner, postId;
+  beforeEach(async () => {
+    [owner] = await createTestUsers(backend, 1);
+    postId = await createTestPost(owner);
+  });
+
+  const getComments = () =>
+    getFirstValue(createCommentsApi(owner).subscribeToComments, { ...page, postId });
+  const getPost = () => getFirstValue(createPostsApi(owner).subscribeToPost, postId);
+
+  it('reports an empty result without an error while online', async () => {
+    await getComments();
+    expect(await getComments()).toEqual([]);
+  });
+
+  it('reports a network error in place of an empty result while offline', async () => {
+    await getComments();
+    await disableNetwork(owner.firestore);
+    await expect(getComments()).rejects.toMatchObject({ errorCode: 'network' });
+  });
+
+  it('does not report a cached document after disableCachedResults', async () => {
+    await getPost();
+    await disableNetwork(owner.firestore);
+    disableCachedResults(owner.firestore);
+    await expect(getPost()).rejects.toMatchObject({ errorCode: 'network' });
   });
 });
