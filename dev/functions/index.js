@@ -37,6 +37,7 @@ export const { api, media, web, tiles, tasks, cleanup } = createFunctions({
   config: {
     webUrl: `${getFunctionsUrl(host, portBase)}/web`,
     operatorEmail: 'operator@example.com',
+    supportEmail: 'support@example.com',
     tokenSecret: 'development-only-secret-for-fake-networks',
     appLinks: {
       iosAppId: 'TEAMID1234.app.dapple.dev',

@@ -6,6 +6,7 @@ import { createS3BlobStore } from './media/s3BlobStore.js';
 export const SETTING_NAMES = [
   'WEB_URL',
   'OPERATOR_EMAIL',
+  'SUPPORT_EMAIL',
   'MAIL_FROM',
   'S3_ENDPOINT',
   'S3_REGION',
@@ -38,6 +39,7 @@ export function createProductionServices(getSetting) {
     config: {
       webUrl: getSetting('WEB_URL').replace(/\/+$/, ''),
       operatorEmail: getSetting('OPERATOR_EMAIL'),
+      supportEmail: getSetting('SUPPORT_EMAIL'),
       tokenSecret: getSetting('NETWORK_TOKEN_SECRET'),
       appLinks: {
         appStoreUrl: getSetting('APP_STORE_URL'),

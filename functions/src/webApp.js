@@ -2,6 +2,7 @@ import express from 'express';
 import * as logger from 'firebase-functions/logger';
 import { createAccountRouter } from './accounts/routes.js';
 import { createFontRouter } from './links/fontRouter.js';
+import { createPolicyRouter } from './links/policyRoutes.js';
 import { sendPage } from './links/renderPage.js';
 import { createLinkRouter } from './links/routes.js';
 
@@ -27,6 +28,11 @@ function sendErrorPage(error, request, response, next) {
 export function createWebApp(context) {
   return express()
     .disable('x-powered-by')
-    .use(createAccountRouter(context), createLinkRouter(context), createFontRouter())
+    .use(
+      createAccountRouter(context),
+      createLinkRouter(context),
+      createPolicyRouter(context),
+      createFontRouter(),
+    )
     .use(sendNotFoundPage, sendErrorPage);
 }

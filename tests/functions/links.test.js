@@ -1,6 +1,8 @@
 import { before, describe, it } from 'node:test';
 import { expect } from 'expect';
 import sharp from 'sharp';
+import { PRIVACY_POLICY } from '../../functions/shared/privacyPolicy.js';
+import { TERMS_OF_USE } from '../../functions/shared/termsOfUse.js';
 import { createTestAlbum, createTestPost, createTestUser } from '../support/factories.js';
 import { setUpBackend } from '../support/functionsHarness.js';
 
@@ -125,6 +127,39 @@ describe('link pages', () => {
 
       expect(response.status).toBe(404);
       expect(await response.text()).toContain('This link is incomplete');
+    });
+  }
+});
+
+describe('policy pages', () => {
+  for (const [path, { sections }] of [
+    ['privacy', PRIVACY_POLICY],
+    ['terms', TERMS_OF_USE],
+  ]) {
+    it(`serves the app's whole text at /${path}`, async () => {
+      const html = await readPage(path);
+
+      const texts = sections.flatMap((section) => Object.values(section).flat());
+      expect(texts.filter((text) => !html.includes(text))).toEqual([]);
+    });
+  }
+
+  it('links to the support address', async () => {
+    expect(await readPage('privacy')).toContain("href='mailto:support@example.com'");
+  });
+
+  it('allows search engines to index them', async () => {
+    expect(await readPage('privacy')).not.toContain('noindex');
+  });
+
+  for (const [topic, expectedText] of [
+    ['how to delete an account in the app', 'Tap Settings, then Delete account.'],
+    ['how to request a deletion without the app', 'Write to support@example.com from the address'],
+    ['what a deletion removes', 'Your photos and albums'],
+    ['what a deletion keeps', 'Anything sent outside Dapple'],
+  ]) {
+    it(`says ${topic}`, async () => {
+      expect(await readPage('delete-account')).toContain(expectedText);
     });
   }
 });

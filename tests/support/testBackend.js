@@ -17,6 +17,7 @@ import { createTestClient } from './testClient.js';
 const DEFAULT_CONFIG = {
   webUrl: 'https://dapple.example',
   operatorEmail: 'operator@example.com',
+  supportEmail: 'support@example.com',
   tokenSecret: 'test-secret-with-at-least-32-characters',
   appLinks: {
     iosAppId: 'TEAMID1234.com.example.dapple',

@@ -80,7 +80,8 @@ h1 {
   line-height: 1.25;
 }
 
-main > a {
+main > a,
+article > a {
   display: inline-block;
   min-width: 220px;
   margin-top: 24px;
@@ -120,7 +121,8 @@ footer {
   font-size: 14px;
 }
 
-.stores a {
+.stores a,
+nav a {
   display: inline-block;
   padding: 12px 4px;
   color: var(--primary-text);
@@ -166,4 +168,62 @@ footer {
   width: auto;
   max-width: 100%;
   margin: auto;
+}
+
+article {
+  padding: 0 4px;
+  text-align: left;
+  text-wrap: wrap;
+}
+
+article h1 {
+  font-size: 28px;
+}
+
+article h2 {
+  margin-top: 28px;
+  font-size: 18px;
+}
+
+article :is(p, li, dl) {
+  margin-top: 8px;
+}
+
+article :is(ul, ol) {
+  padding-left: 22px;
+}
+
+article p a,
+article ::marker {
+  color: var(--primary-text);
+  font-weight: 700;
+}
+
+article > a {
+  margin-top: 16px;
+  text-align: center;
+}
+
+dl {
+  padding: 4px 16px 16px;
+  border-radius: 16px;
+  background: var(--fill);
+}
+
+dt {
+  margin-top: 12px;
+}
+
+dd {
+  color: var(--text-secondary);
+  font-size: 14px;
+}
+
+nav {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: 0 16px;
+  margin-top: 32px;
+  font-size: 14px;
 }

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { PRIVACY_POLICY } from '../../../functions/shared/privacyPolicy.js';
+import { TERMS_OF_USE } from '../../../functions/shared/termsOfUse.js';
 import { AppBar } from '../../components/AppBar.js';
 import { AppText } from '../../components/AppText.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { Screen } from '../../components/Screen.js';
 import { spacing } from '../../styles/tokens.js';
-import { PRIVACY_POLICY } from './privacyPolicy.js';
 import { SupportRow } from './SupportRow.js';
-import { TERMS_OF_USE } from './termsOfUse.js';
 
 function PolicySection({ heading, paragraphs = [], bullets = [] }) {
   return (
@@ -51,11 +51,11 @@ function PolicyScreen({ title, sections }) {
 }
 
 export function TermsScreen() {
-  return <PolicyScreen title="Terms of use" sections={TERMS_OF_USE} />;
+  return <PolicyScreen {...TERMS_OF_USE} />;
 }
 
 export function PrivacyPolicyScreen() {
-  return <PolicyScreen title="Privacy policy" sections={PRIVACY_POLICY} />;
+  return <PolicyScreen {...PRIVACY_POLICY} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,12 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
 import CircleUser from 'lucide-react-native/icons/circle-user-round';
+import Flag from 'lucide-react-native/icons/flag';
 import Images from 'lucide-react-native/icons/images';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useDispatch, useSelector } from 'react-redux';
+import { DELETION_EFFECTS } from '../../../functions/shared/deletionEffects.js';
 import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { AppBar } from '../../components/AppBar.js';
 import { Button } from '../../components/Button.js';
@@ -20,6 +22,16 @@ import { useApi } from '../../hooks/useServices.js';
 import { selectAccount } from '../../store/sessionSlice.js';
 import { discardUserUploads } from '../../store/uploadsSlice.js';
 import { SettingsSection } from './SettingsSection.js';
+
+const EFFECT_ICONS = {
+  profile: CircleUser,
+  photos: Images,
+  comments: MessageCircle,
+  contributions: UsersRound,
+  sentCopies: AtSign,
+  reports: Flag,
+  deviceFiles: Smartphone,
+};
 
 export function DeleteAccountScreen({ navigation }) {
   const api = useApi();
@@ -57,44 +69,15 @@ export function DeleteAccountScreen({ navigation }) {
       <AppBar title="Delete account" />
       <OfflineBanner message="You’re offline. Reconnect to delete your account." />
       <FormScrollView>
-        <SettingsSection title="What’s deleted for good">
-          <RowGroup>
-            <Row
-              icon={CircleUser}
-              label="Your profile and friendships"
-              detail="With your login and linked networks"
-            />
-            <Row
-              icon={Images}
-              label="Your photos and albums"
-              detail="Save any you want to keep first"
-            />
-            <Row
-              icon={MessageCircle}
-              label="Your comments and likes"
-              detail="On everyone’s photos"
-            />
-          </RowGroup>
-        </SettingsSection>
-        <SettingsSection title="What stays">
-          <RowGroup>
-            <Row
-              icon={UsersRound}
-              label="Other people’s photos"
-              detail="What they added to your albums stays theirs"
-            />
-            <Row
-              icon={AtSign}
-              label="Anything sent outside Dapple"
-              detail="E-mails, and posts on other networks"
-            />
-            <Row
-              icon={Smartphone}
-              label="What’s on this phone"
-              detail="Your drafts and saved photos"
-            />
-          </RowGroup>
-        </SettingsSection>
+        {DELETION_EFFECTS.map(({ heading, items }) => (
+          <SettingsSection key={heading} title={heading}>
+            <RowGroup>
+              {items.map(({ id, label, detail }) => (
+                <Row key={id} icon={EFFECT_ICONS[id]} label={label} detail={detail} />
+              ))}
+            </RowGroup>
+          </SettingsSection>
+        ))}
         <Button
           label="Delete my account"
           variant="danger"

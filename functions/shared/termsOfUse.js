@@ -1,6 +1,6 @@
-import { MIN_AGE_YEARS } from '../../../functions/shared/accounts.js';
+import { MIN_AGE_YEARS } from './accounts.js';
 
-export const TERMS_OF_USE = [
+const SECTIONS = [
   {
     heading: 'The short version',
     paragraphs: [
@@ -57,3 +57,5 @@ export const TERMS_OF_USE = [
     ],
   },
 ];
+
+export const TERMS_OF_USE = { title: 'Terms of use', sections: SECTIONS };

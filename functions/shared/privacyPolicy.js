@@ -1,6 +1,6 @@
-import { MIN_AGE_YEARS } from '../../../functions/shared/accounts.js';
+import { MIN_AGE_YEARS } from './accounts.js';
 
-export const PRIVACY_POLICY = [
+const SECTIONS = [
   {
     heading: 'The short version',
     paragraphs: [
@@ -52,3 +52,5 @@ export const PRIVACY_POLICY = [
     ],
   },
 ];
+
+export const PRIVACY_POLICY = { title: 'Privacy policy', sections: SECTIONS };
