@@ -1,6 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { pressControlAndFlush } from '../../../../tests/support/pressControlAndFlush.js';
+import { CircleOutlines } from '../canvas/CircleOutlines.js';
 import {
   beginDrag,
   dragOnStage,
@@ -163,6 +164,11 @@ describe('Brush mode', () => {
     editor.onRender.mockClear();
     await dragOnStage(RED_POINT, CORNER_POINT, BLUE_POINT);
     expect(editor.onRender.mock.calls.length).toBeLessThanOrEqual(2);
+  });
+
+  it('hides the brush outline after a tap', async () => {
+    await tapStage(RED_POINT);
+    expect(screen.UNSAFE_getByType(CircleOutlines.type).props.circles.get()).toEqual([]);
   });
 
   it('undoes one stroke at a time', async () => {

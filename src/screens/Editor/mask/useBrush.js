@@ -46,6 +46,8 @@ export function useBrush({ operationId, getLatestMask, commitMask, drawSelection
   function endStroke() {
     const stroke = activeStroke.current;
     activeStroke.current = null;
+    // On Android a tap arrives after onRelease, which would leave its outline on the photo.
+    hideOutline();
     drawSelection({ mask: getLatestMask() });
     return stroke;
   }

@@ -12,11 +12,10 @@ export function useMaskTargets({ operationId, brush, picking }) {
   const pickColor = () => picking.handlers.onTap(touch);
 
   function paintToCursor(startTouch) {
-    const { onDragStart, onDragMove, onDragEnd, onRelease } = brush.handlers;
+    const { onDragStart, onDragMove, onDragEnd } = brush.handlers;
     onDragStart(startTouch);
     onDragMove(touch);
     onDragEnd();
-    onRelease();
     setLastTouch(touch);
   }
 
