@@ -28,7 +28,7 @@ export function ToolRail() {
     <View style={[styles.rail, { paddingBottom: insets.bottom }]}>
       <OptionStrip
         {...TAB_LIST_PROPS}
-        centeredOffset={(RAILS.indexOf(selectedRail) + 0.5) * tabWidth}
+        selectedIndex={RAILS.indexOf(selectedRail)}
         contentContainerStyle={styles.tabs}
       >
         {RAILS.map((rail) => {
@@ -58,7 +58,13 @@ export function ToolRail() {
 const styles = StyleSheet.create({
   rail: { borderTopWidth: 1, borderColor: darkColors.border, backgroundColor: darkColors.surface },
   tabs: { gap: 0, paddingHorizontal: 0 },
-  tab: { alignItems: 'center', gap: 2, paddingTop: spacing.sm, paddingBottom: 6 },
+  tab: {
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: 6,
+  },
   shortTab: { gap: 1, paddingTop: 5, paddingBottom: spacing.xs },
   selectedLabel: { fontFamily: fontFamilies.bold },
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { darkColors } from '../../../styles/palette.js';
 import { CustomColorSheet } from './CustomColorSheet.js';
 import { OptionStrip } from './OptionStrip.js';
-import { getSwatchOffset, Swatch } from './Swatch.js';
+import { Swatch } from './Swatch.js';
 
 const COLORS = {
   White: '#FFFFFF',
@@ -35,7 +35,7 @@ export function ColorStrip({ label, value, onChange }) {
 
   return (
     <>
-      <OptionStrip aria-label={label} centeredOffset={getSwatchOffset(paletteIndex + 1)}>
+      <OptionStrip aria-label={label} selectedIndex={paletteIndex + 1}>
         <Swatch
           label="Custom color"
           color={customColor}

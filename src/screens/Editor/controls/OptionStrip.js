@@ -1,29 +1,35 @@
-import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Children, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { spacing, TOUCH_TARGET_SIZE } from '../../../styles/tokens.js';
 
-/** A horizontal scroller. It scrolls the content offset `centeredOffset` to its middle. */
+/** A horizontal scroller. It scrolls the child at `selectedIndex`, if there is one, to its middle. */
 export function OptionStrip({
-  centeredOffset,
+  selectedIndex,
   contentContainerStyle,
   onLayout,
+  children,
   ...scrollViewProps
 }) {
   const scrollView = useRef(null);
   const isMotionReduced = useReducedMotion();
   const [width, setWidth] = useState(0);
-  const [contentWidth, setContentWidth] = useState(0);
+  const [centersByIndex, setCentersByIndex] = useState({});
+  const selectedCenter = centersByIndex[selectedIndex];
 
   useEffect(() => {
-    if (width === 0 || contentWidth === 0 || centeredOffset === undefined) return;
-    const x = Math.max(0, centeredOffset - width / 2);
+    if (width === 0 || selectedCenter === undefined) return;
+    const x = Math.max(0, selectedCenter - width / 2);
     scrollView.current.scrollTo({ x, animated: !isMotionReduced });
-  }, [centeredOffset, width, contentWidth, isMotionReduced]);
+  }, [selectedCenter, width, isMotionReduced]);
 
   function measureStrip(event) {
     setWidth(event.nativeEvent.layout.width);
     onLayout?.(event);
+  }
+
+  function measureChild(index, { nativeEvent: { layout } }) {
+    setCentersByIndex((centers) => ({ ...centers, [index]: layout.x + layout.width / 2 }));
   }
 
   return (
@@ -35,9 +41,12 @@ export function OptionStrip({
       style={styles.strip}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       onLayout={measureStrip}
-      onContentSizeChange={(nextWidth) => setContentWidth(nextWidth)}
       {...scrollViewProps}
-    />
+    >
+      {Children.map(children, (child, index) => (
+        <View onLayout={(event) => measureChild(index, event)}>{child}</View>
+      ))}
+    </ScrollView>
   );
 }
 

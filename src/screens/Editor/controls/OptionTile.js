@@ -6,12 +6,6 @@ import { fontFamilies, radii, spacing } from '../../../styles/tokens.js';
 import { useIsShortScreen } from '../useIsShortScreen.js';
 
 export const TILE_SIZE = 56;
-export const TILE_PITCH = TILE_SIZE + spacing.sm;
-
-/** Returns the `centeredOffset` of an OptionStrip for the tile at `index`, which may be -1. */
-export function getTileOffset(index) {
-  return index < 0 ? undefined : spacing.lg + index * TILE_PITCH + TILE_SIZE / 2;
-}
 
 /** A labelled square that shows `icon` or `children`. `hasBadge` adds a dot. */
 export function OptionTile({

@@ -3,12 +3,7 @@ import Palette from 'lucide-react-native/icons/palette';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/Touchable.js';
 import { darkColors } from '../../../styles/palette.js';
-import { radii, spacing, TOUCH_TARGET_SIZE } from '../../../styles/tokens.js';
-
-/** Returns the `centeredOffset` of an OptionStrip for the swatch at `index`. */
-export function getSwatchOffset(index) {
-  return spacing.lg + (index + 0.5) * TOUCH_TARGET_SIZE;
-}
+import { radii } from '../../../styles/tokens.js';
 
 export function Swatch({ color, isSelected = false, hasPaletteIcon = false, ...touchableProps }) {
   return (

@@ -1,11 +1,11 @@
 import { OptionStrip } from './OptionStrip.js';
-import { getTileOffset, OptionTile } from './OptionTile.js';
+import { OptionTile } from './OptionTile.js';
 
 /** A strip of icon tiles. An option is `{ tool, label, icon, tileLabel?, hasBadge? }`. */
 export function ToolStrip({ options, selectedTool, onSelect }) {
   const selectedIndex = options.findIndex(({ tool }) => tool === selectedTool);
   return (
-    <OptionStrip centeredOffset={getTileOffset(selectedIndex)}>
+    <OptionStrip selectedIndex={selectedIndex}>
       {options.map(({ tool, label, tileLabel = label, icon, hasBadge }, index) => (
         <OptionTile
           key={tool}

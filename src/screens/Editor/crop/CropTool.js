@@ -102,7 +102,7 @@ export function CropTool() {
           trailing={orientationButtons}
           onSelectMask={(mask) => fitBoxToMask(mask).catch(showErrorToast)}
         />
-        <OptionStrip>
+        <OptionStrip aria-label="Aspect ratio" selectedIndex={ASPECTS.indexOf(params.aspect)}>
           {ASPECTS.map((aspect) => (
             <Chip
               key={aspect}

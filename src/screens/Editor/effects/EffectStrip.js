@@ -1,13 +1,15 @@
 import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { spacing } from '../../../styles/tokens.js';
 import { OptionStrip } from '../controls/OptionStrip.js';
-import { getTileOffset, OptionTile, TILE_PITCH } from '../controls/OptionTile.js';
+import { OptionTile, TILE_SIZE } from '../controls/OptionTile.js';
 import { useEditor } from '../editorContext.js';
 import { runWithErrorToast } from '../runWithErrorToast.js';
 import { EFFECTS } from './effects.js';
 
 const THUMBNAIL_INTERVAL_MS = 30;
+const TILE_PITCH = TILE_SIZE + spacing.sm;
 
 // Keeps the thumbnails while another rail is open and the strip is unmounted.
 const thumbnailsByRenderer = new WeakMap();
@@ -45,7 +47,7 @@ export function EffectStrip() {
 
   return (
     <OptionStrip
-      centeredOffset={getTileOffset(selectedIndex)}
+      selectedIndex={selectedIndex}
       scrollEventThrottle={100}
       onLayout={() => requestVisibleThumbnails(0)}
       onScroll={(event) => requestVisibleThumbnails(event.nativeEvent.contentOffset.x)}

@@ -7,7 +7,7 @@ import { darkColors } from '../../../styles/palette.js';
 import { Stage } from '../canvas/Stage.js';
 import { ColorStrip } from '../controls/ColorStrip.js';
 import { OptionStrip } from '../controls/OptionStrip.js';
-import { getTileOffset, OptionTile } from '../controls/OptionTile.js';
+import { OptionTile } from '../controls/OptionTile.js';
 import { ParamSlider } from '../controls/ParamSlider.js';
 import { ToolControls } from '../controls/ToolControls.js';
 import { useEditor } from '../editorContext.js';
@@ -51,9 +51,7 @@ export function FramesTool() {
     <>
       <Stage />
       <ToolControls>
-        <OptionStrip
-          centeredOffset={getTileOffset(Object.keys(FRAME_LABELS).indexOf(selectedStyle) + 1)}
-        >
+        <OptionStrip selectedIndex={Object.keys(FRAME_LABELS).indexOf(selectedStyle) + 1}>
           <OptionTile label="None" isSelected={!activeOperation} onPress={removeFrame}>
             <Ban color={darkColors.textSecondary} />
           </OptionTile>

@@ -9,7 +9,7 @@ import { OptionStrip } from '../controls/OptionStrip.js';
 import { PanelRow } from '../controls/PanelRow.js';
 import { SliderRow } from '../controls/SliderRow.js';
 import { StripRow } from '../controls/StripRow.js';
-import { getSwatchOffset, Swatch } from '../controls/Swatch.js';
+import { Swatch } from '../controls/Swatch.js';
 import { formatRgb } from './formatRgb.js';
 import { MainColorStrip } from './MainColorStrip.js';
 
@@ -24,7 +24,7 @@ function SwatchStrip({ picking: { swatches, selectedSwatch, selectSwatch } }) {
     );
   }
   return (
-    <OptionStrip centeredOffset={getSwatchOffset(swatches.indexOf(selectedSwatch))}>
+    <OptionStrip selectedIndex={swatches.indexOf(selectedSwatch)}>
       {swatches.map((swatch, index) => (
         <Swatch
           key={swatch.swatchId}

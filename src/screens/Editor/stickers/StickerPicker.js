@@ -24,7 +24,10 @@ export function StickerPicker({ onChoose }) {
   const [selectedCategory, setSelectedCategory] = useState(STICKER_CATEGORIES[0]);
   return (
     <>
-      <OptionStrip aria-label="Sticker categories">
+      <OptionStrip
+        aria-label="Sticker categories"
+        selectedIndex={STICKER_CATEGORIES.indexOf(selectedCategory)}
+      >
         {STICKER_CATEGORIES.map((category) => (
           <Chip
             key={category.label}

@@ -47,7 +47,10 @@ const STYLE_OPTIONS = [
 
 export function BubbleStylePicker({ value, onChange }) {
   return (
-    <OptionStrip aria-label="Bubble style">
+    <OptionStrip
+      aria-label="Bubble style"
+      selectedIndex={STYLE_OPTIONS.findIndex(({ style }) => style === value)}
+    >
       {STYLE_OPTIONS.map(({ style, label, icon }) => (
         <Chip
           key={style}
