@@ -2,7 +2,7 @@ import { parseToHsla, rgba } from 'color2k';
 
 // Each name applies below its hue in degrees, and the hues after the last are red again.
 const HUE_NAMES = [
-  { maxHue: 12, name: 'Red' },
+  { maxHue: 15, name: 'Red' },
   { maxHue: 42, name: 'Orange' },
   { maxHue: 68, name: 'Yellow' },
   { maxHue: 160, name: 'Green' },
