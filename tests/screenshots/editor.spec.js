@@ -8,6 +8,7 @@ import {
   getControl,
   test,
 } from '../support/playwright.js';
+import { applyColorSplash } from './applyColorSplash.js';
 
 const BRUSHES_ASPECT_RATIO = 1365 / 1074;
 const ASTRONAUT_ASPECT_RATIO = 1;
@@ -31,19 +32,19 @@ async function createFlawedPhoto() {
   return { file: { name: 'flawed.png', mimeType: 'image/png', buffer } };
 }
 
-test('Effects and the Mask tool', async ({ page }) => {
+test('Mask tool', async ({ page }) => {
   const getPosition = (x, y) => getPhotoPosition(page, BRUSHES_ASPECT_RATIO, { x, y });
   await page.goto('/');
   await openPhoto(page, 'paint-brushes');
-  await captureScreen(page, 'editor-start');
+  await captureScreen(page, 'editor-start', WITH_SMALL);
   await getControl(page, '0 steps').tap();
   await captureScreen(page, 'editor-steps-empty');
   await getControl(page, 'Close').tap();
 
   await getControl(page, 'Black & White').tap();
   await getControl(page, 'Selection', 'radio').tap();
-  await captureScreen(page, 'mask-empty');
-  await tapPhoto(page, BRUSHES_ASPECT_RATIO, { x: 0.14, y: 0.3 });
+  await captureScreen(page, 'mask-empty', WITH_SMALL);
+  await getControl(page, 'Blue').tap();
   await dispatchTouch(page, 'touchStart', [await getPosition(0.17, 0.65)]);
   await captureScreen(page, 'mask-magnifier');
   await dispatchTouch(page, 'touchEnd');
@@ -63,14 +64,20 @@ test('Effects and the Mask tool', async ({ page }) => {
   await getControl(page, 'Undo').tap();
   await getControl(page, 'Done').tap();
   await captureScreen(page, 'editor-effect-on-selection', WITH_SMALL);
+});
 
+test('Effects, Adjust and the steps list', async ({ page }) => {
+  await page.goto('/');
+  await openPhoto(page, 'paint-brushes');
+  await applyColorSplash(page, 'Pink');
   await getControl(page, 'Keep and add another').tap();
+  await getControl(page, 'Apply outside selection', 'switch').tap();
   await getControl(page, 'Duotone').tap();
   await captureScreen(page, 'editor-duotone', WITH_SMALL);
   await getControl(page, 'Highlight color').tap();
-  await captureScreen(page, 'editor-effect-color');
+  await captureScreen(page, 'editor-effect-color', WITH_SMALL);
   await getControl(page, 'Custom color').tap();
-  await captureScreen(page, 'editor-custom-color');
+  await captureScreen(page, 'editor-custom-color', WITH_SMALL);
   await getControl(page, 'Use this color').tap();
 
   await getControl(page, 'Adjust', 'tab').tap();
@@ -100,8 +107,11 @@ test('Fun', async ({ page }) => {
   await getControl(page, 'Big eyes').tap();
   await dragTouches(page, [[await getPosition(0.395, 0.2), await getPosition(0.485, 0.2)]]);
   await captureScreen(page, 'editor-fun-big-eyes');
+  await getControl(page, 'Face warp').tap();
+  await dragTouches(page, [[await getPosition(0.44, 0.1), await getPosition(0.44, 0.04)]]);
+  await captureScreen(page, 'editor-fun-face-warp');
   await getControl(page, 'Mirror').tap();
-  await captureScreen(page, 'editor-fun-mirror');
+  await captureScreen(page, 'editor-fun-mirror', WITH_SMALL);
 });
 
 test('Red-eye and Focus', async ({ page }) => {
@@ -109,7 +119,7 @@ test('Red-eye and Focus', async ({ page }) => {
   await page.goto('/');
   await openPhoto(page, await createFlawedPhoto());
   await getControl(page, 'Red-eye', 'tab').tap();
-  await captureScreen(page, 'editor-red-eye-start');
+  await captureScreen(page, 'editor-red-eye-start', WITH_SMALL);
   await tapPhoto(page, ASTRONAUT_ASPECT_RATIO, EYE_POINTS[0]);
   await getControl(page, '1 step').waitFor();
   await tapPhoto(page, ASTRONAUT_ASPECT_RATIO, EYE_POINTS[1]);
@@ -120,8 +130,8 @@ test('Red-eye and Focus', async ({ page }) => {
   await captureScreen(page, 'editor-red-eye-zoomed');
 
   await getControl(page, 'Focus', 'tab').tap();
-  await captureScreen(page, 'editor-focus-start');
-  await tapPhoto(page, ASTRONAUT_ASPECT_RATIO, { x: 0.44, y: 0.22 });
+  await captureScreen(page, 'editor-focus-start', WITH_SMALL);
+  await tapPhoto(page, ASTRONAUT_ASPECT_RATIO, { x: 0.33, y: 0.68 });
   await getControl(page, 'Restore focus').tap();
   await captureScreen(page, 'editor-focus', WITH_SMALL);
 });
@@ -134,7 +144,7 @@ test('a photo that is still opening', async ({ page }) => {
   await getControl(page, 'Library').tap();
   await chooseSamplePhoto(page, 'astronaut');
   await getControl(page, 'Opening photo', 'progressbar').waitFor();
-  await captureScreen(page, 'editor-loading');
+  await captureScreen(page, 'editor-loading', WITH_SMALL);
 });
 
 test('a draft whose photo file is missing', async ({ page }) => {
@@ -148,5 +158,5 @@ test('a draft whose photo file is missing', async ({ page }) => {
   await getControl(page, 'New photo').tap();
   await getControl(page, /^Draft, /).tap();
   await getControl(page, 'Retry').waitFor();
-  await captureScreen(page, 'editor-error');
+  await captureScreen(page, 'editor-error', WITH_SMALL);
 });

@@ -6,6 +6,7 @@ import {
   setPermission,
 } from '../support/browserPhotoLibrary.js';
 import { captureScreen, getControl, test } from '../support/playwright.js';
+import { applyColorSplash } from './applyColorSplash.js';
 
 const WITH_SMALL = { hasSmallVariant: true };
 const DRAFT_EFFECTS = { coffee: 'Sepia', sunset: 'Vintage', 'two-dogs': 'Black & White' };
@@ -48,6 +49,7 @@ test('Library picker', async ({ page }) => {
 test('Export', async ({ page }) => {
   await page.goto('/');
   await openPhoto(page, 'paint-brushes');
+  await applyColorSplash(page, 'Blue');
   await setPermission(page, 'gallery', false);
   await getControl(page, 'Save').tap();
   await getControl(page, 'Open settings').waitFor();

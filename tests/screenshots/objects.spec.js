@@ -11,27 +11,29 @@ const LONGEST_TEXT = 'Happy birthday to the one who taught us all to aim a littl
 test('Text, Stickers and Frames', async ({ page }) => {
   const getPosition = (x, y) => getPhotoPosition(page, 1, { x, y });
   await page.goto('/');
-  await openPhoto(page, 'astronaut');
+  await openPhoto(page, 'two-dogs');
+  await getControl(page, 'Crop', 'tab').tap();
+  await getControl(page, '1:1').tap();
 
   await getControl(page, 'Stickers', 'tab').tap();
   await captureScreen(page, 'stickers-empty');
   await getControl(page, 'Crown').tap();
-  await dragTouches(page, [[await getPosition(0.5, 0.5), await getPosition(0.44, 0.065)]]);
-  await dragElement(page, 'resize handle', -37, -46);
+  await dragTouches(page, [[await getPosition(0.5, 0.5), await getPosition(0.585, 0.365)]]);
+  await dragElement(page, 'resize handle', -47, -36);
   await captureScreen(page, 'stickers-selected', WITH_SMALL);
 
   await getControl(page, 'Text', 'tab').tap();
   await captureScreen(page, 'text-empty');
-  await tapPhoto(page, 1, { x: 0.64, y: 0.62 });
+  await tapPhoto(page, 1, { x: 0.42, y: 0.84 });
   await getControl(page, 'Bubble text', 'textbox').fill(LONGEST_TEXT);
   await captureScreen(page, 'text-typing-longest', WITH_SMALL);
-  await enterBubbleText(page, 'Still in charge up here 🚀');
+  await enterBubbleText(page, 'Still in charge around here 🦴');
   await getControl(page, 'Raspberry').tap();
-  await dragElement(page, 'tail handle', -10, -150);
+  await dragElement(page, 'tail handle', 95, -128);
   await captureScreen(page, 'text-selected', WITH_SMALL);
   await getControl(page, 'Apply to', 'radio').tap();
   await getControl(page, 'Whisper').tap();
-  await captureScreen(page, 'text-apply-to');
+  await captureScreen(page, 'text-apply-to', WITH_SMALL);
 
   await getControl(page, 'Frames', 'tab').tap();
   await captureScreen(page, 'frames-empty');
