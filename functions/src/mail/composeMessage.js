@@ -35,8 +35,9 @@ async function getPhotoContent(context, post) {
 function getLinkContent(context, { itemName, path, preview }) {
   return {
     imageUrl: preview?.imageUrls[0],
+    title: preview?.title,
     paragraphs: preview
-      ? [preview.title, preview.message]
+      ? [preview.message]
       : [
           `Only the people this ${itemName} was shared with can see it. Sign in to Dapple to open it.`,
         ],

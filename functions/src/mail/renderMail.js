@@ -7,11 +7,21 @@ function splitLines(text) {
 }
 
 /** Returns the `subject`, `text` and `html` of a message. Every argument is plain text. */
-export function renderMail({ subject, heading, note, imageUrl, paragraphs = [], action, footer }) {
+export function renderMail({
+  subject,
+  heading,
+  note,
+  imageUrl,
+  title,
+  paragraphs = [],
+  action,
+  footer,
+}) {
   const singleLineSubject = subject.replace(/[\s\p{Cc}]+/gu, ' ').trim();
   const textBlocks = [
     heading,
     note,
+    title,
     ...paragraphs,
     action && `${action.label}:\n${action.url}`,
     footer,
@@ -21,6 +31,7 @@ export function renderMail({ subject, heading, note, imageUrl, paragraphs = [], 
     heading,
     noteLines: note && splitLines(note),
     imageUrl,
+    title,
     paragraphLines: paragraphs.map(splitLines),
     action,
     footer,
