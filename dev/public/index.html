@@ -34,6 +34,10 @@
       textarea {
         field-sizing: content;
       }
+      /* As in Yoga, an icon keeps its size beside a long label. */
+      svg {
+        flex-shrink: 0;
+      }
       * {
         scrollbar-width: none;
         -webkit-tap-highlight-color: transparent;

@@ -45,9 +45,7 @@ export function Button({
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
-      {Icon && !isLoading && (
-        <Icon size={isLarge ? 20 : 18} color={colors[color]} style={styles.icon} />
-      )}
+      {Icon && !isLoading && <Icon size={isLarge ? 20 : 18} color={colors[color]} />}
       {Boolean(label) && (
         <AppText
           variant="bodyBold"
@@ -73,7 +71,6 @@ const styles = StyleSheet.create({
   small: { minHeight: 36, paddingHorizontal: 14, gap: 6 },
   unfilled: { paddingHorizontal: spacing.xs },
   loading: { opacity: 0.8 },
-  icon: { flexShrink: 0 },
   largeLabel: { flexShrink: 1, paddingVertical: spacing.xs, fontSize: 16, textAlign: 'center' },
   smallLabel: { flexShrink: 1, fontSize: 14 },
 });

@@ -6,7 +6,7 @@ import { Touchable } from './Touchable.js';
 
 export function Chip({
   label,
-  accessibilityLabel = label,
+
   icon: Icon,
   isSelected,
   ...touchableProps
@@ -15,13 +15,13 @@ export function Chip({
   const color = isSelected ? 'onAccent' : 'text';
   return (
     <Touchable
-      label={accessibilityLabel}
+      label={label}
       aria-selected={isSelected}
       hitSlop={spacing.xs}
       style={[styles.chip, { backgroundColor: isSelected ? colors.accent : colors.fill }]}
       {...touchableProps}
     >
-      {Icon && <Icon size={16} color={colors[color]} style={styles.icon} />}
+      {Icon && <Icon size={16} color={colors[color]} />}
       <AppText variant="captionBold" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
@@ -41,6 +41,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
-  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

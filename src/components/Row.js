@@ -21,7 +21,7 @@ export function Row({
   const rowStyle = [styles.row, { borderTopColor: colors.border }];
   const content = (
     <>
-      {Icon && <Icon size={22} color={colors[color]} style={styles.icon} />}
+      {Icon && <Icon size={22} color={colors[color]} />}
       <View style={styles.labels}>
         <AppText variant={detail ? 'bodyBold' : 'label'} color={color} numberOfLines={3}>
           {label}
@@ -64,8 +64,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
   },
-  icon: { flexShrink: 0 },
   labels: { flex: 1 },
   value: { maxWidth: '45%' },
-  chevron: { marginLeft: -spacing.sm, flexShrink: 0 },
+  chevron: { marginLeft: -spacing.sm },
 });

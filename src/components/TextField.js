@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   container: { gap: 6 },
   field: { borderRadius: radii.input, borderWidth: 1.5 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  icon: { marginLeft: spacing.md, flexShrink: 0 },
+  icon: { marginLeft: spacing.md },
   input: {
     flex: 1,
     minWidth: 0,

@@ -31,7 +31,7 @@ function ToastBody({ icon: Icon, iconColor, text }) {
   if (!text) return null;
   return (
     <View testID="toast" style={styles.toast}>
-      <Icon size={20} color={iconColor} style={styles.icon} />
+      <Icon size={20} color={iconColor} />
       <AppText variant="label" color="onPrimary" style={styles.text}>
         {text}
       </AppText>
@@ -70,6 +70,5 @@ const styles = StyleSheet.create({
     backgroundColor: darkColors.fill,
     ...shadows.floating,
   },
-  icon: { flexShrink: 0 },
   text: { flexShrink: 1 },
 });
