@@ -27,13 +27,15 @@ export function applyFontScale(fontScale) {
 export async function waitForStableDom(sampleCount) {
   // A skeleton's opacity never stops changing.
   const getHtml = () => document.body.innerHTML.replace(/<div[^>]*"skeleton"[^>]*>/g, '');
+  // A lazy image on a covered screen does not load.
+  const isLoading = (image) => !image.complete && image.checkVisibility();
   const deadline = performance.now() + 3000;
   let stableCount = 0;
   let previousHtml = getHtml();
   while (stableCount < sampleCount && performance.now() < deadline) {
     await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 100));
     const html = getHtml();
-    const isStable = html === previousHtml && [...document.images].every((image) => image.complete);
+    const isStable = html === previousHtml && ![...document.images].some(isLoading);
     stableCount = isStable ? stableCount + 1 : 0;
     previousHtml = html;
   }

@@ -8,7 +8,6 @@ import { spacing } from '../../styles/tokens.js';
 import { ProfileAvatar } from './ProfileAvatar.js';
 import { ProfileCounts } from './ProfileCounts.js';
 
-// A longer name has smaller type, which keeps it to two lines.
 const MAX_LARGE_NAME_LENGTH = 20;
 
 function getNameVariant(displayName) {

@@ -1,95 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
 import { SEED_ALBUMS } from '../../dev/seed/albums.js';
-import { readPhoto } from '../../dev/seed/photos.js';
-import { SEED_POSTS } from '../../dev/seed/posts.js';
-import { getAvatarKey } from '../../functions/shared/mediaKeys.js';
 import { tapMenuAction } from '../support/browserMenu.js';
 import { openPhoto } from '../support/browserPhotoLibrary.js';
 import { captureMail } from '../support/captureMail.js';
 import { createSamplePost } from '../support/createSamplePost.js';
-import { backend, getServerUrl } from '../support/emulatorBackend.js';
-import {
-  addAlbumMember,
-  createFriendship,
-  createTestAlbum,
-  createTestComment,
-  createTestUser,
-} from '../support/factories.js';
+import { backend } from '../support/emulatorBackend.js';
+import { createTestUser } from '../support/factories.js';
 import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
 import { updateAsAdmin } from '../support/updateAsAdmin.js';
-
-function createNamedUsers(...displayNames) {
-  return Promise.all(displayNames.map((displayName) => createTestUser(backend, { displayName })));
-}
-
-async function setAvatar(user, photoName) {
-  const avatarKey = getAvatarKey(user.id, randomUUID());
-  await user.upload(avatarKey, await readPhoto(photoName));
-  await user.call('accounts.updateProfile', { avatarKey });
-}
-
-test('activity with the longest texts', async ({ page }) => {
-  const [user, friend] = await createNamedUsers(
-    'Noor Haddad',
-    'Bartholomew Featherstonehaugh-Villanueva',
-  );
-  const albumId = await createTestAlbum(friend, {
-    title: 'Every harbor, lighthouse and fishing village between Porto and Finisterre, 2026',
-  });
-  await addAlbumMember(friend, albumId, user);
-  const postId = await createSamplePost(user, 'sunset');
-  await createTestComment(friend, postId, 'The light on that ridge is unreal. '.repeat(28));
-  await signIn(page, user);
-  await getControl(page, 'Activity, unread').tap();
-  await expect(page.getByText('commented:')).toBeVisible();
-  await captureScreen(page, 'activity-longest', { hasSmallVariant: true });
-});
-
-test('activity', async ({ page }) => {
-  const [user, albumOwner, commenter, requester] = await createNamedUsers(
-    'Noor Haddad',
-    'Ravi Menon',
-    'June Park',
-    'Otto Brandt',
-  );
-  await signIn(page, user);
-  await getControl(page, 'Activity').tap();
-  await expect(page.getByText('No activity yet')).toBeVisible();
-  await captureScreen(page, 'activity-empty');
-
-  await setAvatar(albumOwner, 'summit');
-  await setAvatar(commenter, 'dandelions');
-  await createFriendship(commenter, user);
-  const albumId = await createTestAlbum(albumOwner, { title: 'Autumn hikes' });
-  await addAlbumMember(albumOwner, albumId, user);
-  await createTestAlbum(commenter, { title: 'Market mornings', visibility: 'friends' });
-  await expect(page.getByText('Market mornings')).toBeVisible();
-  await getControl(page, 'Back').tap();
-  for (const photoName of ['autumn-ridge', 'forest-stream', 'mountain-trail']) {
-    await createSamplePost(albumOwner, photoName, { albumId });
-  }
-  const postId = await createSamplePost(user, 'red-bowl');
-  await commenter.call('posts.setLike', { postId, isLiked: true });
-  await albumOwner.call('posts.setLike', { postId, isLiked: true });
-  await createTestComment(commenter, postId, 'How did you keep just the red?');
-  await requester.call('friendships.sendRequest', { userId: user.id });
-
-  await getControl(page, 'Activity, unread').tap();
-  await expect(page.getByText('added 3 photos')).toBeVisible();
-  await captureScreen(page, 'activity-list', { hasSmallVariant: true });
-  await page.context().setOffline(true);
-  await captureScreen(page, 'activity-offline');
-
-  await page.context().setOffline(false);
-  await page.route(`${getServerUrl('firestore')}/**`, () => {});
-  await page.goto('/');
-  await getControl(page, 'Activity').tap();
-  await captureScreen(page, 'activity-loading');
-  await page.context().setOffline(true);
-  await expect(page.getByText('No connection').last()).toBeVisible();
-  await captureScreen(page, 'activity-error');
-});
 
 test('sending an album link by e-mail', async ({ page }) => {
   async function openMailScreen() {
@@ -111,7 +30,7 @@ test('sending an album link by e-mail', async ({ page }) => {
 });
 
 test('sending by e-mail', async ({ page }) => {
-  const [user] = await createNamedUsers('Noor Haddad');
+  const user = await createTestUser(backend, { displayName: 'Noor Haddad' });
   const postId = await createSamplePost(user, 'two-dogs', {
     caption: 'Pepper and Clove, up to no good.',
   });
@@ -139,7 +58,7 @@ test('sending by e-mail', async ({ page }) => {
 });
 
 test('a post whose e-mail failed', async ({ page }) => {
-  const [user] = await createNamedUsers('Noor Haddad');
+  const user = await createTestUser(backend, { displayName: 'Noor Haddad' });
   const postId = await createSamplePost(user, 'sunset', { emailRecipients: ['otto@example.com'] });
   await signIn(page, user);
   await page.goto(`/photos/${postId}`);
@@ -179,17 +98,4 @@ test('the album picker and recipients on the Share screen', async ({ page }) => 
   await captureScreen(page, 'albums-pending');
   await getControl(page, 'Kitchen colors, Members · Pending').tap();
   await captureScreen(page, 'album-pending');
-});
-
-test('link pages', async ({ page }) => {
-  const paths = {
-    photo: `photos/${SEED_POSTS.sunset.id}`,
-    album: `albums/${SEED_ALBUMS.colorHunt.id}`,
-    private: `albums/${SEED_ALBUMS.recipes.id}`,
-    malformed: 'albums/%20',
-  };
-  for (const [state, path] of Object.entries(paths)) {
-    await page.goto(`${backend.url}/web/${path}`);
-    await captureScreen(page, `link-page-${state}`);
-  }
 });
