@@ -131,7 +131,7 @@ test('Red-eye and Focus', async ({ page }) => {
 
   await getControl(page, 'Focus', 'tab').tap();
   await captureScreen(page, 'editor-focus-start', WITH_SMALL);
-  await tapPhoto(page, ASTRONAUT_ASPECT_RATIO, { x: 0.33, y: 0.68 });
+  await tapPhoto(page, ASTRONAUT_ASPECT_RATIO, { x: 0.35, y: 0.76 });
   await getControl(page, 'Restore focus').tap();
   await captureScreen(page, 'editor-focus', WITH_SMALL);
 });

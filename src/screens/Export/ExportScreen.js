@@ -10,6 +10,7 @@ import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { useServices } from '../../hooks/useServices.js';
 import { getGeometry } from '../../imaging/outputGeometry.js';
 import { selectDraft } from '../../store/draftsSlice.js';
@@ -22,6 +23,7 @@ import { useGalleryExport } from './useGalleryExport.js';
 export function ExportScreen({ navigation, route }) {
   const { draftId, albumId } = route.params;
   const insets = useSafeAreaInsets();
+  const hasIcons = !useIsNarrowScreen();
   const { fileStore, systemShare } = useServices();
   const draft = useSelector((state) => selectDraft(state, draftId));
   const galleryExport = useGalleryExport(draftId);
@@ -53,20 +55,20 @@ export function ExportScreen({ navigation, route }) {
           <View style={styles.actions}>
             <Button
               label="Share on Dapple"
-              icon={Send}
+              icon={hasIcons && Send}
               isDisabled={isBusy}
               onPress={() => navigation.navigate('Share', { draftId, albumId })}
             />
             <Button
               label="Send with another app"
-              icon={Share}
+              icon={hasIcons && Share}
               variant="secondary"
               isDisabled={!photo}
               onPress={sendToAnotherApp}
             />
             <Button
               label="Edit another photo"
-              icon={Images}
+              icon={hasIcons && Images}
               variant="plain"
               isDisabled={isBusy}
               onPress={() => navigation.popTo('LibraryPicker', { albumId })}

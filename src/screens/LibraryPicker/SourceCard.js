@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
 import { Touchable } from '../../components/Touchable.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { useTheme } from '../../styles/theme.js';
 import { radii, spacing } from '../../styles/tokens.js';
 
@@ -10,6 +11,7 @@ const ICON_SIZE = 36;
 /** `fillColor` and `color` are palette keys. */
 export function SourceCard({ icon: Icon, label, detail, fillColor, color, isLoading, onPress }) {
   const { colors } = useTheme();
+  const labelVariant = useIsNarrowScreen() ? 'bar' : 'title';
   return (
     <Touchable
       label={label}
@@ -24,7 +26,7 @@ export function SourceCard({ icon: Icon, label, detail, fillColor, color, isLoad
         <Icon size={ICON_SIZE} color={colors[color]} />
       )}
       <View>
-        <AppText variant="title" color={color}>
+        <AppText variant={labelVariant} color={color}>
           {label}
         </AppText>
         <AppText variant="caption" color={color}>
