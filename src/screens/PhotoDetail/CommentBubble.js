@@ -42,6 +42,8 @@ export function CommentBubble({ comment, onPress }) {
   const navigation = useNavigation();
   const author = useUserSummary(comment.authorId);
   const name = author?.displayName ?? '…';
+  // Non-breaking spaces move the whole age to the next line after a long name.
+  const age = formatRelativeTime(comment.createdAt).replaceAll(' ', '\u00A0');
 
   return (
     <View style={[styles.row, styles.otherRow]}>
@@ -60,7 +62,7 @@ export function CommentBubble({ comment, onPress }) {
         onLongPress={onPress}
       >
         <AppText variant="caption" color="textSecondary">
-          <AppText variant="captionBold">{name}</AppText> · {formatRelativeTime(comment.createdAt)}
+          <AppText variant="captionBold">{name}</AppText> · {age}
         </AppText>
         <AppText>{comment.body}</AppText>
       </Touchable>
