@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { chooseMenuAction } from '../support/actionMenu.js';
 import { backend } from '../support/emulatorBackend.js';
 import {
-  createFriendship,
   createJpeg,
+  createTestFriends,
   createTestPost,
   createTestUser,
   createTestUsers,
@@ -37,8 +37,7 @@ async function finishProfile(displayName) {
 }
 
 it('check 7: with Send only, posts reach the friend’s feed and the friend’s posts do not return', async () => {
-  const [sender, friend] = await createTestUsers(backend, 2);
-  await createFriendship(sender, friend);
+  const [sender, friend] = await createTestFriends(backend);
   await createTestPost(friend, { caption: 'Earlier post by the friend' });
   await renderApp({ user: sender });
   await screen.findByText('Earlier post by the friend');

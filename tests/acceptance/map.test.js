@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { getAppLink, getPhotoPath } from '../../functions/shared/links.js';
 import { backend } from '../support/emulatorBackend.js';
-import { createFriendship, createTestPost, createTestUsers } from '../support/factories.js';
+import { createTestFriends, createTestPost } from '../support/factories.js';
 import { renderApp } from '../support/renderApp.js';
 
 const POSITION = { lat: 38.7167, lng: -9.1333 };
@@ -14,8 +14,7 @@ let friend;
 let hiddenPostId;
 
 beforeAll(async () => {
-  [owner, friend] = await createTestUsers(backend, 2);
-  await createFriendship(owner, friend);
+  [owner, friend] = await createTestFriends(backend);
   hiddenPostId = await createTestPost(owner, {
     caption: 'Tram 28',
     location: LISBON,

@@ -2,12 +2,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { chooseMenuAction } from '../support/actionMenu.js';
 import { backend } from '../support/emulatorBackend.js';
 import {
-  createFriendship,
   createJpeg,
   createTestAlbum,
   createTestComment,
+  createTestFriends,
   createTestPost,
-  createTestUsers,
 } from '../support/factories.js';
 import { pressControl } from '../support/pressControl.js';
 import { renderApp } from '../support/renderApp.js';
@@ -20,8 +19,7 @@ let owner;
 let friend;
 
 beforeEach(async () => {
-  [owner, friend] = await createTestUsers(backend, 2);
-  await createFriendship(owner, friend);
+  [owner, friend] = await createTestFriends(backend);
 });
 
 it('check 5: a photo posted offline waits, then reaches the Feed when the network returns', async () => {
@@ -57,7 +55,7 @@ it('check 12: a deleted photo with comments leaves the Feed, the album and the M
   });
   await createTestComment(friend, postId, 'Lovely light');
 
-  async function checkFriendViews({ albumText, feedText, mapText }) {
+  async function expectFriendViews({ albumText, feedText, mapText }) {
     const locationState = { permission: 'granted', position };
     await renderApp({ user: friend, initialUrl: `dapple://albums/${albumId}`, locationState });
     await screen.findByText(albumText);
@@ -66,7 +64,7 @@ it('check 12: a deleted photo with comments leaves the Feed, the album and the M
     await pressControl('Map');
     expect(await screen.findByText(mapText)).toBeOnTheScreen();
   }
-  await checkFriendViews({
+  await expectFriendViews({
     albumText: /1 photo/,
     feedText: CAPTION,
     mapText: '1 photo within 5 km',
@@ -81,7 +79,7 @@ it('check 12: a deleted photo with comments leaves the Feed, the album and the M
   await screen.findByText('Photo deleted');
 
   expect(screen.getByText(EMPTY_FEED_TEXT)).toBeOnTheScreen();
-  await checkFriendViews({
+  await expectFriendViews({
     albumText: 'No photos yet',
     feedText: EMPTY_FEED_TEXT,
     mapText: 'No photos within 5 km',

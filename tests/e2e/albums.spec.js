@@ -4,11 +4,10 @@ import { tapMenuAction } from '../support/browserMenu.js';
 import { backend, getServerUrl } from '../support/emulatorBackend.js';
 import {
   addAlbumMember,
-  createFriendship,
   createJpeg,
   createTestAlbum,
+  createTestFriends,
   createTestPost,
-  createTestUser,
   createTestUsers,
 } from '../support/factories.js';
 import { expect, getControl, signIn, test } from '../support/playwright.js';
@@ -17,9 +16,7 @@ test('two friends share an album, from the invitation to an e-mailed link', asyn
   page,
   otherPage,
 }) => {
-  const owner = await createTestUser(backend, { displayName: 'Maya Lind' });
-  const friend = await createTestUser(backend, { displayName: 'Ken Sato' });
-  await createFriendship(owner, friend);
+  const [owner, friend] = await createTestFriends(backend, 'Maya Lind', 'Ken Sato');
   await Promise.all([signIn(page, owner), signIn(otherPage, friend)]);
 
   await test.step('the owner creates an album and invites the friend', async () => {

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { getPhotoPosition, tapPhoto } from '../support/browserEditor.js';
 import { openPhoto, readGallery } from '../support/browserPhotoLibrary.js';
 import { backend } from '../support/emulatorBackend.js';
-import { createFriendship, createTestUsers } from '../support/factories.js';
+import { createTestFriends } from '../support/factories.js';
 import { dispatchTouch, expect, getControl, signIn, test } from '../support/playwright.js';
 
 const PHOTO_PATH = 'dev/sample-photos/astronaut.jpg';
@@ -48,8 +48,7 @@ test('a color splash made signed out is saved, posted, and shown in the open Fee
   page,
   otherPage,
 }) => {
-  const [owner, friend] = await createTestUsers(backend, 2);
-  await createFriendship(owner, friend);
+  const [owner, friend] = await createTestFriends(backend);
   await Promise.all([page.goto('/'), signIn(otherPage, friend)]);
 
   await test.step('the gallery gets the photo with only the red suit in color', async () => {

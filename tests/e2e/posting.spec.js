@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { openPhoto, readGallery } from '../support/browserPhotoLibrary.js';
 import { choosePhotoOption } from '../support/browserMenu.js';
 import { backend } from '../support/emulatorBackend.js';
-import { createFriendship, createJpeg, createTestUser } from '../support/factories.js';
+import { createJpeg, createTestFriends } from '../support/factories.js';
 import { dragTouches, expect, getControl, signIn, test } from '../support/playwright.js';
 
 const CAPTION = 'Deep blue';
@@ -27,9 +27,7 @@ test('a posted photo reaches a friend, who likes it and comments, until it is de
   page,
   otherPage,
 }) => {
-  const owner = await createTestUser(backend, { displayName: 'Maya Lind' });
-  const friend = await createTestUser(backend, { displayName: 'Ken Sato' });
-  await createFriendship(owner, friend);
+  const [owner, friend] = await createTestFriends(backend, 'Maya Lind', 'Ken Sato');
   await Promise.all([signIn(page, owner), signIn(otherPage, friend)]);
   const friendPhoto = getControl(otherPage, `Photo: ${CAPTION}`);
 

@@ -1,27 +1,26 @@
 import { before, describe, it, mock } from 'node:test';
 import { expect } from 'expect';
 import { createEarlierLogin } from '../support/authTokens.js';
+import { setUpBackendWithNetworks } from '../support/crossPostHarness.js';
 import {
   createJpeg,
   createTestAlbum,
   createTestUser,
   signInWithPassword,
 } from '../support/factories.js';
-import {
-  createPopulatedAccount,
-  findReferences,
-  startBackendWithNetworks,
-} from '../support/populatedAccount.js';
+import { findStoredReferences } from '../support/observations.js';
+import { createPopulatedAccount } from '../support/populatedAccount.js';
 
-const backend = await startBackendWithNetworks();
+const harness = setUpBackendWithNetworks();
+const { backend } = harness;
 
 describe('a deleted account', () => {
   let account;
   let referencesBeforeDeletion;
 
   before(async () => {
-    account = await createPopulatedAccount(backend);
-    referencesBeforeDeletion = await findReferences(backend, account.identifiers);
+    account = await createPopulatedAccount(harness);
+    referencesBeforeDeletion = await findStoredReferences(backend, ...account.identifiers);
     await account.user.call('accounts.delete');
   });
 
@@ -35,7 +34,7 @@ describe('a deleted account', () => {
   });
 
   it('leaves nothing in Firestore or the blob store', async () => {
-    expect(await findReferences(backend, account.identifiers)).toEqual([]);
+    expect(await findStoredReferences(backend, ...account.identifiers)).toEqual([]);
   });
 
   it('has no login', async () => {
@@ -79,8 +78,10 @@ describe('a deletion that the blob store interrupts', () => {
   let account;
 
   before(async () => {
-    account = await createPopulatedAccount(backend);
-    mock.method(backend.blobStore, 'remove', () => Promise.reject(new Error('blob store is down')));
+    account = await createPopulatedAccount(harness);
+    mock.method(backend.blobStore, 'remove', () =>
+      Promise.reject(new Error('blob store is unavailable')),
+    );
     await expect(account.user.call('accounts.delete')).rejects.toMatchObject({
       errorCode: 'internal',
     });
@@ -104,7 +105,7 @@ describe('a deletion that the blob store interrupts', () => {
 
   it('is completed by the task queue', async () => {
     await backend.runTasks();
-    expect(await findReferences(backend, account.identifiers)).toEqual([]);
+    expect(await findStoredReferences(backend, ...account.identifiers)).toEqual([]);
     expect(await signInWithPassword(account.user)).toBeNull();
   });
 });
@@ -119,9 +120,14 @@ describe('accounts.delete', () => {
 
   it('can be repeated after a failure', async (test) => {
     const user = await createTestUser(backend);
-    test.mock.method(backend.auth, 'deleteUsers', () => Promise.reject(new Error('Auth is down')), {
-      times: 1,
-    });
+    test.mock.method(
+      backend.auth,
+      'deleteUsers',
+      () => Promise.reject(new Error('Auth is unavailable')),
+      {
+        times: 1,
+      },
+    );
     await expect(user.call('accounts.delete')).rejects.toMatchObject({ errorCode: 'internal' });
 
     await user.call('accounts.delete');

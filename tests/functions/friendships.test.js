@@ -7,6 +7,7 @@ import {
   createFriendship,
   createTestAlbum,
   createTestComment,
+  createTestFriends,
   createTestPost,
   createTestUser,
   createTestUsers,
@@ -37,12 +38,6 @@ async function createPendingRequest() {
   const [requester, addressee] = await createTestUsers(backend, 2);
   await callFriendships(requester, 'sendRequest', addressee);
   return [requester, addressee];
-}
-
-async function createFriends() {
-  const users = await createTestUsers(backend, 2);
-  await createFriendship(...users);
-  return users;
 }
 
 describe('friend requests', () => {
@@ -122,7 +117,7 @@ describe('feed', () => {
   });
 
   it('delivers new posts in one direction with sendOnly', async () => {
-    const [user, friend] = await createFriends();
+    const [user, friend] = await createTestFriends(backend);
     await callFriendships(user, 'setFeedRule', friend, { rule: 'sendOnly' });
     const [userPostId, friendPostId] = [await createTestPost(user), await createTestPost(friend)];
     expect(await readFeedPostIds(backend, user)).toEqual([userPostId]);
@@ -130,7 +125,7 @@ describe('feed', () => {
   });
 
   it('removes earlier posts from the feed, but not from access, with receiveOnly', async () => {
-    const [user, friend] = await createFriends();
+    const [user, friend] = await createTestFriends(backend);
     const postId = await createTestPost(user);
     await callFriendships(user, 'setFeedRule', friend, { rule: 'receiveOnly' });
     expect(await readFeedPostIds(backend, friend)).toEqual([]);
@@ -138,7 +133,7 @@ describe('feed', () => {
   });
 
   it('restores earlier posts when the rule returns to both', async () => {
-    const [user, friend] = await createFriends();
+    const [user, friend] = await createTestFriends(backend);
     await callFriendships(user, 'setFeedRule', friend, { rule: 'sendOnly' });
     const postId = await createTestPost(friend);
     await callFriendships(user, 'setFeedRule', friend, { rule: 'both' });
@@ -146,7 +141,7 @@ describe('feed', () => {
   });
 
   it('resets the rule when the friendship ends', async () => {
-    const [user, friend] = await createFriends();
+    const [user, friend] = await createTestFriends(backend);
     await callFriendships(user, 'setFeedRule', friend, { rule: 'sendOnly' });
     await callFriendships(user, 'unfriend', friend);
     await createFriendship(user, friend);
@@ -161,7 +156,7 @@ describe('feed', () => {
   };
   for (const [description, revokeAccess] of Object.entries(REVOCATIONS)) {
     it(`removes the entry, the post and the image for a friend when ${description}`, async () => {
-      const [owner, friend] = await createFriends();
+      const [owner, friend] = await createTestFriends(backend);
       const postId = await createTestPost(owner);
       await revokeAccess(owner, friend, postId);
       expect(await readFeedPostIds(backend, friend)).toEqual([]);
@@ -174,7 +169,7 @@ describe('feed', () => {
     "ends a friend's open listener when the post becomes private",
     { timeout: 60_000 },
     async () => {
-      const [owner, friend] = await createFriends();
+      const [owner, friend] = await createTestFriends(backend);
       const postId = await createTestPost(owner);
       const listenerError = await new Promise((resolve) => {
         const makePrivate = () =>

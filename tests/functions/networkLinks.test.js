@@ -130,7 +130,7 @@ describe('tokens', () => {
     });
   }
 
-  it('deletes the link and its token while the network is down', async () => {
+  it('deletes the link and its token while the network is unavailable', async () => {
     const { user, account } = await createLinkedUser('mastodon');
     const { tokenRef } = await readLink(user, 'mastodon');
     await account.setFault('outage');

@@ -67,7 +67,7 @@ describe('reports.create', () => {
     test.mock.method(
       backend.context.mailer,
       'sendMail',
-      () => Promise.reject(new Error('SMTP is down')),
+      () => Promise.reject(new Error('SMTP is unavailable')),
       { times: 1 },
     );
 

@@ -51,6 +51,16 @@ export async function createFriendship(requester, addressee) {
     await addressee.call('friendships.acceptRequest', { userId: requester.id });
 }
 
+/** Returns two users who are friends. */
+export async function createTestFriends(backend, displayName, otherDisplayName) {
+  const friends = await Promise.all([
+    createTestUser(backend, { displayName }),
+    createTestUser(backend, { displayName: otherDisplayName }),
+  ]);
+  await createFriendship(...friends);
+  return friends;
+}
+
 /** Uploads a photo without posting it, and returns its post id. */
 export async function uploadTestPhoto(owner, { postId = randomUUID(), bytes } = {}) {
   const response = await owner.upload(`posts/${owner.id}/${postId}`, bytes ?? (await createJpeg()));

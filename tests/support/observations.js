@@ -50,11 +50,11 @@ export async function readFeedPostIds(backend, user) {
   return feed.docs.map((entry) => entry.id);
 }
 
-/** Returns the document paths and blob keys that mention `id`. */
-export async function findStoredReferences(backend, id) {
-  const documents = Object.entries(await backend.readAllDocuments());
-  const paths = documents
-    .filter((entry) => JSON.stringify(entry).includes(id))
-    .map(([path]) => path);
-  return [...paths, ...(await backend.blobStore.list('')).filter((key) => key.includes(id))];
+/** Returns the document paths and blob keys that contain any of `identifiers`. */
+export async function findStoredReferences(backend, ...identifiers) {
+  const hasIdentifier = (text) => identifiers.some((identifier) => text.includes(identifier));
+  const documentPaths = Object.entries(await backend.readAllDocuments())
+    .filter((entry) => hasIdentifier(JSON.stringify(entry)))
+    .map(([documentPath]) => documentPath);
+  return [...documentPaths, ...(await backend.blobStore.list('')).filter(hasIdentifier)];
 }

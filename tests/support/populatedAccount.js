@@ -1,9 +1,4 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { after } from 'node:test';
-import { startTestBackend } from './testBackend.js';
-import { createFakeAccount } from '../../dev/networks/fakeAccount.js';
-import { startFakeNetworks } from '../../dev/networks/fakeNetworks.js';
-import { createLoopbackNetworkAccess } from '../../dev/networks/loopbackNetworkAccess.js';
 import {
   addAlbumMember,
   createJpeg,
@@ -15,21 +10,8 @@ import {
   uploadTestPhoto,
 } from './factories.js';
 
-/** Starts a backend and the fake outside networks, which stop after the file's tests. */
-export async function startBackendWithNetworks() {
-  const networks = await startFakeNetworks();
-  const backend = await startTestBackend({ networkAccess: createLoopbackNetworkAccess(networks) });
-  after(() => Promise.all([backend.stop(), networks.stop()]));
-  return { ...backend, networks };
-}
-
-async function addAccountData(backend, user) {
+async function addAccountData(user, networkAccount) {
   const avatarKey = `avatars/${user.id}/${randomUUID()}`;
-  const networkAccount = createFakeAccount({
-    ports: backend.networks.ports,
-    network: 'mastodon',
-    username: 'member',
-  });
   await user.upload(avatarKey, await createJpeg());
   await user.call('accounts.updateProfile', { avatarKey });
   await user.call('accounts.requestSignInLink', { email: user.email });
@@ -58,10 +40,10 @@ async function addReactions(users, postId) {
  * Creates a user who has used every feature that stores data. `identifiers` are the strings by
  * which stored data can refer to that user or to their items.
  */
-export async function createPopulatedAccount(backend) {
+export async function createPopulatedAccount({ backend, createAccount }) {
   const user = await createTestUser(backend, { displayName: randomUUID() });
   const friend = await createTestUser(backend);
-  await addAccountData(backend, user);
+  await addAccountData(user, createAccount('mastodon'));
   const { reportedUser } = await addRelationships(backend, user);
 
   const albumId = await createTestAlbum(user, { visibility: 'friends' });
@@ -87,13 +69,4 @@ export async function createPopulatedAccount(backend) {
   const itemIds = [albumId, postId, contributedPostId, unpostedId, deletedPostId, tokenRef];
   const identifiers = [user.id, user.email, emailHash, user.displayName, ...itemIds];
   return { user, friend, reportedUser, friendAlbumId, friendPostId, identifiers };
-}
-
-/** Returns the document paths and blob keys that contain any of `identifiers`. */
-export async function findReferences(backend, identifiers) {
-  const hasIdentifier = (text) => identifiers.some((identifier) => text.includes(identifier));
-  const documentPaths = Object.entries(await backend.readAllDocuments())
-    .filter((entry) => hasIdentifier(JSON.stringify(entry)))
-    .map(([documentPath]) => documentPath);
-  return [...documentPaths, ...(await backend.blobStore.list('')).filter(hasIdentifier)];
 }
