@@ -9,7 +9,7 @@ const chromiumPath =
 export default defineConfig({
   outputDir: `test-results/${previewPort}`,
   reporter: 'list',
-  workers: 1,
+  workers: 2,
   timeout: 240_000,
   expect: { timeout: 45_000 },
   use: {
@@ -23,8 +23,14 @@ export default defineConfig({
     launchOptions: { executablePath: chromiumPath, args: ['--enable-unsafe-swiftshader'] },
   },
   projects: [
-    { name: 'e2e', testDir: 'tests/e2e' },
-    { name: 'screenshots', testDir: 'tests/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'e2e', testDir: 'tests/e2e', fullyParallel: true },
+    // These files change the same seeded accounts.
+    {
+      name: 'screenshots',
+      testDir: 'tests/screenshots',
+      workers: 1,
+      use: { deviceScaleFactor: 2 },
+    },
   ],
   webServer: { command: 'node dev/servePreview.js', port: previewPort, reuseExistingServer: true },
 });

@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { open, readFile, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
@@ -13,11 +14,12 @@ const LOG_EXCERPT_LINE_COUNT = 25;
 
 const CLI_ENVIRONMENT = {
   // Without a limit, each concurrent request starts a worker process of about 140 MB.
-  FUNCTIONS_EMULATOR_PARALLEL: '4',
+  FUNCTIONS_EMULATOR_PARALLEL: String(Math.min(availableParallelism(), 4)),
   FUNCTIONS_DISCOVERY_TIMEOUT: '90',
   // Discovery otherwise listens on a random port from 8000 to 9000, which can be Metro's.
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
-  JAVA_TOOL_OPTIONS: '-Xmx1g',
+  // The JVM's optimizing compiler and parallel collector would take CPU time from the clients.
+  JAVA_TOOL_OPTIONS: '-Xmx1g -XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
   NO_COLOR: '1',

@@ -1,6 +1,7 @@
 // Usage: node dev/backend/run.js [--only auth,firestore] [--seed] [-- COMMAND...]
 // Starts the backend with temporary data, runs COMMAND and exits with its exit code.
-// Without COMMAND, the backend runs until it is interrupted.
+// Without COMMAND, the backend runs until it is interrupted. When COMMAND runs this script again, as
+// `npm test` does for each suite, that run uses the same backend.
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 
@@ -15,6 +16,7 @@ const TEST_PORT_BASE = 18081;
 function getClientEnvironment(portBase) {
   const ports = getPorts(portBase);
   return {
+    DAPPLE_BACKEND_IS_RUNNING: 'true',
     DAPPLE_PORT_BASE: String(portBase),
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
@@ -28,6 +30,8 @@ await runMain((signal) => {
     allowPositionals: true,
     options: { only: { type: 'string' }, seed: { type: 'boolean' } },
   });
+  if (process.env.DAPPLE_BACKEND_IS_RUNNING) return runCommand(command, { signal });
+
   const portBase = Number(process.env.DAPPLE_PORT_BASE ?? TEST_PORT_BASE);
   const emulatorNames = values.only?.split(',');
 
