@@ -124,6 +124,20 @@ test('a first album, online and offline', async ({ page }) => {
   await captureWithText(page, 'No connection', 'albums-error');
 });
 
+test('an album while its photos are imported', async ({ page }) => {
+  await signIn(page, TEST_ACCOUNTS.maya);
+  await getControl(page, 'Albums', 'tab').tap();
+  await openAlbum(page, SEED_ALBUMS.weekend);
+  await getControl(page, 'Add photo').tap();
+  await tapMenuAction(page, 'Add up to 50 as they are');
+  // The preview reads a picked file through Response.arrayBuffer, which now never resolves.
+  await page.evaluate(() => {
+    Response.prototype.arrayBuffer = () => new Promise(() => {});
+  });
+  await chooseSamplePhotos(page, ['sunset', 'dandelions']);
+  await captureWithText(page, 'Preparing photo 1 of 2', 'album-importing');
+});
+
 test('an album with photos that its members cannot see', async ({ page }) => {
   const user = await createTestUser(backend, { displayName: 'Noor Haddad' });
   const album = { title: 'Slow mornings' };
