@@ -15,8 +15,8 @@ export function useFriendship(otherUserId) {
       api.friendships.subscribeToFriendship(userId, otherUserId, onChange, onError),
     [api, userId, otherUserId],
   );
-  const { data: friendship, isLoading } = useSubscription(userId ? subscribe : null);
+  const { data: friendship, isLoading, error } = useSubscription(userId ? subscribe : null);
   const relationship = getRelationship(friendship, userId);
   const rule = relationship === 'friends' ? getFeedRule(friendship, userId) : null;
-  return { relationship, rule, isLoading };
+  return { relationship, rule, isLoading, error };
 }

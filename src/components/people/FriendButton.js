@@ -39,7 +39,7 @@ export function FriendButton({ user, size = 'small' }) {
   const navigation = useNavigation();
   const viewerId = useSelector(selectUserId);
   const isShortened = useIsNarrowScreen() && size === 'small';
-  const { relationship, isLoading } = useFriendship(user.id);
+  const { relationship, isLoading, error } = useFriendship(user.id);
   const [runAction, isRunning] = useAsyncAction((action) => action(user.id));
 
   async function confirmUnfriend() {
@@ -61,6 +61,8 @@ export function FriendButton({ user, size = 'small' }) {
   }
 
   if (isLoading) return <Skeleton style={styles[size]} />;
+  // After an error the relationship is unknown, until the listener reconnects.
+  if (error) return null;
   if (relationship === 'incoming') return <FriendRequestButtons userId={user.id} size={size} />;
   return (
     <Button

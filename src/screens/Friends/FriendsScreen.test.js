@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createNetworkError } from '../../../tests/support/fakePostsApi.js';
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
+import { ProfileScreen } from '../Profile/ProfileScreen.js';
 import { FriendsScreen } from './FriendsScreen.js';
 
 const SUMMARIES = [
@@ -34,4 +35,23 @@ it('lists friends newest first when the request for their names fails', async ()
   const listFriends = () => Promise.reject(createNetworkError());
 
   expect(await renderFriendNames(listFriends)).toEqual(['Walt Lind', 'Ken Sato']);
+});
+
+it('does not offer Add friend on a profile when the friendship fails to load', async () => {
+  const api = {
+    friendships: {
+      subscribeToFriendship: (userId, otherUserId, onChange, onError) =>
+        onError(createNetworkError()),
+    },
+    users: {
+      getProfile: () => Promise.reject(createNetworkError()),
+      getSummary: async () => SUMMARIES[0],
+    },
+  };
+  const dependencies = createTestDependencies({ userId: 'maya', api });
+
+  renderScreen({ Profile: ProfileScreen }, { dependencies, params: { userId: 'ken' } });
+
+  await screen.findByText('Ken Sato');
+  expect(screen.queryByText('Add friend')).toBeNull();
 });
