@@ -78,11 +78,15 @@ export function LibraryPickerScreen({ navigation, route }) {
     </View>
   );
 
+  const isPermissionDenied = error !== null && isPermissionError(error);
+  // Grid adds the bottom inset to its own content.
+  const hasGrid = drafts.length > 0 && !isPermissionDenied;
+
   function renderContent() {
-    if (error && isPermissionError(error)) {
+    if (isPermissionDenied) {
       return <PermissionRefusedState error={error} onDismiss={() => setError(null)} />;
     }
-    if (drafts.length > 0) {
+    if (hasGrid) {
       return (
         <Grid
           data={drafts}
@@ -106,7 +110,7 @@ export function LibraryPickerScreen({ navigation, route }) {
   }
 
   return (
-    <Screen>
+    <Screen hasBottomInset={!hasGrid}>
       <AppBar title="New photo" leading="close" />
       {renderContent()}
     </Screen>
