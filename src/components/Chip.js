@@ -4,13 +4,7 @@ import { radii, spacing } from '../styles/tokens.js';
 import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
 
-export function Chip({
-  label,
-
-  icon: Icon,
-  isSelected,
-  ...touchableProps
-}) {
+export function Chip({ label, icon: Icon, isSelected, ...touchableProps }) {
   const { colors } = useTheme();
   const color = isSelected ? 'onAccent' : 'text';
   return (

@@ -8,7 +8,7 @@ import { EmptyState } from './EmptyState.js';
 
 const NETWORK_ERROR = { errorCode: ErrorCode.NETWORK };
 
-/** Without an `error`, it says that there is no connection. */
+/** Without an `error`, it shows a network error. */
 export function ErrorState({ error: reportedError, onRetry, ...stateProps }) {
   const error = reportedError ?? NETWORK_ERROR;
   const isNetworkError = error.errorCode === ErrorCode.NETWORK;

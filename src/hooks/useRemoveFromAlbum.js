@@ -11,7 +11,7 @@ function getConsequence(post, userId) {
     : 'The photo stays on your profile.';
 }
 
-/** Returns `removeFromAlbum(post)`, which asks first. */
+/** Returns `removeFromAlbum(post)`, which shows a confirmation first. */
 export function useRemoveFromAlbum() {
   const api = useApi();
   const userId = useSelector(selectUserId);

@@ -7,7 +7,7 @@ import { useSubscription } from '../../hooks/useSubscription.js';
 import { useVisibleItems } from '../../hooks/useVisibleItems.js';
 import { selectIsOnline } from '../../store/sessionSlice.js';
 
-/** Leaves out each of `posts` that is no longer at its coordinates. It listens only while `isActive`. */
+/** Filters out the `posts` that are deleted, denied or moved. It listens only while `isActive`. */
 function useCurrentPosts(posts, isActive) {
   const api = useApi();
   const subscribe = useCallback(

@@ -66,7 +66,7 @@ it('offers the system settings when saving to the gallery is refused', async () 
   expect(await screen.findByLabelText('Open settings')).toBeOnTheScreen();
 });
 
-it('takes the user’s photo out of an album that they can no longer read', async () => {
+it('removes the user’s photo from an album that they can no longer read', async () => {
   const { api } = await renderPhotoDetail({ ownerId: 'maya', albumId: 'trails' });
   api.albums.removePost = jest.fn(async () => {});
 

@@ -4,7 +4,7 @@ import { clampToSource, getCenterSourcePoint } from '../canvas/points.js';
 import { useEditor, useViewport } from '../editorContext.js';
 
 /**
- * A point on the photo that a screen reader moves in place of a finger. Returns the `touch` at that
+ * A point on the photo that a screen reader moves without touch input. Returns the `touch` at that
  * point, and `createTarget({ status, actions })` for useScreenReaderActions. The description has the
  * name of the color that the mask of operation `operationId` reads there, then the optional `status`.
  */
