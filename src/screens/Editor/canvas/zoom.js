@@ -27,10 +27,9 @@ export function clampZoom(zoom, fitRect, stageSize) {
   if (zoom.scale <= 1) return { scale: 1, x: 0, y: 0 };
   const maxX = Math.max(0, (fitRect.width * zoom.scale - stageSize.width) / 2 + EDGE_MARGIN);
   const maxY = Math.max(0, (fitRect.height * zoom.scale - stageSize.height) / 2 + EDGE_MARGIN);
-  const centeredY = (stageSize.height - fitRect.height) / 2 - fitRect.y;
   return {
     scale: zoom.scale,
     x: clamp(zoom.x, -maxX, maxX),
-    y: clamp(zoom.y, centeredY - maxY, centeredY + maxY),
+    y: clamp(zoom.y, -maxY, maxY),
   };
 }
