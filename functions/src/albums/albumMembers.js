@@ -64,7 +64,7 @@ export async function completeInvitation(context, { albumId, userIds }) {
   await forEachConcurrently(members, ({ userId }) =>
     notifyAlbumInvitation(context, { album, actorId: album.ownerId, userId }),
   );
-  await context.runTask('feed.syncMemberships', { albumId, userIds });
+  await context.runTask('feed.syncMemberships', { albumId, userIds: members.map(({ id }) => id) });
 }
 
 /** Throws unless `userId` is a member other than the owner. `transaction` is optional. */
