@@ -45,6 +45,7 @@ function writeAlbum(context, transaction, ownerId, input) {
     audience: getAlbumAudience({ id: albumId, ownerId, visibility }),
     ...(location ?? NO_LOCATION),
     memberCount: 1,
+    isEdited: false,
     ...EMPTY_SUMMARY,
     createdAt,
     updatedAt: createdAt,
@@ -98,6 +99,7 @@ export async function updateAlbum(context, callerId, { albumId, visibility, loca
       ...fields,
       ...(location === null ? NO_LOCATION : location),
       ...getVisibilityFields(album, visibility),
+      isEdited: true,
       updatedAt: Timestamp.now(),
     };
     transaction.update(getAlbumReference(context, albumId), changes);

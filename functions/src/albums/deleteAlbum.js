@@ -25,11 +25,12 @@ export function deleteAlbum(context, albumId) {
   return deleteAlbumIf(context, albumId, () => true);
 }
 
-/** Deletes an album of `ownerId` that has no post, invited member, description or location. */
+/** Deletes an album of `ownerId` that has no post or invited member and was never edited. */
 export function deleteUnusedAlbum(context, ownerId, albumId) {
   return deleteAlbumIf(context, albumId, async (album, transaction) => {
-    const isEdited = album.memberCount > 1 || album.description !== '' || album.lat !== null;
-    if (album.ownerId !== ownerId || isEdited) return false;
+    // An album without the field may have been edited.
+    const { isEdited = true } = album;
+    if (album.ownerId !== ownerId || album.memberCount > 1 || isEdited) return false;
     return (await transaction.get(queryAlbumPosts(context, albumId).limit(1))).empty;
   });
 }
