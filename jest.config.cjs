@@ -18,29 +18,12 @@ const TRANSFORMED_PACKAGES = [
   'supercluster',
 ];
 
-function createSwcTransformer(parser) {
-  // React Native declares class fields only for their types; they must not become properties.
-  const transform = { useDefineForClassFields: false, react: { runtime: 'automatic' } };
-  return [
-    '@swc/jest',
-    { jsc: { parser, transform }, module: { strictMode: false }, inputSourceMap: false },
-  ];
-}
-
-/** Babel compiles the app for Hermes, as in a release. SWC, which is faster, compiles packages. */
 function createTransform(preset) {
-  const [babelTransformer, { caller }] = preset.transform[SOURCE_PATTERN];
+  const [, { caller }] = preset.transform[SOURCE_PATTERN];
+  const babelOptions = { caller: { ...caller, engine: 'hermes' } };
   return {
-    '/node_modules/.+\\.tsx?$': createSwcTransformer({ syntax: 'typescript' }),
-    '/node_modules/.+\\.jsx?$': createSwcTransformer({
-      syntax: 'flow',
-      components: true,
-      enums: true,
-      jsx: true,
-      patternMatching: true,
-    }),
     ...preset.transform,
-    [SOURCE_PATTERN]: [babelTransformer, { caller: { ...caller, engine: 'hermes' } }],
+    [SOURCE_PATTERN]: [`${SUPPORT_DIRECTORY}/transformer.cjs`, babelOptions],
   };
 }
 
@@ -49,7 +32,10 @@ const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/tests'],
   // Reading a global is slow in Jest's sandbox, and React and the pixel loops read these the most.
   sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
-  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    '/lib/commonjs/.+\\.js$',
+  ],
 };
 
 function createAppProject(displayName, preset, testMatch) {
@@ -69,7 +55,10 @@ function createAppProject(displayName, preset, testMatch) {
       `${SUPPORT_DIRECTORY}/loadCanvasKit.cjs`,
       ...setupFiles,
     ],
-    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setUpApp.js`],
+    setupFilesAfterEnv: [
+      `${SUPPORT_DIRECTORY}/setUpApp.js`,
+      `${SUPPORT_DIRECTORY}/setUpEmulatorRequests.js`,
+    ],
   };
 }
 

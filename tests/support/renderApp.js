@@ -1,10 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+import { doc } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import App from '../../App.js';
 import { connectToEmulators, getEmulatorConfig } from '../../dev/emulatorClient.js';
 import { createFirebaseClient, getMediaStoreOptions } from '../../src/api/client.js';
+import { findDocument } from '../../src/api/findDocument.js';
 import { createTestServices } from './createTestServices.js';
 import { backendAddress } from './emulatorBackend.js';
 import { createNodeMediaStore } from './nodeMediaStore.js';
@@ -16,6 +18,9 @@ async function closeApp() {
   const { view, firebase } = runningApp;
   runningApp = null;
   await view.unmountAsync();
+  // The emulator keeps evaluating the listeners of a closed connection. This read is answered only
+  // after it has received their removal.
+  await findDocument(doc(firebase.firestore, 'posts/absent'));
   await deleteApp(firebase.app);
 }
 

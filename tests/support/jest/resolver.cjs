@@ -4,6 +4,11 @@ const resolveWorklets = require('react-native-worklets/jest/resolver');
 const NODE_PACKAGES = /^(@?firebase|@grpc|@reduxjs|immer|lucide-react-native|react-redux|uuid)\b/;
 
 module.exports = function resolveModule(request, options) {
+  // This build uses WebChannel, as a phone does. The Node build uses gRPC, whose listen stream the
+  // emulator sometimes corrupts; the SDK then waits about a minute before it reconnects.
+  if (request === '@firebase/firestore') {
+    return options.defaultResolver(request, { ...options, conditions: ['browser', 'require'] });
+  }
   if (NODE_PACKAGES.test(request)) {
     return options.defaultResolver(request, {
       ...options,

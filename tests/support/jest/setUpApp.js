@@ -21,13 +21,6 @@ for (const [name, value] of Object.entries(globalThis.nodeGlobals)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
-// The emulators drop an idle connection after 5 s, and a busy test would reuse it before noticing.
-globalThis.fetch = (url, options) => {
-  const headers = new Headers(options?.headers);
-  headers.set('Connection', 'close');
-  return globalThis.nodeGlobals.fetch(url, { ...options, headers });
-};
-
 // React Native's preset makes this a mock function, which would record each of React's many calls.
 performance.now = Date.now;
 
