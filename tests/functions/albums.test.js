@@ -83,6 +83,15 @@ describe('albums', () => {
       );
     });
 
+    it('queries no posts in the repair of a refused invitation', async (test) => {
+      const albumId = await createTestAlbum(owner);
+      await expectErrorCode(inviteViewer(albumId, nonMemberUser), 'notFriends');
+      const { name, payload } = backend.context.taskQueue.pendingTasks.at(-1);
+      const { mock } = test.mock.method(backend.firestore, 'collection');
+      await backend.context.runTask(name, payload);
+      expect(mock.calls.flatMap((call) => call.arguments)).not.toContain('posts');
+    });
+
     it('refuses an invitation to a private album', async () => {
       await expectErrorCode(
         inviteViewer(await createTestAlbum(owner, { visibility: 'private' }), member),

@@ -1,6 +1,13 @@
 import { before, beforeEach, describe, it } from 'node:test';
 import { expect } from 'expect';
-import { disableNetwork } from 'firebase/firestore';
+import {
+  collectionGroup,
+  disableNetwork,
+  getDocs,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore';
 import { createAlbumsApi } from '../../src/api/albums.js';
 import { createCommentsApi } from '../../src/api/comments.js';
 import { createLikesApi } from '../../src/api/likes.js';
@@ -67,6 +74,15 @@ describe("the app's queries that need a composite index", () => {
     expect(await createAlbumsApi(member).getSharedAlbums(member.id)).toMatchObject([
       { id: 'album' },
     ]);
+  });
+
+  it('lists memberships without a role filter, as older installed apps do', async () => {
+    const memberships = query(
+      collectionGroup(member.firestore, 'members'),
+      where('userId', '==', member.id),
+      orderBy('createdAt', 'desc'),
+    );
+    expect((await getDocs(memberships)).size).toBe(1);
   });
 
   it('reads an album and its post', async () => {

@@ -246,6 +246,8 @@ describe('posts', () => {
       'a member': (albumId) =>
         owner.call('albums.invite', { albumId, userIds: [friend.id], role: 'viewer' }),
       'a description': (albumId) => owner.call('albums.update', { albumId, description: 'June' }),
+      'a new visibility': (albumId) =>
+        owner.call('albums.update', { albumId, visibility: 'public' }),
     };
     for (const [addition, changeAlbum] of Object.entries(ADDITIONS)) {
       it(`keeps an album that has ${addition}`, async () => {
@@ -255,6 +257,14 @@ describe('posts', () => {
         expect(await readAlbum(input)).toMatchObject(newAlbum);
       });
     }
+
+    it('keeps an album that has no isEdited field', async () => {
+      const input = await createPostWithAlbum();
+      const { isEdited, ...album } = await readAlbum(input);
+      await backend.firestore.doc(`albums/${input.newAlbumId}`).set(album);
+      await owner.call('posts.cancelUpload', input);
+      expect(await readAlbum(input)).toMatchObject(newAlbum);
+    });
 
     it('keeps the album of another user', async () => {
       const input = { postId: randomUUID(), newAlbumId: await createTestAlbum(friend, newAlbum) };
