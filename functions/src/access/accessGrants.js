@@ -61,7 +61,8 @@ export function unhideUser(context, writer, userId, hiddenUserId) {
 export function hideItem(context, userId, itemId) {
   return context.firestore.runTransaction(async (transaction) => {
     const { hiddenItemIds } = await getAccessGrants(context, userId, transaction);
-    mergeGrants(context, transaction, userId, {
+    // Unlike a merge, an update cannot recreate the grants of a deleted account.
+    transaction.update(getGrantsReference(context, userId), {
       hiddenItemIds: [...new Set([...hiddenItemIds, itemId])].slice(-MAX_HIDDEN_ITEM_COUNT),
     });
   });
