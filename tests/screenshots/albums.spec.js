@@ -24,6 +24,18 @@ async function openAlbum(page, album) {
   await expect(page.getByTestId('photo grid').getByTestId('skeleton')).toHaveCount(0);
 }
 
+/** Runs in the page, whose file store waits for an IndexedDB transaction's `complete` event. */
+function stallSecondImport() {
+  const { put } = IDBObjectStore.prototype;
+  let importCount = 0;
+  IDBObjectStore.prototype.put = function putFile(bytes, path) {
+    if (path?.startsWith('imports/') && ++importCount === 2) {
+      this.transaction.addEventListener('complete', (event) => event.stopImmediatePropagation());
+    }
+    return put.call(this, bytes, path);
+  };
+}
+
 test('album lists', async ({ page }) => {
   await signIn(page, TEST_ACCOUNTS.maya);
   await getControl(page, 'Albums', 'tab').tap();
@@ -130,12 +142,10 @@ test('an album while its photos are imported', async ({ page }) => {
   await openAlbum(page, SEED_ALBUMS.weekend);
   await getControl(page, 'Add photo').tap();
   await tapMenuAction(page, 'Add up to 50 as they are');
-  // The preview reads a picked file through Response.arrayBuffer, which now never resolves.
-  await page.evaluate(() => {
-    Response.prototype.arrayBuffer = () => new Promise(() => {});
-  });
+  await page.route('**/media/posts/**', () => {});
+  await page.evaluate(stallSecondImport);
   await chooseSamplePhotos(page, ['sunset', 'dandelions']);
-  await captureWithText(page, 'Preparing photo 1 of 2', 'album-importing');
+  await captureWithText(page, 'Preparing photo 2 of 2', 'album-importing');
 });
 
 test('an album with photos that its members cannot see', async ({ page }) => {

@@ -69,7 +69,7 @@ test('Mask tool', async ({ page }) => {
 test('Effects, Adjust and the steps list', async ({ page }) => {
   await page.goto('/');
   await openPhoto(page, 'paint-brushes');
-  await applyColorSplash(page, 'Pink');
+  await applyColorSplash(page, 'Pink', 'Red');
   await getControl(page, 'Keep and add another').tap();
   await getControl(page, 'Apply outside selection', 'switch').tap();
   await getControl(page, 'Duotone').tap();

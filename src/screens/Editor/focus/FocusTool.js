@@ -100,7 +100,7 @@ export function FocusTool() {
         onDragCancel={() => previewPoint(point)}
       >
         <CircleOutlines circles={markers} />
-        {!chosenPoint && <StageLabel>Tap a detail to see it up close</StageLabel>}
+        {!chosenPoint && <StageLabel>Tap a detail to see it up close.</StageLabel>}
       </Stage>
       <ToolControls actions={action}>
         <PanelRow>
