@@ -3,8 +3,10 @@ import { execSync } from 'node:child_process';
 import { getPorts } from './dev/addresses.js';
 
 const previewPort = getPorts(Number(process.env.DAPPLE_PORT_BASE)).preview;
+// The headless shell is faster, because it builds no browser window around each page.
+const FIND_CHROMIUM_COMMAND = 'command -v chromium-headless-shell || command -v chromium';
 const chromiumPath =
-  process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+  process.env.CHROMIUM_PATH ?? execSync(FIND_CHROMIUM_COMMAND, { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   outputDir: `test-results/${previewPort}`,

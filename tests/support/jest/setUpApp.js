@@ -24,6 +24,9 @@ for (const [name, value] of Object.entries(globalThis.nodeGlobals)) {
 // React Native's preset makes this a mock function, which would record each of React's many calls.
 performance.now = Date.now;
 
+// React records a stack for every element that it creates, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 90_000 });
 
 // Listeners and uploads update the app at any time, as on a phone, so updates outside act() are expected.
