@@ -6,7 +6,7 @@ import { createSamplePost } from '../support/createSamplePost.js';
 import { backend } from '../support/emulatorBackend.js';
 import { createTestUser } from '../support/factories.js';
 import { createNetworkAccount } from '../support/networkAccounts.js';
-import { captureScreen, getControl, signIn, test } from '../support/playwright.js';
+import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
 import { updateAsAdmin } from '../support/updateAsAdmin.js';
 
 const WITH_SMALL = { hasSmallVariant: true };
@@ -45,6 +45,7 @@ test('linking and unlinking', async ({ page, context }) => {
   await getControl(page, 'Link account').tap();
   await getControl(page, 'Unlink Bluesky').waitFor();
   await captureScreen(page, 'settings-network-linked');
+  await expect(page.getByText('Linked @')).not.toBeInViewport();
   await getControl(page, 'Unlink Bluesky').tap();
   await captureWithText(page, 'Unlink Bluesky?', 'settings-network-unlink');
   await getControl(page, 'Cancel').tap();

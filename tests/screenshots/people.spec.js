@@ -161,6 +161,7 @@ test('a new account', async ({ page, otherPage }) => {
   await tapMenuAction(otherPage, 'Spam or a scam');
   await captureWithText(otherPage, 'Profile unavailable', 'profile-blocked');
   await getControl(otherPage, 'Blocked people').tap();
+  await expect(otherPage.getByText('We’ll review your report')).not.toBeInViewport();
   await captureWithText(otherPage, 'Unblocking doesn’t', 'blocked-people-default');
   await getControl(otherPage, 'Unblock').tap();
   await captureWithText(otherPage, 'Unblock Noor Haddad?', 'blocked-people-unblock');
