@@ -22,7 +22,11 @@ export default defineConfig({
     isMobile: true,
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath, args: ['--enable-unsafe-swiftshader'] },
+    launchOptions: {
+      executablePath: chromiumPath,
+      // Phones do not hint fonts, and hinting changes the width of text.
+      args: ['--enable-unsafe-swiftshader', '--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e', fullyParallel: true },

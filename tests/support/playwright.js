@@ -13,7 +13,11 @@ export { expect };
 const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 
+const IMAGE_URL_PATTERN = /\/(media|tiles)\//;
+const IMAGE_TIMEOUT_MS = 10_000;
+
 const devToolsSessions = new WeakMap();
+const pendingImageRequests = new WeakMap();
 
 function sendDevToolsCommand(page, command, parameters) {
   if (!devToolsSessions.has(page)) devToolsSessions.set(page, page.context().newCDPSession(page));
@@ -69,9 +73,32 @@ async function capturePng(page) {
   return Buffer.from(png.data, 'base64');
 }
 
+// A photo is fetched with headers, so the DOM shows no sign that it is still loading.
+function trackImageRequests(page) {
+  const requests = new Set();
+  pendingImageRequests.set(page, requests);
+  page.on('request', (request) => {
+    if (request.method() === 'GET' && IMAGE_URL_PATTERN.test(request.url())) requests.add(request);
+  });
+  page.on('requestfinished', (request) => requests.delete(request));
+  page.on('requestfailed', (request) => requests.delete(request));
+  page.on('domcontentloaded', () => requests.clear());
+}
+
+/** The timeout is not an error, because some tests leave an image request unanswered. */
+async function waitForStablePage(page, sampleCount) {
+  const deadline = Date.now() + IMAGE_TIMEOUT_MS;
+  const isLoading = () => pendingImageRequests.get(page)?.size > 0;
+  let wasLoading;
+  do {
+    wasLoading = isLoading();
+    await page.evaluate(waitForStableDom, sampleCount);
+  } while ((wasLoading || isLoading()) && Date.now() < deadline);
+}
+
 /** `sampleCount` is the number of equal DOM samples, 100 ms apart, to wait for. */
 export async function saveScreenshot(page, fileName, { sampleCount = 3 } = {}) {
-  await page.evaluate(waitForStableDom, sampleCount);
+  await waitForStablePage(page, sampleCount);
   await mkdir('screenshots', { recursive: true });
   await writeFile(`screenshots/${fileName}.png`, await capturePng(page));
   expect.soft(await page.evaluate(findControlFaults), `Controls in ${fileName}`).toEqual([]);
@@ -97,6 +124,7 @@ export async function captureScreen(page, name, { hasSmallVariant = false } = {}
 }
 
 async function setUpPage(page) {
+  trackImageRequests(page);
   await page.addInitScript(defineFindNativeProp);
   await emulatePhone(page, PHONE);
 }
