@@ -32,6 +32,8 @@ export async function captureMenu(page, name, openMenu) {
 
 /** Opens the menu of Photo detail and taps the action `label`. */
 export async function choosePhotoOption(page, label) {
+  // A feed card has the same button, and stays visible until a double tap is ruled out.
+  await getControl(page, 'Photo', 'heading').waitFor();
   await getControl(page, 'Photo options').tap();
   await tapMenuAction(page, label);
 }
