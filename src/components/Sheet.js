@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -24,8 +24,11 @@ const DISMISS_VELOCITY = 800;
 /**
  * A bottom sheet as tall as its content. Long content supplies its own scroll view with
  * `flexGrow: 0`: on a phone, a child that can grow makes the sheet as tall as the screen.
+ *
+ * `onOpened` runs when it has slid in. Focus a field there: on Android, `autoFocus` requests the
+ * keyboard before the sheet's window has the focus, and no keyboard appears.
  */
-export function Sheet({ isVisible, title, onClose, children }) {
+export function Sheet({ isVisible, title, onOpened, onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
@@ -39,11 +42,16 @@ export function Sheet({ isVisible, title, onClose, children }) {
     openFraction.set(withTiming(isVisible ? 1 : 0, TRANSITION));
   }, [isVisible, openFraction]);
 
+  const endTransition = useEffectEvent(() => {
+    if (isVisible) onOpened?.();
+    else setIsMounted(false);
+  });
+
   useEffect(() => {
-    if (!isClosing) return undefined;
-    const timer = setTimeout(() => setIsMounted(false), TRANSITION.duration);
+    if (!isMounted) return undefined;
+    const timer = setTimeout(() => endTransition(), TRANSITION.duration);
     return () => clearTimeout(timer);
-  }, [isClosing]);
+  }, [isMounted, isVisible]);
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(spacing.sm)

@@ -15,7 +15,9 @@ import { formatRecipients } from './formatRecipients.js';
 /** A Row that edits `value`, the addresses that receive a new post by e-mail. */
 export function RecipientsRow({ value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
-  const { control, handleSubmit, reset } = useForm({ defaultValues: { recipientsText: '' } });
+  const { control, handleSubmit, reset, setFocus } = useForm({
+    defaultValues: { recipientsText: '' },
+  });
 
   function openSheet() {
     reset({ recipientsText: value.join(', ') });
@@ -49,6 +51,7 @@ export function RecipientsRow({ value, onChange }) {
       <Sheet
         isVisible={isOpen}
         title="Send by e-mail"
+        onOpened={() => setFocus('recipientsText')}
         onClose={handleSubmit(saveRecipients, confirmDiscard)}
       >
         <ScrollView
@@ -56,7 +59,7 @@ export function RecipientsRow({ value, onChange }) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.form}
         >
-          <RecipientsField control={control} autoFocus />
+          <RecipientsField control={control} />
           <AppText variant="caption" color="textSecondary">
             Each person gets their own copy of the photo and its caption once it’s posted.
           </AppText>

@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { pressControlAndFlush } from '../../../tests/support/pressControlAndFlush.js';
 import { getGeometry } from '../../imaging/outputGeometry.js';
@@ -61,6 +62,15 @@ describe('Text', () => {
     await enterTextAt(TOP_LEFT, 'Hello');
 
     expect(getOperations()).toMatchObject([{ params: { text: 'Hello', center: TOP_LEFT } }]);
+  });
+
+  it('focuses the text field after its sheet has opened', async () => {
+    await renderRail('Text');
+    TextInput.prototype.focus.mockClear();
+
+    await tapStage(CENTER);
+
+    await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1));
   });
 
   it('keeps a bubble that is placed at the edge on the photo', async () => {

@@ -1,8 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { CodedError, ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { chooseMenuAction } from '../../../tests/support/actionMenu.js';
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
 import { Button } from '../../components/Button.js';
+import { RecipientsRow } from '../../components/mail/RecipientsRow.js';
 import { useSendMenu } from '../../hooks/useSendMenu.js';
 import { SendMailScreen } from './SendMailScreen.js';
 
@@ -96,4 +98,13 @@ it('does not report success while an earlier attempt is still sending', async ()
   await submitRecipients('walt@example.com');
 
   expect(await screen.findByText(/still being sent/)).toBeOnTheScreen();
+});
+
+it("focuses a new post's recipients field after its sheet has opened", async () => {
+  renderScreen({ Share: () => <RecipientsRow value={[]} /> });
+  TextInput.prototype.focus.mockClear();
+
+  fireEvent.press(screen.getByText('Add people'));
+
+  await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1));
 });

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { countGraphemes, truncateGraphemes } from '../../../../functions/shared/text.js';
@@ -9,6 +10,8 @@ import { MAX_BUBBLE_TEXT_LENGTH } from '../../../imaging/tools/objects/text.js';
 import { spacing } from '../../../styles/tokens.js';
 
 export function TextComposer({ isOpen, isNew, text, changeText, closeComposer }) {
+  const inputRef = useRef(null);
+
   function changeTextWithinLimit(nextText) {
     const limitedText = truncateGraphemes(nextText, MAX_BUBBLE_TEXT_LENGTH);
     // At the limit, a character typed in the middle must not displace the last one.
@@ -17,13 +20,18 @@ export function TextComposer({ isOpen, isNew, text, changeText, closeComposer })
   }
 
   return (
-    <Sheet isVisible={isOpen} title={isNew ? 'Add text' : 'Edit text'} onClose={closeComposer}>
+    <Sheet
+      isVisible={isOpen}
+      title={isNew ? 'Add text' : 'Edit text'}
+      onOpened={() => inputRef.current.focus()}
+      onClose={closeComposer}
+    >
       <TextField
+        ref={inputRef}
         label="Bubble text"
         placeholder="Say something…"
         value={text}
         onChangeText={changeTextWithinLimit}
-        autoFocus
         multiline
         inputStyle={styles.input}
         footer={<CharacterCounter text={text} maxLength={MAX_BUBBLE_TEXT_LENGTH} />}
