@@ -1,4 +1,5 @@
 const { withGradleProperties } = require('expo/config-plugins');
+const { version } = require('./package.json');
 
 const PRIMARY_COLOR = '#E41366';
 
@@ -17,13 +18,18 @@ function createBaseConfig({ applicationId, assetDirectory, androidMapsKey }) {
     name: 'Dapple',
     slug: 'dapple',
     scheme: 'dapple',
-    version: '1.0.0',
+    version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     primaryColor: PRIMARY_COLOR,
     icon: `${assetDirectory}/icon.png`,
-    ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: applicationId,
+      config: { usesNonExemptEncryption: false },
+      // By default a backup has the drafts' files without their records, so a restore loses them.
+      infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    },
     android: {
       package: applicationId,
       adaptiveIcon: {

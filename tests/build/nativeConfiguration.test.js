@@ -7,13 +7,14 @@ import { getAppleAssociation } from '../../functions/src/links/appAssociations.j
 
 const LINK_HOST = new URL(process.env.DAPPLE_WEB_URL).hostname;
 
+const packageManifest = JSON.parse(readFileSync('package.json', 'utf8'));
 const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json']);
 const { ios, android } = JSON.parse(output)._internal.modResults;
 const { manifest } = android.manifest;
 
 /** Gradle merges these into the app's manifest, and `expo config` does not list them. */
 function readLibraryPermissions() {
-  return Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies)
+  return Object.keys(packageManifest.dependencies)
     .map((packageName) => `node_modules/${packageName}/android/src/main/AndroidManifest.xml`)
     .filter(existsSync)
     .flatMap((path) => readFileSync(path, 'utf8').match(/android\.permission\.\w+/g) ?? []);
@@ -45,6 +46,14 @@ describe('the iOS configuration', () => {
 
   it('adopts the scene life cycle, without which a build from Xcode 27 does not launch', () => {
     expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest.UISceneConfigurations');
+  });
+
+  it('has the version of package.json', () => {
+    expect(ios.infoPlist.CFBundleShortVersionString).toBe(packageManifest.version);
+  });
+
+  it("includes AsyncStorage, which holds the drafts' records, in backups", () => {
+    expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   });
 
   it('launches with a light status bar', () => {
