@@ -20,6 +20,15 @@ export const NETWORK_IDS = Object.keys(NETWORKS);
 /** Where an OAuth server sends the browser after the user approves or denies access. */
 export const OAUTH_REDIRECT_URL = getAppLink('network-link');
 
+/** The state names its network, because an app that Android restarted has only the redirect URL. */
+export function createOAuthState(network, nonce) {
+  return `${network}.${nonce}`;
+}
+
+export function getOAuthStateNetwork(state) {
+  return state.split('.')[0];
+}
+
 const DOMAIN_PATTERN = /^(?=.{4,253}$)([\p{L}\p{N}-]+\.)+\p{L}[\p{L}\p{N}-]+$/u;
 const APP_PASSWORD_PATTERN = /^[a-z0-9]{4}(-[a-z0-9]{4}){3}$/;
 

@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { useServices } from '../hooks/useServices.js';
+import { useApi, useServices } from '../hooks/useServices.js';
+import { resumeOAuthLink } from '../screens/LinkNetwork/linkWithOAuth.js';
 import { useTheme } from '../styles/theme.js';
 import { createLinking } from './createLinking.js';
 import { stackRoutes } from './routes.js';
@@ -10,9 +11,13 @@ import { TabNavigator } from './TabNavigator.js';
 const Stack = createNativeStackNavigator();
 
 export function RootNavigator() {
+  const api = useApi();
   const services = useServices();
   const { colors, isDark } = useTheme();
-  const linking = useMemo(() => createLinking(services, stackRoutes), [services]);
+  const linking = useMemo(
+    () => createLinking(services, stackRoutes, (url) => resumeOAuthLink(api, url)),
+    [api, services],
+  );
   const navigationTheme = {
     ...DefaultTheme,
     dark: isDark,

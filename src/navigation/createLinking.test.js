@@ -24,6 +24,15 @@ it('puts the tabs under the linked screen', () => {
   ]);
 });
 
+it('passes the link that launched the app to onInitialUrl', async () => {
+  const system = { getInitialUrl: async () => 'dapple://network-link?code=1' };
+  const onInitialUrl = jest.fn();
+
+  await createLinking({ config: {}, system }, ROUTES, onInitialUrl).getInitialURL();
+
+  expect(onInitialUrl.mock.calls).toEqual([['dapple://network-link?code=1']]);
+});
+
 it.each(['/', '.', ').', '%20', '#top', '?utm_source=chat', '?albumId=other'])(
   'opens the album when %s follows its id',
   (suffix) => {

@@ -2,6 +2,7 @@ import { describe, it } from 'node:test';
 import { expect } from 'expect';
 import { collection, doc, getDoc, getDocs, query, setDoc, where } from 'firebase/firestore';
 import { FAKE_APP_PASSWORD } from '../../dev/networks/hosts.js';
+import { getOAuthStateNetwork } from '../../functions/shared/networks.js';
 import { setUpBackendWithNetworks } from '../support/crossPostHarness.js';
 import { createTestPost, createTestUser, createTestUsers } from '../support/factories.js';
 
@@ -24,6 +25,11 @@ describe('linking with OAuth', () => {
     expect(await readLink(user, 'mastodon')).toMatchObject({
       accountName: `@${account.username}@mastodon.example`,
     });
+  });
+
+  it('redirects with a state that names the network', async () => {
+    const { input } = await createApprovedRequest();
+    expect(getOAuthStateNetwork(input.state)).toBe('mastodon');
   });
 
   it('refuses a state that another user started', async () => {

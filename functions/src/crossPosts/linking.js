@@ -3,6 +3,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
+import { createOAuthState } from '../../shared/networks.js';
 import { getDocument } from '../framework/documents.js';
 import { consumeRateLimit, HOUR_MS } from '../framework/rateLimiter.js';
 import { decryptValue, encryptValue } from './encryption.js';
@@ -54,7 +55,7 @@ export async function startOAuthLink(context, userId, { network, server }) {
   const adapter = await loadAdapter(context, network);
   const app = await getRegisteredApp(context, adapter, network, server);
 
-  const state = randomBytes(32).toString('base64url');
+  const state = createOAuthState(network, randomBytes(32).toString('base64url'));
   const codeVerifier = randomBytes(32).toString('base64url');
   const codeChallenge = createHash('sha256').update(codeVerifier).digest('base64url');
   const reference = getLinkRequestReference(context, userId, network);

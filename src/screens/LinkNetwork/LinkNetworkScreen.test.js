@@ -4,6 +4,7 @@ import { pressControlAndFlush } from '../../../tests/support/pressControlAndFlus
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
 import { NetworkToggles } from '../../components/networks/NetworkToggles.js';
 import { LinkNetworkScreen } from './LinkNetworkScreen.js';
+import { resumeOAuthLink } from './linkWithOAuth.js';
 
 const ROUTES = {
   Share: () => <NetworkToggles value={[]} onChange={() => {}} />,
@@ -37,6 +38,41 @@ it.each([
   expect(api.networks.finishOAuthLink).not.toHaveBeenCalled();
   expect(screen.getByLabelText('Continue to Mastodon')).toBeEnabled();
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+describe('when a link launches the app', () => {
+  const REDIRECT_URL = 'dapple://network-link?code=123&state=pixelfed.abc';
+
+  it("links the account that the browser's redirect approves", async () => {
+    const { api } = renderToggles();
+    api.networks.finishOAuthLink.mockResolvedValue({ accountName: '@maya@pixelfed.example' });
+
+    await resumeOAuthLink(api, REDIRECT_URL);
+
+    expect(api.networks.finishOAuthLink.mock.calls).toEqual([
+      [{ network: 'pixelfed', code: '123', state: 'pixelfed.abc' }],
+    ]);
+    expect(await screen.findByText('Linked @maya@pixelfed.example')).toBeOnTheScreen();
+  });
+
+  it('shows the error when the server refuses the redirect', async () => {
+    const { api } = renderToggles();
+    api.networks.finishOAuthLink.mockRejectedValue(
+      new CodedError(ErrorCode.NETWORK_LINK_EXPIRED, 'state is expired'),
+    );
+
+    await resumeOAuthLink(api, REDIRECT_URL);
+
+    expect(await screen.findByTestId('toast')).toHaveTextContent(/approval has expired/);
+  });
+
+  it('links nothing for a photo link', async () => {
+    const { api } = renderToggles();
+
+    await resumeOAuthLink(api, 'dapple://photos/post-1?code=123&state=pixelfed.abc');
+
+    expect(api.networks.finishOAuthLink).not.toHaveBeenCalled();
+  });
 });
 
 it('does not send a main password', async () => {

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
-import { showErrorToast, showToast } from '../../components/Toasts.js';
+import { showErrorToast } from '../../components/Toasts.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { getErrorMessage } from '../../utilities/errorMessages.js';
+import { showLinkedToast } from './showLinkedToast.js';
 
 /**
  * `linkAccount(values)` resolves to `{ accountName }`, or to null if the user cancelled.
@@ -18,7 +19,7 @@ export function useLinkForm({ defaultValues, errorFields, linkAccount }) {
     const account = await linkAccount(values);
     if (!account) return;
     haptics.playSuccess();
-    showToast(`Linked ${account.accountName}`);
+    showLinkedToast(account);
     if (navigation.isFocused()) navigation.goBack();
   }
 

@@ -1,0 +1,5 @@
+import { showToast } from '../../components/Toasts.js';
+
+export function showLinkedToast({ accountName }) {
+  showToast(`Linked ${accountName}`);
+}
