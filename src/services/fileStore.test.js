@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { fileStore } from './fileStore.js';
 
 // jest-expo supplies expo-file-system's own in-memory native module.
@@ -11,6 +12,22 @@ it('creates missing directories when it writes', async () => {
   await fileStore.writeBytes('first/second/photo.jpg', BYTES);
 
   expect(await readFile('first/second/photo.jpg')).toEqual([1, 2, 3]);
+});
+
+it('returns the size of a file in bytes', async () => {
+  await fileStore.writeBytes('photo.jpg', BYTES);
+
+  expect(await fileStore.getByteCount(fileStore.getUri('photo.jpg'))).toBe(3);
+});
+
+it('throws storageWriteFailed when the native write throws', async () => {
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('No space left on device');
+  });
+
+  await expect(fileStore.writeBytes('photo.jpg', BYTES)).rejects.toMatchObject({
+    errorCode: 'storageWriteFailed',
+  });
 });
 
 it('copies over an existing file', async () => {

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import * as Linking from 'expo-linking';
 import * as WebBrowser from 'expo-web-browser';
 import { system } from './system.js';
@@ -21,7 +22,9 @@ jest.mock('expo-linking', () => {
     },
   };
 });
-jest.mock('expo-image', () => ({}));
+jest.mock('expo-image', () => ({
+  Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
+}));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
 const LINK = 'https://links.example.com/sign-in?code=1';
@@ -70,4 +73,11 @@ it.each([
   expect(await system.openAuthSession('https://example.com', 'dapple://network-link')).toBe(
     expectedUrl,
   );
+});
+
+it('clears the images in memory and on disk', async () => {
+  await system.clearImageCache();
+
+  expect(Image.clearMemoryCache).toHaveBeenCalled();
+  expect(Image.clearDiskCache).toHaveBeenCalled();
 });
