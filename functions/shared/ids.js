@@ -6,3 +6,7 @@ const WHOLE_ID_PATTERN = new RegExp(`^${ID_PATTERN}$`);
 export function isValidId(value) {
   return typeof value === 'string' && WHOLE_ID_PATTERN.test(value);
 }
+
+export function getLikeId(postId, userId) {
+  return `${postId}_${userId}`;
+}

@@ -1,4 +1,5 @@
 import { collection, doc } from 'firebase/firestore';
+import { getLikeId } from '../../functions/shared/ids.js';
 import { queryByPhoto } from './photoQuery.js';
 import { subscribeToDocument, subscribeToQuery } from './snapshots.js';
 
@@ -8,7 +9,7 @@ export function createLikesApi({ firestore, callAction }) {
       subscribeToQuery(queryByPhoto(collection(firestore, 'likes'), page), onChange, onError),
 
     subscribeToIsLiked({ postId, userId }, onChange, onError) {
-      const reference = doc(firestore, 'likes', `${postId}_${userId}`);
+      const reference = doc(firestore, 'likes', getLikeId(postId, userId));
       return subscribeToDocument(reference, (like) => onChange(Boolean(like)), onError);
     },
 

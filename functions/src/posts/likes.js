@@ -1,10 +1,11 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import { getLikeId } from '../../shared/ids.js';
 import { assertNotBlocked, getReadablePost } from '../access/readAccess.js';
 import { deleteLikeNotification, writeLikeNotification } from '../activity/notifications.js';
 import { createCountedDocument, deleteCountedDocument } from './postCounters.js';
 
 const getLikeReference = ({ firestore }, postId, userId) =>
-  firestore.doc(`likes/${postId}_${userId}`);
+  firestore.doc(`likes/${getLikeId(postId, userId)}`);
 
 export function deleteLike(context, postId, userId) {
   const reference = getLikeReference(context, postId, userId);
