@@ -1,6 +1,7 @@
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { deleteNotifications } from '../activity/notifications.js';
 import { unlinkAllNetworks } from '../crossPosts/linkedNetworks.js';
+import { getUserReference } from '../framework/references.js';
 import { deleteUserMail } from '../mail/postMail.js';
 import { anonymizeReports } from '../reports/reports.js';
 import { deleteUserContent } from '../userContent/deleteUserContent.js';
@@ -23,7 +24,7 @@ export async function purgeAccount(context, { userId }) {
   await deleteUserMail(context, userId);
   await deleteNotifications(context, { actorId: userId });
   await anonymizeReports(context, userId);
-  await context.firestore.recursiveDelete(context.firestore.doc(`users/${userId}`));
+  await context.firestore.recursiveDelete(getUserReference(context, userId));
 
   if (!login) return;
   await deleteLinkCodes(context, login.email);

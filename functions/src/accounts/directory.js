@@ -10,6 +10,7 @@ import {
 import { getAccessGrants } from '../access/accessGrants.js';
 import { createNotFoundError } from '../access/readAccess.js';
 import { getDocument, getDocuments, getExistingDocuments } from '../framework/documents.js';
+import { getUserReference, getUserSummaryReference } from '../framework/references.js';
 import { getQueryTerms } from './searchTerms.js';
 
 // Most friends-only profiles that match a search belong to other people's friends.
@@ -27,7 +28,7 @@ function isVisibleToViewer(user, settingName, viewerGrants) {
 }
 
 async function getVisibleUser(context, viewerGrants, userId) {
-  const user = await getDocument(context.firestore.doc(`users/${userId}`));
+  const user = await getDocument(getUserReference(context, userId));
   if (!user || !isVisibleToViewer(user, 'profileVisibility', viewerGrants)) {
     throw createNotFoundError(`users/${userId}`);
   }
@@ -71,13 +72,12 @@ const compareNames = (first, second) => compareText(first.displayName, second.di
 
 /** Returns the summaries of a user's friends, sorted by name. */
 export async function listFriends(context, viewerId, { userId }) {
-  const { firestore } = context;
   const viewerGrants = await getAccessGrants(context, viewerId);
   const user = await getVisibleUser(context, viewerGrants, userId);
   const friendIds = await getVisibleFriendIds(context, viewerGrants, user);
   if (!friendIds) throw createNotFoundError(`friend list of ${userId}`);
-  const references = friendIds.map((friendId) => firestore.doc(`userSummaries/${friendId}`));
-  return (await getExistingDocuments(firestore, references)).sort(compareNames);
+  const references = friendIds.map((friendId) => getUserSummaryReference(context, friendId));
+  return (await getExistingDocuments(context.firestore, references)).sort(compareNames);
 }
 
 /** Finds the profiles in which each word of `text` starts a word of the name. Friends come first. */

@@ -2,6 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { initializeAccessGrants } from '../access/accessGrants.js';
 import { getDocument } from '../framework/documents.js';
+import { getUserReference, getUserSummaryReference } from '../framework/references.js';
 import { assertAvatarUploaded, deleteAvatar, writeAvatarUpload } from '../media/avatars.js';
 import { createSearchTerms } from './searchTerms.js';
 
@@ -11,10 +12,10 @@ const DEFAULT_PRIVACY_SETTINGS = {
   autoAcceptFriends: false,
 };
 
-function getProfileReferences({ firestore }, userId) {
+function getProfileReferences(context, userId) {
   return {
-    userReference: firestore.doc(`users/${userId}`),
-    summaryReference: firestore.doc(`userSummaries/${userId}`),
+    userReference: getUserReference(context, userId),
+    summaryReference: getUserSummaryReference(context, userId),
   };
 }
 

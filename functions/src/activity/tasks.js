@@ -4,12 +4,13 @@ import { canRead, getAlbumKey, getBaseAudienceKeys, getFriendsKey } from '../../
 import { getAccessGrants } from '../access/accessGrants.js';
 import { getFeedRecipientIds } from '../feed/feedRecipients.js';
 import { getDocument, getDocuments } from '../framework/documents.js';
+import { getAlbumReference, getPostReference } from '../framework/references.js';
 import { createNotifications, mergeNotifications } from './notificationDocuments.js';
 
 const { ALBUM_CREATED, PHOTOS_ADDED } = NotificationType;
 
 async function fanOutAlbum(context, { albumId }) {
-  const album = await getDocument(context.firestore.doc(`albums/${albumId}`));
+  const album = await getDocument(getAlbumReference(context, albumId));
   // Every reader of a `members` album receives an invitation instead.
   if (!album || album.visibility === 'members') return;
   const fields = { type: ALBUM_CREATED, actorId: album.ownerId, albumId };
@@ -45,7 +46,7 @@ async function getNotifiedUserIds(context, { albumId, postId }) {
 
 /** Groups the photos that one user adds to one album on one UTC day into one notification. */
 async function fanOutPhoto(context, { albumId, postId }) {
-  const post = await getDocument(context.firestore.doc(`posts/${postId}`));
+  const post = await getDocument(getPostReference(context, postId));
   if (post?.albumId !== albumId) return;
   const [recipientIds, notifiedUserIds] = await Promise.all([
     getPhotoRecipientIds(context, post),

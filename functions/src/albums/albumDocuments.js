@@ -3,10 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { getAlbumKey } from '../../shared/audience.js';
 import { grantAudienceKey, revokeAudienceKey } from '../access/accessGrants.js';
 import { createNotFoundError, getOwnedItem } from '../access/readAccess.js';
-
-export function getAlbumReference({ firestore }, albumId) {
-  return firestore.doc(`albums/${albumId}`);
-}
+import { getAlbumReference } from '../framework/references.js';
 
 export function getMemberReference({ firestore }, albumId, userId) {
   return firestore.doc(`albums/${albumId}/members/${userId}`);

@@ -8,9 +8,9 @@ import { deleteInvitationNotification, notifyAlbumInvitation } from '../activity
 import { forEachConcurrently } from '../framework/chunks.js';
 import { getDocument, getExistingDocuments } from '../framework/documents.js';
 import { commitWithFollowUp } from '../framework/followUps.js';
+import { getAlbumReference } from '../framework/references.js';
 import { createNotFriendsError } from '../friendships/friendships.js';
 import {
-  getAlbumReference,
   getEditableAlbum,
   getMemberReference,
   writeMembership,

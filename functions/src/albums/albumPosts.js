@@ -4,7 +4,8 @@ import { getVisibilityWithoutAlbum } from '../../shared/audience.js';
 import { getPostAudience } from '../access/audiences.js';
 import { forEachPage, getDocument, getExistingDocuments } from '../framework/documents.js';
 import { commitWithFollowUp } from '../framework/followUps.js';
-import { getAlbumReference, getEditableAlbum } from './albumDocuments.js';
+import { getAlbumReference, getPostReference } from '../framework/references.js';
+import { getEditableAlbum } from './albumDocuments.js';
 import { refreshAlbumSummary } from './albumSummary.js';
 
 export function queryAlbumPosts({ firestore }, albumId) {
@@ -49,7 +50,7 @@ function getDetachedFields(post) {
 
 /** Takes the posts out of the album. They stay with their owners. */
 async function detachPosts(context, albumId, postIds) {
-  const getReference = (postId) => context.firestore.doc(`posts/${postId}`);
+  const getReference = (postId) => getPostReference(context, postId);
   const payload = { albumId, postIds };
   await commitWithFollowUp(context, 'albums.completePostRemoval', payload, async (transaction) => {
     for (const post of await getExistingDocuments(transaction, postIds.map(getReference))) {
@@ -73,7 +74,7 @@ export function detachAlbumPosts(context, albumId, { ownerId } = {}) {
 
 /** Allowed for the album's owner and for the post's owner. */
 export async function removePostFromAlbum(context, callerId, { albumId, postId }) {
-  const post = await getDocument(context.firestore.doc(`posts/${postId}`));
+  const post = await getDocument(getPostReference(context, postId));
   if (post?.ownerId !== callerId) await getEditableAlbum(context, callerId, albumId);
   if (post?.albumId === albumId) await detachPosts(context, albumId, [postId]);
 }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { Timestamp } from 'firebase-admin/firestore';
 import { getAlbumKey, getFriendsKey, PUBLIC_KEY } from '../../shared/audience.js';
 import { getDocuments, GrpcStatus, hasStatus, toDocument } from '../framework/documents.js';
+import { getAlbumReference } from '../framework/references.js';
 
 /** Safe for every audience; stored until the real summary is computed. */
 export const EMPTY_SUMMARY = Object.freeze({ photoCount: 0, cover: null });
@@ -45,7 +46,7 @@ async function computeSummary(context, album) {
  * match, so that the last of several concurrent calls leaves the current ones.
  */
 export async function refreshAlbumSummary(context, albumId) {
-  const reference = context.firestore.doc(`albums/${albumId}`);
+  const reference = getAlbumReference(context, albumId);
   while (true) {
     const snapshot = await reference.get();
     const album = toDocument(snapshot);

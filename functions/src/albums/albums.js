@@ -7,13 +7,9 @@ import { createNotFoundError } from '../access/readAccess.js';
 import { notifyAlbumCreated } from '../activity/notifications.js';
 import { GrpcStatus, hasStatus } from '../framework/documents.js';
 import { scheduleRepair } from '../framework/followUps.js';
+import { getAlbumReference } from '../framework/references.js';
 import { NO_LOCATION } from '../framework/schemas.js';
-import {
-  getAlbumReference,
-  getEditableAlbum,
-  getTombstoneReference,
-  writeMembership,
-} from './albumDocuments.js';
+import { getEditableAlbum, getTombstoneReference, writeMembership } from './albumDocuments.js';
 import { syncAlbumPosts } from './albumPosts.js';
 import { EMPTY_SUMMARY } from './albumSummary.js';
 

@@ -2,8 +2,8 @@ import { getAlbumAudience } from '../access/audiences.js';
 import { deleteNotifications } from '../activity/notifications.js';
 import { getDocument, getDocuments, getExistingDocuments } from '../framework/documents.js';
 import { commitWithFollowUp } from '../framework/followUps.js';
+import { getAlbumReference } from '../framework/references.js';
 import {
-  getAlbumReference,
   getMemberReference,
   getTombstoneReference,
   writeMembershipDeletion,

@@ -5,6 +5,7 @@ import { assertNotBlocked, getOwnedItem, getReadablePost } from '../access/readA
 import { deleteNotifications, writeCommentNotification } from '../activity/notifications.js';
 import { getDocument } from '../framework/documents.js';
 import { consumeRateLimit, HOUR_MS } from '../framework/rateLimiter.js';
+import { getCommentReference, getPostReference } from '../framework/references.js';
 import { createCountedDocument, deleteCountedDocument } from '../posts/postCounters.js';
 import { maskOffensiveWords } from './maskOffensiveWords.js';
 
@@ -14,8 +15,6 @@ export const COMMENT_RATE_LIMIT = {
   windowMs: HOUR_MS,
   errorCode: ErrorCode.COMMENT_RATE_LIMIT,
 };
-
-const getCommentReference = ({ firestore }, commentId) => firestore.doc(`comments/${commentId}`);
 
 /** A repeat with the same `commentId` changes nothing. */
 export async function createComment(context, authorId, { commentId, postId, body }) {
@@ -61,7 +60,7 @@ export async function deleteCommentAsUser(context, callerId, { commentId }) {
   const comment = await getDocument(getCommentReference(context, commentId));
   if (!comment) return;
   if (comment.authorId !== callerId) {
-    await getOwnedItem(context, callerId, context.firestore.doc(`posts/${comment.photoId}`));
+    await getOwnedItem(context, callerId, getPostReference(context, comment.photoId));
   }
   await deleteComment(context, commentId);
 }

@@ -3,6 +3,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { deleteDocuments, getDocument } from '../framework/documents.js';
+import { getPostReference } from '../framework/references.js';
 import { getCrossPostReference } from './references.js';
 
 /** Applies `changes` unless the cross-post is deleted or sent. Both states are final. */
@@ -27,7 +28,7 @@ async function enqueueFirstAttempt(context, postId, network) {
 async function requestCrossPost(context, post, network) {
   const reference = getCrossPostReference(context, post.id, network);
   const isPending = await context.firestore.runTransaction(async (transaction) => {
-    const postReference = context.firestore.doc(`posts/${post.id}`);
+    const postReference = getPostReference(context, post.id);
     const [postSnapshot, snapshot] = await transaction.getAll(postReference, reference);
     if (!postSnapshot.exists) return false;
     // An earlier request can have ended between the write and the enqueue.

@@ -5,6 +5,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { NETWORK_IDS } from '../../shared/networks.js';
 import { getDocument } from '../framework/documents.js';
+import { getUserReference } from '../framework/references.js';
 import { createTokenDocument } from './credentials.js';
 import { getLinkReference, getLinkRequestReference, getTokenReference } from './references.js';
 import { enqueueRevocation } from './revocation.js';
@@ -47,7 +48,7 @@ export async function linkNetwork(context, userId, network, { accountName, crede
   });
 
   // The account can have been deleted while the network was responding.
-  if (!(await getDocument(context.firestore.doc(`users/${userId}`)))) {
+  if (!(await getDocument(getUserReference(context, userId)))) {
     await unlinkNetwork(context, userId, network);
     throw new CodedError(ErrorCode.ACCOUNT_UNAVAILABLE, `user ${userId} has no profile`);
   }

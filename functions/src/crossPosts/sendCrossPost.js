@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { getDocument } from '../framework/documents.js';
+import { getPostReference } from '../framework/references.js';
 import { readPostImage } from '../media/postImages.js';
 import { createCheckpoint } from './checkpoint.js';
 import { runWithCredentials } from './credentials.js';
@@ -23,7 +24,7 @@ function getRetryDelaySeconds(attemptIndex, { retryAtMs = 0 }) {
 async function publishPhoto(context, crossPost, link) {
   const { photoId, network } = crossPost;
   if (!link) throw new CodedError(ErrorCode.NETWORK_NOT_LINKED, `${network} is not linked`);
-  const post = await getDocument(context.firestore.doc(`posts/${photoId}`));
+  const post = await getDocument(getPostReference(context, photoId));
   const jpegBytes = post && (await readPostImage(context, post));
   if (!jpegBytes) throw new CodedError(ErrorCode.POST_DELETED, `post ${photoId} was deleted`);
 

@@ -2,6 +2,7 @@ import { canRead, getFriendsKey } from '../../shared/audience.js';
 import { getOtherUserId, isFeedDelivered } from '../../shared/friendships.js';
 import { getAccessGrants } from '../access/accessGrants.js';
 import { forEachPage, getDocument, getExistingDocuments } from '../framework/documents.js';
+import { getPostReference } from '../framework/references.js';
 import { getFriendshipReference } from '../friendships/friendshipDocuments.js';
 import { createFeedEntry, getFeedEntryPath, reconcileFeedEntries } from './feedEntries.js';
 
@@ -26,7 +27,7 @@ async function syncEntries(context, readerId, snapshots) {
 
   await reconcileFeedEntries(context, {
     async readExpectedEntries() {
-      const references = postIds.map((postId) => firestore.doc(`posts/${postId}`));
+      const references = postIds.map((postId) => getPostReference(context, postId));
       const posts = await getExistingDocuments(firestore, references);
       const [{ audienceKeys }, senderIds] = await Promise.all([
         getAccessGrants(context, readerId),

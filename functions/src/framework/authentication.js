@@ -1,5 +1,6 @@
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { findLogin } from '../accounts/logins.js';
+import { getUserReference } from './references.js';
 
 const INVALID_TOKEN_CODES = [
   'auth/argument-error',
@@ -30,7 +31,7 @@ export async function findActiveAccount(context, token, options = {}) {
   if (!token) return null;
   const [user, profile] = await Promise.all([
     findLogin(context, { uid: token.uid }),
-    context.firestore.doc(`users/${token.uid}`).get(),
+    getUserReference(context, token.uid).get(),
   ]);
   if (!user || user.disabled) return null;
   const authTimeMs = token.auth_time * 1000;

@@ -1,6 +1,7 @@
 import { PUBLIC_KEY } from '../../shared/audience.js';
 import { findReadableAlbum, findReadablePost } from '../access/readAccess.js';
 import { getDocument, getDocuments } from '../framework/documents.js';
+import { getUserSummaryReference } from '../framework/references.js';
 import { getPreviewImageUrl } from './previewImage.js';
 
 const ALBUM_PREVIEW_PHOTO_COUNT = 4;
@@ -8,7 +9,7 @@ const ALBUM_PREVIEW_PHOTO_COUNT = 4;
 const SIGNED_OUT_VIEWER_ID = null;
 
 export async function getDisplayName(context, userId) {
-  const summary = await getDocument(context.firestore.doc(`userSummaries/${userId}`));
+  const summary = await getDocument(getUserSummaryReference(context, userId));
   return summary?.displayName ?? 'Someone';
 }
 

@@ -1,5 +1,6 @@
 import { getAlbumPath, getPhotoPath, getWebLink } from '../../shared/links.js';
 import { getOwnedItem, getReadableAlbum, getReadablePost } from '../access/readAccess.js';
+import { getPostReference } from '../framework/references.js';
 import { PREVIEW_IMAGE_NAME, renderPreviewImage } from '../links/previewImage.js';
 import { findAlbumPreview, findPhotoPreview, getDisplayName } from '../links/publicPreviews.js';
 import { readPostImage } from '../media/postImages.js';
@@ -71,7 +72,7 @@ const CONTENT_GETTERS = {
 export async function getSendableItem(context, { ownerId, kind, itemId }) {
   if (kind === 'albumLink') return getReadableAlbum(context, ownerId, itemId);
   if (kind === 'photoLink') return getReadablePost(context, ownerId, itemId);
-  return getOwnedItem(context, ownerId, context.firestore.doc(`posts/${itemId}`));
+  return getOwnedItem(context, ownerId, getPostReference(context, itemId));
 }
 
 /** Returns the message of `mail` without a recipient. Throws unless its owner may send the item. */

@@ -3,6 +3,7 @@ import { isValidId } from '../../shared/ids.js';
 import { getAvatarKey } from '../../shared/mediaKeys.js';
 import { getDocument } from '../framework/documents.js';
 import { consumeRateLimit } from '../framework/rateLimiter.js';
+import { getUserReference } from '../framework/references.js';
 import { getUploadExpiry, UPLOAD_RATE_LIMIT } from './uploadLimits.js';
 
 export function getAvatarUploadReference({ firestore }, avatarKey) {
@@ -37,8 +38,8 @@ export async function assertAvatarUploaded({ blobStore }, ownerId, avatarKey) {
   }
 }
 
-export async function isAvatarInUse({ firestore }, { ownerId, avatarKey }) {
-  return (await getDocument(firestore.doc(`users/${ownerId}`)))?.avatarUrl === avatarKey;
+export async function isAvatarInUse(context, { ownerId, avatarKey }) {
+  return (await getDocument(getUserReference(context, ownerId)))?.avatarUrl === avatarKey;
 }
 
 export async function deleteAvatar(context, avatarKey) {

@@ -1,5 +1,6 @@
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { toDocument } from '../framework/documents.js';
+import { getPostReference } from '../framework/references.js';
 
 /**
  * `uploads/{postId}` tracks the files of a post id while no post has that id. Creating the post
@@ -21,7 +22,7 @@ export function getUploadReference({ firestore }, postId) {
 /** Returns `{ post, upload }`, of which at most one is not null. `transaction` is optional. */
 export async function readPostAndUpload(context, postId, transaction) {
   const snapshots = await (transaction ?? context.firestore).getAll(
-    context.firestore.doc(`posts/${postId}`),
+    getPostReference(context, postId),
     getUploadReference(context, postId),
   );
   const [post, upload] = snapshots.map(toDocument);

@@ -2,6 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { getStorageKey } from '../../shared/mediaKeys.js';
 import { createAlbum } from '../albums/albums.js';
+import { getPostReference } from '../framework/references.js';
 import { getUploadReference, readOwnPostAndUpload, UploadState } from '../media/uploadRecords.js';
 import { getLocationFields, writePostLocation } from './postLocations.js';
 import { resolveSharingFields } from './postSharing.js';
@@ -23,7 +24,7 @@ function insertPost(context, ownerId, input) {
     if (!upload) return;
     const sharingFields = await resolveSharingFields(context, transaction, { ownerId }, input);
     const createdAt = Timestamp.now();
-    transaction.create(context.firestore.doc(`posts/${postId}`), {
+    transaction.create(getPostReference(context, postId), {
       ownerId,
       storageKey: getStorageKey(ownerId, postId),
       ...upload.image,

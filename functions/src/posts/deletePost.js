@@ -9,6 +9,7 @@ import { syncPostFeeds } from '../feed/syncPostFeeds.js';
 import { deleteDocuments, getDocument } from '../framework/documents.js';
 import { commitWithFollowUp } from '../framework/followUps.js';
 import { DAY_MS } from '../framework/rateLimiter.js';
+import { getPostReference } from '../framework/references.js';
 import { deletePostMail } from '../mail/postMail.js';
 import { deletePostImages } from '../media/postImages.js';
 import { getUploadReference, readPostAndUpload, UploadState } from '../media/uploadRecords.js';
@@ -19,7 +20,7 @@ const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
 
 /** Ends all access to the post. The tombstone keeps the fields that `purgePost` needs. */
 function writeTombstone(context, transaction, { id, ownerId, albumId = null, createdAt = null }) {
-  transaction.delete(context.firestore.doc(`posts/${id}`));
+  transaction.delete(getPostReference(context, id));
   transaction.delete(getLocationReference(context, id));
   transaction.set(getUploadReference(context, id), {
     ownerId,
@@ -33,7 +34,7 @@ function writeTombstone(context, transaction, { id, ownerId, albumId = null, cre
 /** Deletes a post of any owner. A repeat completes an interrupted deletion. */
 export async function deletePost(context, postId) {
   await commitWithFollowUp(context, 'posts.purge', { postId }, async (transaction) => {
-    const post = await getDocument(context.firestore.doc(`posts/${postId}`), transaction);
+    const post = await getDocument(getPostReference(context, postId), transaction);
     if (post) writeTombstone(context, transaction, post);
   });
 }
@@ -41,7 +42,7 @@ export async function deletePost(context, postId) {
 export async function deleteOwnPost(context, callerId, { postId }) {
   const upload = await getDocument(getUploadReference(context, postId));
   const isRepeat = upload?.state === UploadState.DELETED && upload.ownerId === callerId;
-  if (!isRepeat) await getOwnedItem(context, callerId, context.firestore.doc(`posts/${postId}`));
+  if (!isRepeat) await getOwnedItem(context, callerId, getPostReference(context, postId));
   await deletePost(context, postId);
 }
 

@@ -1,9 +1,9 @@
 import { notifyPhotoAdded } from '../activity/notifications.js';
-import { getAlbumReference } from '../albums/albumDocuments.js';
 import { refreshAlbumSummary } from '../albums/albumSummary.js';
 import { requestCrossPosts } from '../crossPosts/crossPosts.js';
 import { syncPostFeeds } from '../feed/syncPostFeeds.js';
 import { getDocument } from '../framework/documents.js';
+import { getAlbumReference, getPostReference } from '../framework/references.js';
 import { requestPostMail } from '../mail/postMail.js';
 import { purgePost } from './deletePost.js';
 
@@ -19,7 +19,7 @@ export async function distributePost(
   { postId, previousAlbumId, networks, emailRecipients },
 ) {
   if (previousAlbumId) await refreshAlbumSummary(context, previousAlbumId);
-  const post = await getDocument(context.firestore.doc(`posts/${postId}`));
+  const post = await getDocument(getPostReference(context, postId));
   if (post) {
     await syncPostFeeds(context, post);
     if (post.albumId && post.albumId !== previousAlbumId) await addPostToAlbum(context, post);

@@ -1,13 +1,14 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { createNotFoundError } from '../access/readAccess.js';
 import { GrpcStatus, hasStatus } from '../framework/documents.js';
+import { getPostReference } from '../framework/references.js';
 
 // A like or comment and its counter change in one batch, whose precondition makes a repeat a no-op.
 // A transaction that read the counter would abort under concurrent likes.
 
 /** Commits `batch` with the new document, or nothing if it exists. `fields.photoId` is the post. */
 export async function createCountedDocument(context, batch, { reference, fields, counterName }) {
-  const postReference = context.firestore.doc(`posts/${fields.photoId}`);
+  const postReference = getPostReference(context, fields.photoId);
   try {
     await batch
       .create(reference, fields)
@@ -21,12 +22,12 @@ export async function createCountedDocument(context, batch, { reference, fields,
 }
 
 /** Does nothing if the document is absent, or if the post is, whose purge then removes it. */
-export async function deleteCountedDocument({ firestore }, { reference, postId, counterName }) {
+export async function deleteCountedDocument(context, { reference, postId, counterName }) {
   try {
-    await firestore
+    await context.firestore
       .batch()
       .delete(reference, { exists: true })
-      .update(firestore.doc(`posts/${postId}`), counterName, FieldValue.increment(-1))
+      .update(getPostReference(context, postId), counterName, FieldValue.increment(-1))
       .commit();
   } catch (error) {
     if (!hasStatus(error, GrpcStatus.NOT_FOUND)) throw error;

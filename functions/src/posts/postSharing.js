@@ -6,8 +6,9 @@ import {
 import { CodedError, ErrorCode } from '../../shared/errorCodes.js';
 import { getPostAudience } from '../access/audiences.js';
 import { assertNotBlocked, canViewItem, createNotFoundError } from '../access/readAccess.js';
-import { getAlbumReference, getMemberReference } from '../albums/albumDocuments.js';
+import { getMemberReference } from '../albums/albumDocuments.js';
 import { getDocument } from '../framework/documents.js';
+import { getAlbumReference } from '../framework/references.js';
 
 const NO_ALBUM = Object.freeze({ album: null, maxAlbumVisibility: null });
 

@@ -3,12 +3,13 @@ import { getOwnedItem } from '../access/readAccess.js';
 import { createAlbum } from '../albums/albums.js';
 import { getDocument } from '../framework/documents.js';
 import { scheduleRepair } from '../framework/followUps.js';
+import { getPostReference } from '../framework/references.js';
 import { getLocationFields, getLocationReference, writePostLocation } from './postLocations.js';
 import { resolveSharingFields } from './postSharing.js';
 
 /** Applies `getChanges(transaction, post)` to the caller's post, and returns the previous post. */
 function updateOwnPost(context, callerId, postId, getChanges) {
-  const reference = context.firestore.doc(`posts/${postId}`);
+  const reference = getPostReference(context, postId);
   return context.firestore.runTransaction(async (transaction) => {
     const post = await getOwnedItem(context, callerId, reference, transaction);
     const changes = await getChanges(transaction, post);
@@ -34,7 +35,7 @@ export async function updateSharing(context, callerId, input) {
   const { albumId: currentAlbumId } = await getOwnedItem(
     context,
     callerId,
-    context.firestore.doc(`posts/${postId}`),
+    getPostReference(context, postId),
   );
   if (newAlbum) await createAlbum(context, callerId, { albumId: input.albumId, ...newAlbum });
   // The repair also runs if the change is refused, so it names no outside network.

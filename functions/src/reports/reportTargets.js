@@ -1,8 +1,9 @@
 import { createNotFoundError, findReadablePost } from '../access/readAccess.js';
 import { getDocument } from '../framework/documents.js';
+import { getCommentReference, getUserSummaryReference } from '../framework/references.js';
 
 async function findUserTarget(context, reporterId, userId) {
-  const summary = await getDocument(context.firestore.doc(`userSummaries/${userId}`));
+  const summary = await getDocument(getUserSummaryReference(context, userId));
   return summary && { targetOwnerId: userId, excerpt: summary.displayName };
 }
 
@@ -12,7 +13,7 @@ async function findPostTarget(context, reporterId, postId) {
 }
 
 async function findCommentTarget(context, reporterId, commentId) {
-  const comment = await getDocument(context.firestore.doc(`comments/${commentId}`));
+  const comment = await getDocument(getCommentReference(context, commentId));
   const post = comment && (await findReadablePost(context, reporterId, comment.photoId));
   return post && { targetOwnerId: comment.authorId, excerpt: comment.body };
 }
