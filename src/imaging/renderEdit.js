@@ -8,7 +8,7 @@ import { downsampleLayer } from './render/filters.js';
 import { createRenderer } from './render/renderer.js';
 import { filterSteps, groupIntoPasses, resolveSteps, toGuideSteps } from './render/steps.js';
 import { getWorkingEdge } from './render/workingEdge.js';
-import { getImageSize, getLongEdge, scaleToEdge } from './sizes.js';
+import { getImageSize, getLongEdge, limitLongEdge } from './sizes.js';
 import { FilterMode } from './skiaEnums.js';
 
 async function readBrushBitmaps(steps, readBrushBitmap) {
@@ -79,7 +79,7 @@ export async function renderEdit(runtime, sourceImage, options) {
   const sourceSize = getImageSize(sourceImage);
   const steps = resolveSteps(edit);
   const geometry = getGeometry(edit, sourceSize);
-  const size = scaleToEdge(geometry, Math.min(maxEdge, getLongEdge(geometry)));
+  const size = limitLongEdge(geometry, maxEdge);
   const sourceEdge = getLongEdge(sourceSize);
   const workingEdge = getWorkingEdge(sourceSize, (sourceEdge * size.width) / geometry.width);
   const brushBitmaps = await readBrushBitmaps(steps, readBrushBitmap);

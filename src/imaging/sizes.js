@@ -6,9 +6,9 @@ export function getImageSize(image) {
   return { width: image.width(), height: image.height() };
 }
 
-/** Returns `size` scaled, in whole pixels, so that its long edge is `longEdge`. */
-export function scaleToEdge(size, longEdge) {
-  const scale = longEdge / getLongEdge(size);
+/** Returns `size` in whole pixels, scaled down if its long edge exceeds `maxEdge`. */
+export function limitLongEdge(size, maxEdge) {
+  const scale = Math.min(1, maxEdge / getLongEdge(size));
   return {
     width: Math.max(1, Math.round(size.width * scale)),
     height: Math.max(1, Math.round(size.height * scale)),

@@ -3,7 +3,7 @@ import { MAX_PHOTO_EDGE } from '../limits.js';
 import { recordPicture } from '../render/recordPicture.js';
 import { requireResult } from '../runtime.js';
 import { withScope } from '../scope.js';
-import { getImageSize, getLongEdge, scaleToEdge } from '../sizes.js';
+import { getImageSize, limitLongEdge } from '../sizes.js';
 import { BlendMode, FilterMode, ImageFormat, MipmapMode, TileMode } from '../skiaEnums.js';
 import { inspectPhoto } from './inspectPhoto.js';
 
@@ -64,7 +64,7 @@ function createNormalizedImage(Skia, bytes) {
   return withScope((own) => {
     const image = decodePixels({ Skia, own }, bytes);
     const imageSize = getImageSize(image);
-    const size = scaleToEdge(imageSize, Math.min(MAX_PHOTO_EDGE, getLongEdge(imageSize)));
+    const size = limitLongEdge(imageSize, MAX_PHOTO_EDGE);
     const surface = own(
       requireResult(Skia.Surface.Make(size.width, size.height), 'create a surface'),
     );

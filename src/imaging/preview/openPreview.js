@@ -5,7 +5,7 @@ import { recordPicture } from '../render/recordPicture.js';
 import { createRenderer } from '../render/renderer.js';
 import { resolveSteps } from '../render/steps.js';
 import { getWorkingEdge } from '../render/workingEdge.js';
-import { getImageSize, getLongEdge, scaleToEdge } from '../sizes.js';
+import { getImageSize, limitLongEdge } from '../sizes.js';
 import { drawPreview } from './drawPreview.js';
 import { createEffectThumbnails } from './effectThumbnails.js';
 import { createMagnifiers } from './magnifiers.js';
@@ -34,7 +34,7 @@ function recordFrame(session, edit, view) {
 
 function encodeJpeg({ renderer, images, sourceSize }, edit, maxEdge) {
   const geometry = getGeometry(edit, sourceSize);
-  const size = scaleToEdge(geometry, Math.min(maxEdge, getLongEdge(geometry)));
+  const size = limitLongEdge(geometry, maxEdge);
   const workingEdge = getWorkingEdge(sourceSize, toOutputLength(geometry, 1) * size.width);
   return renderer.withContext(workingEdge, (context) => {
     const texture = context.drawImage(size, (canvas) => {

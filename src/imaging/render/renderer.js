@@ -1,6 +1,6 @@
 import { requireResult } from '../runtime.js';
 import { withScope } from '../scope.js';
-import { getImageSize, getLongEdge, scaleToEdge } from '../sizes.js';
+import { getImageSize, getLongEdge, limitLongEdge } from '../sizes.js';
 import { BlendMode, ClipOp, FilterMode, MipmapMode, TileMode } from '../skiaEnums.js';
 import { createSurfacePool } from './surfacePool.js';
 
@@ -85,7 +85,7 @@ function createContext({ runtime, surfacePool, sourceSize }, workingEdge, own) {
 
     /** Like `drawImage`, for an image of the whole source and a canvas in source pixels. */
     drawSourceImage(edge, draw) {
-      const size = scaleToEdge(sourceSize, Math.min(edge, longEdge));
+      const size = limitLongEdge(sourceSize, edge);
       return context.drawImage(size, (canvas) => {
         canvas.scale(size.width / sourceSize.width, size.height / sourceSize.height);
         draw(canvas);
