@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useSelector } from 'react-redux';
+import { useOpenSignIn } from '../hooks/useOpenSignIn.js';
 import { selectUserId } from '../store/sessionSlice.js';
 import { EmptyState } from './EmptyState.js';
 
@@ -18,11 +19,9 @@ const ADVICE = {
 /** Shown for a forbidden item and a missing one alike. `itemType` is 'photo' or 'album'. */
 export function AccessDeniedState({ itemType }) {
   const navigation = useNavigation();
+  const openSignIn = useOpenSignIn();
   const isSignedIn = useSelector(selectUserId) !== null;
-  const signInAction = {
-    label: 'Sign in',
-    onPress: () => navigation.navigate('SignIn', { shouldReturn: true }),
-  };
+  const signInAction = { label: 'Sign in', onPress: openSignIn };
   const feedAction = {
     label: 'Back to feed',
     onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import UserCheck from 'lucide-react-native/icons/user-round-check';
 import UserPlus from 'lucide-react-native/icons/user-round-plus';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useFriendship } from '../../hooks/useFriendship.js';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
+import { useOpenSignIn } from '../../hooks/useOpenSignIn.js';
 import { useApi } from '../../hooks/useServices.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import { radii } from '../../styles/tokens.js';
@@ -36,7 +36,7 @@ function getShortButtonProps(relationship) {
 /** Offers the next step of the viewer's relationship with `user`, which is `{ id, displayName }`. */
 export function FriendButton({ user, size = 'small' }) {
   const { friendships } = useApi();
-  const navigation = useNavigation();
+  const openSignIn = useOpenSignIn();
   const viewerId = useSelector(selectUserId);
   const isShortened = useIsNarrowScreen() && size === 'small';
   const { relationship, isLoading, error } = useFriendship(user.id);
@@ -54,7 +54,7 @@ export function FriendButton({ user, size = 'small' }) {
   }
 
   function changeRelationship() {
-    if (!viewerId) navigation.navigate('SignIn', { shouldReturn: true });
+    if (!viewerId) openSignIn();
     else if (relationship === 'friends') confirmUnfriend();
     else if (relationship === 'outgoing') runAction(friendships.cancelRequest);
     else runAction(friendships.sendRequest);

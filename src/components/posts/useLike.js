@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
+import { useOpenSignIn } from '../../hooks/useOpenSignIn.js';
 import { useOptimisticValue } from '../../hooks/useOptimisticValue.js';
 import { useApi, useServices } from '../../hooks/useServices.js';
 import { selectUserId } from '../../store/sessionSlice.js';
@@ -8,14 +8,14 @@ import { selectUserId } from '../../store/sessionSlice.js';
 export function useLike(post, isLikeStored) {
   const api = useApi();
   const { haptics } = useServices();
-  const navigation = useNavigation();
+  const openSignIn = useOpenSignIn();
   const userId = useSelector(selectUserId);
   const saveLike = (value) => api.likes.setLike(post.id, value);
   const [isLiked, changeLike] = useOptimisticValue(isLikeStored, saveLike, post.id);
 
   function setIsLiked(value) {
     if (!userId) {
-      navigation.navigate('SignIn', { shouldReturn: true });
+      openSignIn();
       return;
     }
     if (value) haptics.playImpact();

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useActionMenu } from '../../hooks/useActionMenu.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useOpenSignIn } from '../../hooks/useOpenSignIn.js';
 import { usePermissionErrorHandler } from '../../hooks/usePermissionErrorHandler.js';
 import { useServices } from '../../hooks/useServices.js';
 import { addPhotosToAlbum } from '../../store/addPhotosToAlbum.js';
@@ -19,6 +20,7 @@ const MAX_PICKED_PHOTO_COUNT = 50;
 export function useAddPhotos(album) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const openSignIn = useOpenSignIn();
   const { photoLibrary } = useServices();
   const userId = useSelector(selectUserId);
   const showActionMenu = useActionMenu();
@@ -37,7 +39,7 @@ export function useAddPhotos(album) {
 
   function openAddMenu() {
     if (!userId) {
-      navigation.navigate('SignIn', { shouldReturn: true });
+      openSignIn();
       return;
     }
     showActionMenu({

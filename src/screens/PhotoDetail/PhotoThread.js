@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -7,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Skeleton } from '../../components/Skeleton.js';
+import { useOpenSignIn } from '../../hooks/useOpenSignIn.js';
 import { selectIsOnline, selectUserId } from '../../store/sessionSlice.js';
 import { useTheme } from '../../styles/theme.js';
 import { radii, spacing } from '../../styles/tokens.js';
@@ -40,7 +40,7 @@ function CommentsStatus({ thread: { comments, isLoading, error, retry, hasMore, 
 export function PhotoThread({ post, album, shouldShowComments = false }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
+  const openSignIn = useOpenSignIn();
   const userId = useSelector(selectUserId);
   const thread = useComments(post.id);
   const openCommentMenu = useCommentMenu(post.ownerId);
@@ -102,10 +102,7 @@ export function PhotoThread({ post, album, shouldShowComments = false }) {
         {userId ? (
           <CommentComposer inputRef={inputRef} onSend={sendComment} />
         ) : (
-          <Button
-            label="Sign in to comment"
-            onPress={() => navigation.navigate('SignIn', { shouldReturn: true })}
-          />
+          <Button label="Sign in to comment" onPress={openSignIn} />
         )}
       </View>
     </KeyboardAvoidingView>

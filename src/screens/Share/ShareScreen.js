@@ -9,6 +9,7 @@ import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { CaptionField } from '../../components/sharing/CaptionField.js';
 import { OptionsForm } from '../../components/sharing/OptionsForm.js';
+import { useOpenSignIn } from '../../hooks/useOpenSignIn.js';
 import { useServices } from '../../hooks/useServices.js';
 import { selectUnsavedAlbum } from '../../store/albumChoices.js';
 import { selectDraft } from '../../store/draftsSlice.js';
@@ -33,6 +34,7 @@ async function addPlaceName(location, gazetteer) {
 export function ShareScreen({ navigation, route }) {
   const { draftId, albumId = null } = route.params;
   const dispatch = useDispatch();
+  const openSignIn = useOpenSignIn();
   const { fileStore, gazetteer, haptics } = useServices();
   const userId = useSelector(selectUserId);
   // A link can open an album over this screen, and editing a photo there deletes an unedited draft.
@@ -57,7 +59,6 @@ export function ShareScreen({ navigation, route }) {
   }
 
   const photoUri = draft && fileStore.getUri(draft.thumbnailPath ?? draft.sourcePath);
-  const openSignIn = () => navigation.navigate('SignIn', { shouldReturn: true });
 
   return (
     <Screen>

@@ -3,6 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useSelector } from 'react-redux';
 import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { Button } from '../../components/Button.js';
+import { useOpenSignIn } from '../../hooks/useOpenSignIn.js';
 import { useApi } from '../../hooks/useServices.js';
 import { useVerificationRequest } from '../../hooks/useVerificationRequest.js';
 import { selectAccount } from '../../store/sessionSlice.js';
@@ -17,6 +18,7 @@ const ERROR_MESSAGES = {
 };
 
 export function VerifyEmailScreen({ navigation, route }) {
+  const openSignIn = useOpenSignIn();
   const api = useApi();
   const account = useSelector(selectAccount);
   const [requestVerification, isRequesting] = useVerificationRequest();
@@ -32,10 +34,7 @@ export function VerifyEmailScreen({ navigation, route }) {
         title="Confirm your address"
         message="Sign in first, so we know the account is yours."
       >
-        <Button
-          label="Sign in"
-          onPress={() => navigation.navigate('SignIn', { shouldReturn: true })}
-        />
+        <Button label="Sign in" onPress={openSignIn} />
       </SignInLayout>
     );
   }
