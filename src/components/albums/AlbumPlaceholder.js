@@ -1,26 +1,22 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { selectIsOnline } from '../../store/sessionSlice.js';
 import { radii, spacing } from '../../styles/tokens.js';
-import { AccessDeniedState } from '../AccessDeniedState.js';
-import { ErrorState } from '../ErrorState.js';
+import { ItemPlaceholder } from '../ItemPlaceholder.js';
 import { Skeleton } from '../Skeleton.js';
 
 /** What a screen shows while `useAlbum` has no album; the props are that hook's result. */
-export function AlbumPlaceholder({ isUnavailable, error, retry }) {
-  const isOnline = useSelector(selectIsOnline);
-  if (isUnavailable) return <AccessDeniedState itemType="album" />;
-  if (error || !isOnline) return <ErrorState error={error} onRetry={retry} />;
+export function AlbumPlaceholder(status) {
   return (
-    <View accessible role="progressbar" aria-label="Loading the album" style={styles.skeletons}>
-      <Skeleton style={styles.title} />
-      <Skeleton style={styles.description} />
-      <Skeleton style={styles.button} />
-      <View style={styles.photos}>
-        <Skeleton style={styles.photo} />
-        <Skeleton style={styles.photo} />
+    <ItemPlaceholder itemType="album" {...status}>
+      <View accessible role="progressbar" aria-label="Loading the album" style={styles.skeletons}>
+        <Skeleton style={styles.title} />
+        <Skeleton style={styles.description} />
+        <Skeleton style={styles.button} />
+        <View style={styles.photos}>
+          <Skeleton style={styles.photo} />
+          <Skeleton style={styles.photo} />
+        </View>
       </View>
-    </View>
+    </ItemPlaceholder>
   );
 }
 
