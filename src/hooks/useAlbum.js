@@ -8,7 +8,7 @@ import { useApi } from './useServices.js';
 import { useSubscription } from './useSubscription.js';
 
 /**
- * Returns the live `album`, or the device's copy until the server answers, with `isLoading`,
+ * Returns the live `album`, or the device's copy until the server responds, with `isLoading`,
  * `error` and `retry`. `isUnavailable` is true for an album that is deleted, forbidden, or owned by
  * a blocked user. A null `albumId` loads nothing.
  */

@@ -12,7 +12,7 @@ const CONFIRMATION = {
   isDestructive: true,
 };
 
-/** Returns `[leaveAlbum, isLeaving]`. Leaving asks first, then returns to the Albums tab. */
+/** Returns `[leaveAlbum, isLeaving]`. Leaving shows a confirmation, then opens the Albums tab. */
 export function useLeaveAlbum(albumId) {
   const api = useApi();
   const navigation = useNavigation();

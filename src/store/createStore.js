@@ -30,7 +30,7 @@ export function createStore({ services, api }) {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: { services, api, uploadQueue } },
-        // Both checks walk the whole state on every action, which makes the editor stutter.
+        // Both checks traverse the whole state on every action, which drops frames in the editor.
         immutableCheck: false,
         serializableCheck: false,
       }),

@@ -3,7 +3,7 @@ import { CodedError, ErrorCode } from '../../functions/shared/errorCodes.js';
 const STALL_TIMEOUT_MS = 120_000;
 
 function parseErrorCode({ status, body }) {
-  // A proxy in front of the media function answers without a JSON body.
+  // A proxy in front of the media function responds without a JSON body.
   const defaultCode = status === 413 ? ErrorCode.UPLOAD_TOO_LARGE : ErrorCode.INVALID_ARGUMENT;
   try {
     return JSON.parse(body).errorCode ?? defaultCode;

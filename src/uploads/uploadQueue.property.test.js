@@ -9,7 +9,7 @@ setUpFakeTimers();
 
 const pickItem = (items, index) => items[index % items.length];
 
-// `photos` records what the user was told. A crash leaves a call unresolved, so no step awaits one.
+// `photos` records each call's result. A crash leaves a call unresolved, so no step awaits one.
 const STEPS = {
   enqueue(device, photos) {
     if (!device.getUserId()) return;

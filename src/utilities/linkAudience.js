@@ -5,7 +5,7 @@ const LINK_AUDIENCES = {
   private: 'The link opens only for you.',
 };
 
-/** Says who can open a link to `item`, a post or an album, because a link grants no access. */
+/** Describes who can open a link to `item`, a post or an album, because a link grants no access. */
 export function describeLinkAudience(item, userId) {
   if (item.visibility !== 'friends') return LINK_AUDIENCES[item.visibility];
   const friends = item.ownerId === userId ? 'your friends' : 'the owner’s friends';

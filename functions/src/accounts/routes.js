@@ -9,7 +9,7 @@ import {
 import { sendPage } from '../links/renderPage.js';
 import { getStoreLinks } from '../links/storeLinks.js';
 
-/** The page only hands the code to the app, so a mail scanner that fetches it redeems nothing. */
+/** The page only passes the code to the app, so a mail scanner that fetches it redeems nothing. */
 function createLandingHandler(context, title, getPath) {
   return (request, response) => {
     const { code } = request.query;

@@ -24,7 +24,7 @@ const VISIBILITY_OPTIONS = POST_VISIBILITIES.map((value) => ({
   value,
   label: VISIBILITY_LABELS[value],
 }));
-// A user can read all of their own albums, so an unreadable one belongs to someone else.
+// A user can read all of their own albums, so an unreadable one belongs to another user.
 const UNREADABLE_ALBUM = { ownerId: null };
 const REMOVAL_CONFIRMATION = {
   title: 'Take it out of the album?',

@@ -42,8 +42,8 @@ export function joinPaths(points, createPath) {
   return points.map(createPath).join('');
 }
 
-/** Assigns `colors` to `paths` in rotation, and merges the paths of each color into one shape. */
-export function fillInRotation(paths, colors) {
+/** Assigns `colors` to `paths` cyclically, and merges the paths of each color into one shape. */
+export function createAlternatingFills(paths, colors) {
   return colors.map((fill, colorIndex) => ({
     d: paths.filter((_, index) => index % colors.length === colorIndex).join(''),
     fill,

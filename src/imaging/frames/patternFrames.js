@@ -7,9 +7,9 @@ import {
 } from '../shapes/pathData.js';
 import { shadeColor } from '../shapes/shapeColors.js';
 import {
+  createAlternatingFills,
   createBorder,
   createOutline,
-  fillInRotation,
   getEdgePoints,
   joinPaths,
   moveInward,
@@ -28,7 +28,7 @@ export function createHeartsFrame(rect, color) {
     }),
   );
   const backgroundColor = shadeColor(color, 0.86);
-  const heartShapes = fillInRotation(hearts, [color, shadeColor(color, 0.42)]);
+  const heartShapes = createAlternatingFills(hearts, [color, shadeColor(color, 0.42)]);
   return [
     createBorder(rect, createRectPath(insetRect(rect, 5.6), 3), backgroundColor),
     { d: hearts.join(''), stroke: backgroundColor, strokeWidth: 1.4, strokeLinejoin: 'round' },
@@ -57,8 +57,8 @@ export function createBlossomFrame(rect, color) {
   };
   return [
     createOutline(rect, { inset, cornerRadius: 3, stroke: LEAF_COLORS[2], strokeWidth: 0.6 }),
-    ...fillInRotation(leaves, LEAF_COLORS),
-    ...fillInRotation(createPetalPaths(1), [color, shadeColor(color, 0.4)]),
+    ...createAlternatingFills(leaves, LEAF_COLORS),
+    ...createAlternatingFills(createPetalPaths(1), [color, shadeColor(color, 0.4)]),
     { d: createPetalPaths(0.52).join(''), fill: shadeColor(color, 0.75) },
     {
       d: joinPaths(flowers, (flower) => createEllipsePath(flower, flower.scale * 0.2)),
@@ -81,7 +81,7 @@ export function createStarsFrame(rect, color) {
       0.18 + 0.4 * getPseudoRandom(-index),
     ),
   );
-  return fillInRotation(
+  return createAlternatingFills(
     [...stars, ...dots],
     [shadeColor(color, 0.75), color, shadeColor(color, 0.25)],
   );

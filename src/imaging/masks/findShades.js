@@ -7,7 +7,7 @@ export const SHADE_ANALYSIS_EDGE = 192;
 const MAX_SHADE_COUNT = 7;
 const MAX_BIN_COUNT = 300;
 const BIN_SIZE = 4;
-// A shade must add this fraction of the region, so that stray pixels do not get one.
+// A shade must add this fraction of the region, so that outlier pixels do not get one.
 const MIN_COVERAGE_GAIN = 0.001;
 // A bin counts as matched within this fraction of the distance, so that all of its pixels match.
 const MATCH_MARGIN = 0.85;

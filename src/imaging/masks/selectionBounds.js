@@ -1,4 +1,4 @@
-// A color mask also matches stray pixels; this fraction is ignored on each side.
+// A color mask also matches outlier pixels; this fraction is ignored on each side.
 const OUTLIER_FRACTION = 0.005;
 
 function findRange(counts, outlierCount) {

@@ -3,7 +3,7 @@ import { requestConfirmation } from '../../components/ConfirmDialog.js';
 
 const WIDER_AUDIENCES = { public: 'everyone', friends: 'all your friends' };
 
-/** Resolves to whether to proceed. It asks when new people gain access, or members lose it. */
+/** Resolves to whether to proceed. It prompts when more users gain access, or members lose it. */
 export async function confirmVisibilityChange(album, visibility) {
   const isWider =
     ALBUM_VISIBILITIES.indexOf(visibility) < ALBUM_VISIBILITIES.indexOf(album.visibility);

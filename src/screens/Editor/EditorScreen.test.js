@@ -124,7 +124,7 @@ describe('on a 320×568 screen', () => {
   beforeAll(() => Dimensions.set({ window: { ...regularWindow, width: 320, height: 568 } }));
   afterAll(() => Dimensions.set({ window: regularWindow }));
 
-  it('has the buttons of the omitted button row', async () => {
+  it('still shows the steps, compare, remove and keep buttons', async () => {
     await renderEditor();
     await pressControlAndFlush('Negative');
     for (const name of ['1 step', /^Hold to compare/, 'Remove this step', /^Keep and add/]) {

@@ -54,7 +54,7 @@ function reopenMap(navigation) {
   act(() => navigation.goBack());
 }
 
-it('searches around the position only after the user asks for it', async () => {
+it('searches around the position only after the user requests it', async () => {
   const { searchNearby } = renderMap({ permission: 'undetermined' });
   const locateButton = await screen.findByText('Use my location');
   expect(searchNearby).not.toHaveBeenCalled();
@@ -64,7 +64,7 @@ it('searches around the position only after the user asks for it', async () => {
   await waitFor(() => expect(searchNearby).toHaveBeenCalledWith(POSITION, 5));
 });
 
-it('asks for a typed place when location services are off', async () => {
+it('prompts for a typed place when location services are off', async () => {
   renderMap({ permission: 'servicesOff' });
 
   expect(await screen.findByText(/Turn on location services, or type a place/)).toBeOnTheScreen();
@@ -116,7 +116,7 @@ it('searches the panned area on request', async () => {
   expect(searchNearby).toHaveBeenLastCalledWith({ lat: expect.closeTo(51, 1), lng: 11 }, 5);
 });
 
-it('says when it shows only some of the photos', async () => {
+it('shows a notice when the result is truncated', async () => {
   renderMap({ posts: [createPost('a')], isTruncated: true });
 
   expect(await screen.findByText(/only some of the photos/)).toBeOnTheScreen();

@@ -43,7 +43,7 @@ it('keeps the text of a comment that fails to send', async () => {
   expect(getCommentField()).toHaveDisplayValue('Lovely');
 });
 
-it('asks before closing while a comment is being sent', async () => {
+it('asks for confirmation before closing while a comment is being sent', async () => {
   const { api } = await renderPhotoDetail();
   api.comments.createComment.mockReturnValue(new Promise(() => {}));
   fireEvent.changeText(getCommentField(), 'Lovely');

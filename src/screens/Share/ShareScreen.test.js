@@ -117,7 +117,7 @@ it('closes before the upload has finished', async () => {
   expect(await screen.findByText('Uploading · 50%')).toBeOnTheScreen();
 });
 
-it('asks before using mobile data when Wi-Fi-only is on', async () => {
+it('asks for confirmation before using mobile data when Wi-Fi-only is on', async () => {
   const { services, store } = await renderShare();
   await store.dispatch(saveIsWifiOnly(true));
   services.networkMonitor.setState({ isWifi: false });

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { useServices } from '../../hooks/useServices.js';
 import { exportDraft } from '../../store/exportDraft.js';
 
-// Longer than the screen's opening transition, which the export would make stutter.
+// Longer than the screen's opening transition, in which the export would drop frames.
 const START_DELAY_MS = 500;
 
 // An early failure is not reported: the next `getExport` call exports again and throws.

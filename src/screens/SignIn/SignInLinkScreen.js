@@ -13,7 +13,7 @@ export function SignInLinkScreen({ navigation, route }) {
   const api = useApi();
   const account = useSelector(selectAccount);
   const { finishSignIn } = useSignInFlow();
-  // A link that someone else sent must not silently move a signed-in user to the sender's account.
+  // A link that another user sent must not silently move a signed-in user to the sender's account.
   const [isUnsolicited] = useState(
     () =>
       account !== null && !navigation.getState().routes.some(({ name }) => name === 'CheckInbox'),

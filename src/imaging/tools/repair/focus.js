@@ -37,7 +37,7 @@ half4 main(float2 position) {
   return half4(saturate(sum), 1);
 }`;
 
-// The zoomed view asks for the same kernels on every strength tick.
+// The zoomed view requests the same kernels on every strength tick.
 let latestSolution = null;
 
 function getKernels(blurSigma) {

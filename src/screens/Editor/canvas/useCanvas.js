@@ -12,12 +12,12 @@ export function useCanvas(renderer, liveZoom) {
   const placement = useSharedValue({ centerX: 0, centerY: 0, width: 1 });
 
   const canvas = useMemo(() => {
-    function placePicture({ x, y, width, height }, previousFitRect) {
+    function updatePlacement({ x, y, width, height }, previousFitRect) {
       const nextPlacement = { centerX: x + width / 2, centerY: y + height / 2, width };
       pictureSize.set({ width, height });
       placement.set(previousFitRect ? withTiming(nextPlacement, REFIT_TRANSITION) : nextPlacement);
     }
-    return createCanvasController({ renderer, requestPicture, onFitRectChange: placePicture });
+    return createCanvasController({ renderer, requestPicture, onFitRectChange: updatePlacement });
   }, [renderer, requestPicture, pictureSize, placement]);
 
   const transform = useDerivedValue(() => {
