@@ -1,11 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
 import Send from 'lucide-react-native/icons/send';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { canRedo, canUndo } from '../../store/editSession.js';
 import { ActionButton } from './controls/ActionButton.js';
 import { CompareButton } from './controls/CompareButton.js';
 import { useEditor } from './editorContext.js';
-import { useIsShortScreen } from './useIsShortScreen.js';
 import { StepsButton } from './steps/StepsButton.js';
 import { TopBar } from './TopBar.js';
 

@@ -3,12 +3,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText.js';
 import { TAB_LIST_PROPS } from '../../components/tabListProps.js';
 import { Touchable } from '../../components/Touchable.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { darkColors } from '../../styles/palette.js';
 import { fontFamilies, spacing } from '../../styles/tokens.js';
 import { OptionStrip } from './controls/OptionStrip.js';
 import { useEditor } from './editorContext.js';
 import { RAILS } from './rails.js';
-import { useIsShortScreen } from './useIsShortScreen.js';
 
 const MIN_TAB_WIDTH = 56;
 

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { useEditor } from '../editorContext.js';
-import { useIsShortScreen } from '../useIsShortScreen.js';
 import { ActionButton } from './ActionButton.js';
 import { RemoveStepButton } from './RemoveStepButton.js';
 

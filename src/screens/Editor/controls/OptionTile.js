@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Touchable } from '../../../components/Touchable.js';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen.js';
 import { darkColors } from '../../../styles/palette.js';
 import { fontFamilies, radii, spacing } from '../../../styles/tokens.js';
-import { useIsShortScreen } from '../useIsShortScreen.js';
 
 export const TILE_SIZE = 56;
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useIsShortScreen } from '../useIsShortScreen.js';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen.js';
 import { StepsButton } from '../steps/StepsButton.js';
 import { ApplyToRow } from './ApplyToRow.js';
 import { ButtonGroup } from './ButtonGroup.js';

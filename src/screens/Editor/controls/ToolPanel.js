@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen.js';
 import { darkColors } from '../../../styles/palette.js';
 import { radii, spacing } from '../../../styles/tokens.js';
-import { useIsShortScreen } from '../useIsShortScreen.js';
 
 const FADE_IN = FadeIn.duration(180);
 

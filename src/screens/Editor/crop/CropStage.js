@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
 
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen.js';
 import { getCropGeometry } from '../../../imaging/geometry/cropGeometry.js';
 import { MIN_PHOTO_EDGE } from '../../../imaging/limits.js';
 import { getLongEdge } from '../../../imaging/sizes.js';
 import { spacing, TOUCH_TARGET_SIZE } from '../../../styles/tokens.js';
 import { Stage } from '../canvas/Stage.js';
 import { useEditor, useViewport } from '../editorContext.js';
-import { useIsShortScreen } from '../useIsShortScreen.js';
 import { CropOverlay } from './CropOverlay.js';
 import { getAspectRatio, getStageRect, setStageRect } from './cropParams.js';
 import { dragCropRect, findCropHandle } from './cropRect.js';

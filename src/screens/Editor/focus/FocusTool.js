@@ -2,6 +2,7 @@ import Focus from 'lucide-react-native/icons/focus';
 import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen.js';
 import { clamp } from '../../../imaging/sizes.js';
 import { withParams } from '../../../store/editSession.js';
 import { spacing } from '../../../styles/tokens.js';
@@ -15,7 +16,6 @@ import { ParamSlider } from '../controls/ParamSlider.js';
 import { RemoveStepButton } from '../controls/RemoveStepButton.js';
 import { ToolControls } from '../controls/ToolControls.js';
 import { useEditor, useViewport } from '../editorContext.js';
-import { useIsShortScreen } from '../useIsShortScreen.js';
 import { DetailView } from './DetailView.js';
 
 const MARKER_RADIUS = 16;

@@ -1,11 +1,11 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip } from '../../../components/Chip.js';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen.js';
 import { spacing } from '../../../styles/tokens.js';
 import { ActionButton } from '../controls/ActionButton.js';
 import { PanelRow } from '../controls/PanelRow.js';
 import { PanelSegments } from '../controls/PanelSegments.js';
 import { ToolPanel } from '../controls/ToolPanel.js';
-import { useIsShortScreen } from '../useIsShortScreen.js';
 import { ChipRow } from './ChipRow.js';
 
 const MODES = [

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen.js';
 import { getDefaultParams } from '../../../imaging/tools/registry.js';
 import { withParams } from '../../../store/editSession.js';
 import { ActionButton } from '../controls/ActionButton.js';
@@ -8,7 +9,6 @@ import { ColorStrip } from '../controls/ColorStrip.js';
 import { StripRow } from '../controls/StripRow.js';
 import { ToolControls } from '../controls/ToolControls.js';
 import { useEditor, useViewport } from '../editorContext.js';
-import { useIsShortScreen } from '../useIsShortScreen.js';
 import { StickerPicker } from '../stickers/StickerPicker.js';
 import { BubbleStylePicker } from '../text/BubbleStylePicker.js';
 import { TextComposer } from '../text/TextComposer.js';

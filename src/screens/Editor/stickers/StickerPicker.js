@@ -4,6 +4,7 @@ import { SvgXml } from 'react-native-svg';
 
 import { Chip } from '../../../components/Chip.js';
 import { Touchable } from '../../../components/Touchable.js';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { STICKER_CATEGORIES } from '../../../imaging/stickers/stickerCatalog.js';
 import { getStickerArtwork } from '../../../imaging/stickers/stickerSheet.js';
@@ -11,7 +12,6 @@ import { darkColors } from '../../../styles/palette.js';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '../../../styles/tokens.js';
 import { OptionStrip } from '../controls/OptionStrip.js';
 import { TILE_SIZE } from '../controls/OptionTile.js';
-import { useIsShortScreen } from '../useIsShortScreen.js';
 
 const StickerArtwork = memo(function StickerArtwork({ stickerId }) {
   const { stickerSheet } = useServices().imagingRuntime.getAssets();
