@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { before, describe, it } from 'node:test';
 import { expect } from 'expect';
-import {
-  createFriendship,
-  createTestComment,
-  createTestPost,
-  createTestUsers,
-} from '../support/factories.js';
+import { createTestComment, createTestFriends, createTestPost } from '../support/factories.js';
 import { setUpBackend } from '../support/functionsHarness.js';
 import { expectErrorCode, findStoredReferences } from '../support/observations.js';
 
@@ -16,8 +11,7 @@ const readPost = (postId) => backend.readDocument(`posts/${postId}`);
 describe('likes and comments', () => {
   let owner, friend;
   before(async () => {
-    [owner, friend] = await createTestUsers(backend, 2);
-    await createFriendship(owner, friend);
+    [owner, friend] = await createTestFriends(backend);
   });
 
   describe('posts.setLike', () => {

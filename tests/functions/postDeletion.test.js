@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { before, describe, it } from 'node:test';
 import { expect } from 'expect';
 import {
-  createFriendship,
   createJpeg,
   createTestAlbum,
   createTestComment,
+  createTestFriends,
   createTestPost,
-  createTestUsers,
   uploadTestPhoto,
 } from '../support/factories.js';
 import { setUpBackend } from '../support/functionsHarness.js';
@@ -18,8 +17,7 @@ const backend = setUpBackend();
 describe('post deletion', () => {
   let owner, friend;
   before(async () => {
-    [owner, friend] = await createTestUsers(backend, 2);
-    await createFriendship(owner, friend);
+    [owner, friend] = await createTestFriends(backend);
   });
 
   describe('posts.delete', () => {

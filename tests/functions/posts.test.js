@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { before, describe, it } from 'node:test';
 import { expect } from 'expect';
 import {
-  createFriendship,
   createTestAlbum,
+  createTestFriends,
   createTestPost,
-  createTestUsers,
   uploadTestPhoto,
 } from '../support/factories.js';
 import { setUpBackend } from '../support/functionsHarness.js';
@@ -20,8 +19,7 @@ const readPost = (postId) => backend.readDocument(`posts/${postId}`);
 describe('posts', () => {
   let owner, friend;
   before(async () => {
-    [owner, friend] = await createTestUsers(backend, 2);
-    await createFriendship(owner, friend);
+    [owner, friend] = await createTestFriends(backend);
   });
 
   describe('posts.create', () => {
