@@ -47,6 +47,11 @@ export function createJobScheduler({ jobStore, fileStore, mediaStore, postsApi }
     cancelRetryDelay(id);
   }
 
+  function pauseJob(job) {
+    interruptJob(job.id);
+    updateJob(job, { state: WAITING_NETWORK, progress: 0 });
+  }
+
   async function runRequest(job, { sendRequest, onSuccess, onFailure }) {
     const controller = new AbortController();
     abortControllers.set(job.id, controller);
@@ -95,8 +100,7 @@ export function createJobScheduler({ jobStore, fileStore, mediaStore, postsApi }
   function scheduleJobs() {
     for (const job of jobStore.getJobs()) {
       if ([QUEUED, UPLOADING].includes(job.state) && !canUpload(job)) {
-        interruptJob(job.id);
-        updateJob(job, { state: WAITING_NETWORK, progress: 0 });
+        pauseJob(job);
       } else if (job.state === WAITING_NETWORK && canUpload(job) && isIdle(job)) {
         updateJob(job, { state: QUEUED });
       } else if (job.state === CANCELLED) {
@@ -115,7 +119,10 @@ export function createJobScheduler({ jobStore, fileStore, mediaStore, postsApi }
     /** A change of user, connection or preference cancels every retry delay. */
     setConditions(changes) {
       if (Object.entries(changes).every(([name, value]) => conditions[name] === value)) return;
+      const wasWifiOnly = conditions.isWifiOnly;
       conditions = { ...conditions, ...changes };
+      // A transfer gets `isWifiOnly` when it starts, so the running ones must start again.
+      if (conditions.isWifiOnly && !wasWifiOnly) getJobsInState(UPLOADING).forEach(pauseJob);
       [...retryTimers.keys()].forEach(cancelRetryDelay);
       scheduleJobs();
     },

@@ -202,6 +202,14 @@ describe('network', () => {
     expect(upload.mock.lastCall.at(-1)).toEqual({ isWifiOnly });
   });
 
+  it('restarts a running upload when Wi-Fi-only is turned on', async () => {
+    const upload = await spyOnUpload();
+    await enqueuePhotos('a');
+    await device.setConditions({ isWifiOnly: true });
+
+    expect(upload.mock.calls.map((call) => call.at(-1).isWifiOnly)).toEqual([false, true]);
+  });
+
   it('passes isWifiOnly false for a job that may use cellular data', async () => {
     const upload = await spyOnUpload();
     await device.setConditions({ isWifi: false, isWifiOnly: true });
