@@ -4,17 +4,19 @@ import { useMemo, useState } from 'react';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { usePlaces } from '../../hooks/usePlaces.js';
+import { getMapControlStyle } from '../../styles/mapStyles.js';
 import { useTheme } from '../../styles/theme.js';
-import { radii, shadows, spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens.js';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens.js';
 import { searchPlaces } from '../../utilities/gazetteer.js';
 import { IconButton } from '../IconButton.js';
 import { Row } from '../Row.js';
 import { RowGroup } from '../RowGroup.js';
 import { SearchField } from '../SearchField.js';
 
-/** A search field that floats over a map. `children` show below it while nothing is typed. */
-export function PlaceSearch({ ref, isLocating, onLocate, onSelect, children }) {
-  const { colors, isDark } = useTheme();
+/** A search field over a map. While it is empty, `trailing` shows inside it and `children` below. */
+export function PlaceSearch({ ref, isLocating, onLocate, onSelect, trailing, children }) {
+  const theme = useTheme();
+  const { colors } = theme;
   const [text, setText] = useState('');
   const [hasBeenFocused, setHasBeenFocused] = useState(false);
   const hasText = text.trim() !== '';
@@ -52,12 +54,18 @@ export function PlaceSearch({ ref, isLocating, onLocate, onSelect, children }) {
       <SearchField
         ref={ref}
         label="Search a place"
+        placeholder={trailing ? 'Search' : undefined}
         value={text}
         onChangeText={setText}
         onFocus={() => setHasBeenFocused(true)}
         onSubmitEditing={() => suggestions?.[0] && selectPlace(suggestions[0])}
-        trailing={locateButton}
-        fieldStyle={[styles.field, { backgroundColor: isDark ? colors.fill : colors.surface }]}
+        trailing={
+          <>
+            {trailing}
+            {locateButton}
+          </>
+        }
+        fieldStyle={[styles.field, { backgroundColor: colors.surface }, getMapControlStyle(theme)]}
       />
       {!hasText && children}
       {hasText && suggestions && (
@@ -96,6 +104,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xxl,
   },
   passThrough: { pointerEvents: 'box-none' },
-  field: { borderRadius: radii.pill, ...shadows.floating },
+  field: { borderRadius: radii.pill },
   spinner: { width: TOUCH_TARGET_SIZE },
 });

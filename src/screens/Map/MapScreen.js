@@ -7,6 +7,7 @@ import { Skeleton } from '../../components/Skeleton.js';
 import { TabAppBar } from '../../components/TabAppBar.js';
 import { LocationPrompt } from './LocationPrompt.js';
 import { NearbyMap } from './NearbyMap.js';
+import { LoadingPanel } from './NearbyPanel.js';
 import { useSearchOrigin } from './useSearchOrigin.js';
 
 export function MapScreen({ route }) {
@@ -33,7 +34,10 @@ export function MapScreen({ route }) {
       ) : (
         <View style={styles.prompt}>
           {isLocating ? (
-            <Skeleton style={styles.skeleton} />
+            <View style={styles.loading}>
+              <Skeleton style={styles.skeleton} />
+              <LoadingPanel title="Finding your location…" />
+            </View>
           ) : (
             <LocationPrompt
               error={locationError}
@@ -50,5 +54,6 @@ export function MapScreen({ route }) {
 
 const styles = StyleSheet.create({
   prompt: { flex: 1, paddingTop: 56 },
-  skeleton: { position: 'absolute', inset: 0, borderRadius: 0 },
+  loading: { position: 'absolute', inset: 0 },
+  skeleton: { flex: 1, borderRadius: 0 },
 });

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { chooseMenuAction } from '../../../tests/support/actionMenu.js';
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
 import { createMapApi } from '../../api/map.js';
 import { observeActions } from '../../api/observeActions.js';
@@ -97,6 +99,22 @@ it('searches again with a new radius', async () => {
   expect(searchNearby).toHaveBeenLastCalledWith(POSITION, 25);
 });
 
+describe('on a 320×568 screen', () => {
+  const regularWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...regularWindow, width: 320, height: 568 } }));
+  afterAll(() => Dimensions.set({ window: regularWindow }));
+
+  it('searches again with a radius from the menu in the search field', async () => {
+    const { searchNearby } = renderMap();
+    fireEvent.press(await screen.findByRole('button', { name: '5 km' }));
+
+    await chooseMenuAction('1 km');
+
+    await screen.findByText('No photos within 1 km');
+    expect(searchNearby).toHaveBeenLastCalledWith(POSITION, 1);
+  });
+});
+
 it('does not offer "Search this area" before a pan', async () => {
   renderMap();
 
@@ -114,6 +132,17 @@ it('searches the panned area on request', async () => {
 
   await screen.findByText('No photos within 5 km');
   expect(searchNearby).toHaveBeenLastCalledWith({ lat: expect.closeTo(51, 1), lng: 11 }, 5);
+});
+
+it('searches within 100 m of the center of a map that is zoomed in', async () => {
+  const { searchNearby } = renderMap();
+  const center = { lat: 51, lng: 11 };
+  fireEvent(await screen.findByTestId('map'), 'viewportChange', { center, zoom: 18 });
+
+  fireEvent.press(screen.getByText('Search this area'));
+
+  await screen.findByText('No photos within 5 km');
+  expect(searchNearby).toHaveBeenLastCalledWith({ lat: expect.closeTo(51, 3), lng: 11 }, 5);
 });
 
 it('shows a notice when the result is truncated', async () => {

@@ -1,37 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { MAP_RADII_KM } from '../../../functions/shared/enums.js';
 import { Button } from '../../components/Button.js';
 import { PlaceSearch } from '../../components/location/PlaceSearch.js';
 import { TileMap } from '../../components/location/TileMap.js';
-import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { shadows } from '../../styles/tokens.js';
 import { getDistanceKm } from '../../utilities/mapGeometry.js';
-import { getSearchCamera } from './getSearchCamera.js';
 import { NearbyPanel } from './NearbyPanel.js';
+import { RadiusChip, RadiusSegments } from './RadiusControls.js';
 import { useNearbyPosts } from './useNearbyPosts.js';
 import { usePins } from './usePins.js';
+import { useSearchCamera } from './useSearchCamera.js';
 
-const RADIUS_OPTIONS = MAP_RADII_KM.map((value) => ({ value, label: `${value} km` }));
 const DEFAULT_RADIUS_KM = 5;
 // "Search this area" shows after a pan of this fraction of the radius.
 const MIN_PAN_FRACTION = 0.2;
-// Keeps a zoom that the map rounds down inside the requested integer level.
+// Keeps a zoom that the map rounds down inside the requested level.
 const ZOOM_MARGIN = 0.2;
 
 export function NearbyMap({ origin, userPosition, searchProps, onOriginChange }) {
   const navigation = useNavigation();
-  const { width, height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
   const search = useNearbyPosts(origin, radiusKm);
 
-  const searchCamera = useMemo(
-    () => getSearchCamera(origin, radiusKm, { width, height }),
-    [origin, radiusKm, width, height],
-  );
+  const searchCamera = useSearchCamera(origin, radiusKm);
   // Each new search resets the camera, the viewport and the opened group.
   const initialView = {
     searchCamera,
@@ -44,12 +40,14 @@ export function NearbyMap({ origin, userPosition, searchProps, onOriginChange })
   const updateView = (changes) => setLastView({ ...view, ...changes });
 
   const { center, zoom } = view.viewport;
-  const pins = usePins(search.posts, Math.floor(zoom));
+  const pins = usePins(search.posts, zoom);
   const panDistanceKm = getDistanceKm(center, searchCamera.center);
 
   function searchVisibleArea() {
-    // The circle sits below the camera's center, and keeps that offset.
-    onOriginChange({ lat: center.lat + origin.lat - searchCamera.center.lat, lng: center.lng });
+    // The circle sits below the camera's center, by less distance once the map is zoomed in.
+    const magnification = Math.max(1, 2 ** (zoom - searchCamera.zoom));
+    const latOffset = (searchCamera.center.lat - origin.lat) / magnification;
+    onOriginChange({ lat: center.lat - latOffset, lng: center.lng });
   }
 
   function openPost(post) {
@@ -73,14 +71,11 @@ export function NearbyMap({ origin, userPosition, searchProps, onOriginChange })
         onMarkerPress={openPin}
         onViewportChange={(viewport) => updateView({ viewport })}
       >
-        <PlaceSearch {...searchProps}>
-          <SegmentedControl
-            label="Distance"
-            options={RADIUS_OPTIONS}
-            value={radiusKm}
-            onChange={setRadiusKm}
-            style={styles.radius}
-          />
+        <PlaceSearch
+          {...searchProps}
+          trailing={isShortScreen && <RadiusChip value={radiusKm} onChange={setRadiusKm} />}
+        >
+          {!isShortScreen && <RadiusSegments value={radiusKm} onChange={setRadiusKm} />}
           {panDistanceKm > radiusKm * MIN_PAN_FRACTION && (
             <Animated.View entering={FadeInUp} style={styles.searchAgain}>
               <Button
@@ -108,6 +103,5 @@ export function NearbyMap({ origin, userPosition, searchProps, onOriginChange })
 }
 
 const styles = StyleSheet.create({
-  radius: { alignSelf: 'center', width: 228, ...shadows.floating },
   searchAgain: { alignSelf: 'center' },
 });

@@ -39,10 +39,10 @@ function MessagePanel({ title, message, action }) {
   );
 }
 
-function LoadingPanel() {
+export function LoadingPanel({ title }) {
   return (
     <MapPanel>
-      <SectionTitle>Looking for photos…</SectionTitle>
+      <SectionTitle>{title}</SectionTitle>
       <View style={styles.row}>
         {Array.from({ length: SKELETON_COUNT }, (_, index) => (
           <Skeleton key={index} style={styles.thumbnail} />
@@ -99,7 +99,7 @@ export function NearbyPanel({
       />
     );
   }
-  if (!hasResult) return <LoadingPanel />;
+  if (!hasResult) return <LoadingPanel title="Looking for photos…" />;
 
   const area = placeName ? `within ${radiusKm} km of ${placeName}` : `within ${radiusKm} km`;
   if (posts.length === 0 && !isTruncated) {

@@ -1,7 +1,8 @@
 import Supercluster from 'supercluster';
 import { MAX_TILE_ZOOM } from '../../../functions/shared/limits.js';
+import { TILE_POINTS } from '../../../functions/shared/mapTiles.js';
 
-const CLUSTER_OPTIONS = { extent: 256, radius: 52, maxZoom: MAX_TILE_ZOOM };
+const CLUSTER_OPTIONS = { radius: 52, maxZoom: MAX_TILE_ZOOM };
 const GLOBAL_BOUNDS = [-180, -90, 180, 90];
 
 /**
@@ -9,7 +10,10 @@ const GLOBAL_BOUNDS = [-180, -90, 180, 90];
  * each pin; `splitZoom` is the zoom that separates its posts, or null if none does.
  */
 export function clusterPosts(posts, zoom) {
-  const index = new Supercluster(CLUSTER_OPTIONS).load(
+  // Supercluster has only integer levels. Between two of them, a tile is drawn larger.
+  const zoomFraction = zoom % 1;
+  const extent = TILE_POINTS * 2 ** zoomFraction;
+  const index = new Supercluster({ ...CLUSTER_OPTIONS, extent }).load(
     posts.map((post) => ({
       type: 'Feature',
       geometry: { type: 'Point', coordinates: [post.lng, post.lat] },
@@ -21,7 +25,7 @@ export function clusterPosts(posts, zoom) {
     const [lng, lat] = geometry.coordinates;
     if (!properties.cluster) return { lat, lng, posts: [properties.post], splitZoom: null };
 
-    const splitZoom = index.getClusterExpansionZoom(properties.cluster_id);
+    const splitZoom = index.getClusterExpansionZoom(properties.cluster_id) + zoomFraction;
     return {
       lat,
       lng,

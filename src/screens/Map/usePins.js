@@ -7,6 +7,9 @@ import { clusterPosts } from './clusterPosts.js';
 import { describeNearbyPost } from './describeNearbyPost.js';
 import { renderPin } from './renderPin.js';
 
+// Rounding the zoom down to this step keeps the groups unchanged during a pan.
+const CLUSTER_ZOOM_STEP = 0.25;
+
 function createPin(cluster) {
   const [firstPost] = cluster.posts;
   const postCount = cluster.posts.length;
@@ -23,7 +26,8 @@ function createPin(cluster) {
 export function usePins(posts, zoom) {
   const api = useApi();
   const { imagingRuntime, mediaStore } = useServices();
-  const pins = useMemo(() => clusterPosts(posts, zoom).map(createPin), [posts, zoom]);
+  const clusterZoom = zoom - (zoom % CLUSTER_ZOOM_STEP);
+  const pins = useMemo(() => clusterPosts(posts, clusterZoom).map(createPin), [posts, clusterZoom]);
   const [postIdsByDrawnPinId] = useState(() => new Map());
   const [imageUris, setImageUris] = useState({});
 
