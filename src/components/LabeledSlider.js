@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFontScale } from '../hooks/useFontScale.js';
 import { useServices } from '../hooks/useServices.js';
+import { clamp } from '../imaging/sizes.js';
 import { useTheme } from '../styles/theme.js';
 import { spacing, TOUCH_TARGET_SIZE } from '../styles/tokens.js';
 import { AppText } from './AppText.js';
@@ -20,6 +21,7 @@ const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
  */
 export function LabeledSlider({
   label,
+  isLabelVisible = true,
   value,
   minimum = 0,
   maximum = 100,
@@ -58,7 +60,7 @@ export function LabeledSlider({
   function stepValue({ nativeEvent }) {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
     const increment = Math.ceil((maximum - minimum) / SCREEN_READER_STEP_COUNT);
-    const nextValue = Math.min(maximum, Math.max(minimum, value + direction * increment));
+    const nextValue = clamp(value + direction * increment, minimum, maximum);
     onChange?.(nextValue);
     onCommit?.(nextValue);
   }
@@ -74,13 +76,15 @@ export function LabeledSlider({
       onAccessibilityAction={isDisabled ? undefined : stepValue}
       style={[styles.row, isDisabled && styles.disabled]}
     >
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        style={{ minWidth: LABEL_WIDTH * fontScale }}
-      >
-        {label}
-      </AppText>
+      {isLabelVisible && (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={{ minWidth: LABEL_WIDTH * fontScale }}
+        >
+          {label}
+        </AppText>
+      )}
       <View style={styles.sliderArea}>
         {track}
         <Slider

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Chip } from '../../../components/Chip.js';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen.js';
 import { withParams } from '../../../store/editSession.js';
 import { ColorStrip } from '../controls/ColorStrip.js';
 import { ParamSlider } from '../controls/ParamSlider.js';
@@ -11,6 +12,7 @@ import { EFFECTS } from './effects.js';
 /** The strength slider and the palette share one row, so the photo keeps its size. */
 export function EffectSettings({ operation }) {
   const { commitOperation } = useEditor();
+  const isNarrowScreen = useIsNarrowScreen();
   const [openColorParam, setOpenColorParam] = useState(null);
   const { colorParams = [] } = EFFECTS.find(({ tool }) => tool === operation.tool);
 
@@ -36,5 +38,7 @@ export function EffectSettings({ operation }) {
       onPress={() => setOpenColorParam(colorParam)}
     />
   ));
-  return <ParamSlider operation={operation} trailing={swatches} />;
+  // On a narrow screen the swatches replace the label, so that the track keeps its length.
+  const isLabelVisible = !isNarrowScreen || swatches.length === 0;
+  return <ParamSlider operation={operation} isLabelVisible={isLabelVisible} trailing={swatches} />;
 }
