@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, useContext, useEffect, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../styles/theme.js';
 import { radii, spacing, typography } from '../styles/tokens.js';
@@ -15,6 +15,7 @@ export function useActionMenu() {
   const sheetRef = useContext(ActionSheetContext);
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
   const [chosenAction, setChosenAction] = useState(null);
 
   // Android's sheet reports a choice before it has closed, and would drop a menu opened then.
@@ -39,11 +40,12 @@ export function useActionMenu() {
       icons: items.every((item) => item.icon) ? items.map(renderIcon) : undefined,
       useModal: true,
       destructiveColor: colors.error,
-      textStyle: { ...typography.label, color: colors.text },
+      textStyle: { ...typography.label, flexShrink: 1, color: colors.text },
       titleTextStyle: { ...typography.heading, color: colors.text },
       messageTextStyle: { ...typography.caption, color: colors.textSecondary },
       containerStyle: {
         ...styles.container,
+        maxHeight: windowSize.height - insets.top - spacing.sm,
         paddingBottom: insets.bottom,
         backgroundColor: colors.surface,
       },

@@ -1,15 +1,21 @@
+import CircleEllipsis from 'lucide-react-native/icons/circle-ellipsis';
+import Copyright from 'lucide-react-native/icons/copyright';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageCircleWarning from 'lucide-react-native/icons/message-circle-warning';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { REPORT_REASONS } from '../../functions/shared/accounts.js';
 import { showErrorToast, showToast } from '../components/Toasts.js';
 import { useActionMenu } from './useActionMenu.js';
 import { useApi } from './useServices.js';
 
-const REASON_LABELS = {
-  spam: 'Spam or a scam',
-  harassment: 'Bullying or hate',
-  sexual: 'Nudity or sexual content',
-  violence: 'Violence or self-harm',
-  rights: 'Impersonation or stolen work',
-  other: 'Something else',
+const REASON_ACTIONS = {
+  spam: { label: 'Spam or a scam', icon: Megaphone },
+  harassment: { label: 'Bullying or hate', icon: MessageCircleWarning },
+  sexual: { label: 'Nudity or sexual content', icon: EyeOff },
+  violence: { label: 'Violence or self-harm', icon: TriangleAlert },
+  rights: { label: 'Impersonation or stolen work', icon: Copyright },
+  other: { label: 'Something else', icon: CircleEllipsis },
 };
 
 const PROMPTS = {
@@ -39,7 +45,7 @@ export function useReport() {
   function requestReason(targetType) {
     return new Promise((resolve) => {
       const actions = REPORT_REASONS.map((reason) => ({
-        label: REASON_LABELS[reason],
+        ...REASON_ACTIONS[reason],
         onPress: () => resolve(reason),
       }));
       showActionMenu({ ...PROMPTS[targetType], actions, onCancel: () => resolve(null) });

@@ -11,7 +11,7 @@ export function ProfileMenuButton({ userId }) {
   const blockUser = useBlock();
   const sendReport = useReport();
   const actions = [
-    { label: 'Report', icon: Flag, onPress: () => sendReport('user', userId) },
+    { label: 'Report', icon: Flag, isDestructive: true, onPress: () => sendReport('user', userId) },
     { label: 'Block', icon: Ban, isDestructive: true, onPress: () => blockUser(userId) },
   ];
   return (
