@@ -70,7 +70,11 @@ function FormSkeleton() {
   return (
     <View accessible role="progressbar" aria-label="Loading your profile" style={styles.skeletons}>
       <Skeleton style={styles.avatarSkeleton} />
+      <Skeleton style={styles.photoButtonSkeleton} />
+      <Skeleton style={styles.labelSkeleton} />
       <Skeleton style={styles.fieldSkeleton} />
+      <Skeleton style={styles.captionSkeleton} />
+      <Skeleton style={styles.saveButtonSkeleton} />
     </View>
   );
 }
@@ -88,7 +92,11 @@ export function EditProfileScreen() {
 
 const styles = StyleSheet.create({
   counter: { marginRight: spacing.md },
-  skeletons: { gap: spacing.xxl, paddingHorizontal: spacing.lg, paddingTop: spacing.xl },
+  skeletons: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xl },
   avatarSkeleton: { alignSelf: 'center', width: 118, height: 118, borderRadius: radii.pill },
+  photoButtonSkeleton: { alignSelf: 'center', width: 148, height: 36, borderRadius: radii.pill },
+  labelSkeleton: { width: 80, height: 14, marginTop: spacing.sm },
   fieldSkeleton: { height: 49 },
+  captionSkeleton: { width: '80%', height: 12, marginVertical: spacing.md },
+  saveButtonSkeleton: { height: 52, borderRadius: radii.pill },
 });

@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppBar } from '../../components/AppBar.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
@@ -10,6 +11,7 @@ import { RowGroup } from '../../components/RowGroup.js';
 import { Screen } from '../../components/Screen.js';
 import { SignedOutState } from '../../components/SignedOutState.js';
 import { selectAccount } from '../../store/sessionSlice.js';
+import { spacing } from '../../styles/tokens.js';
 import { AccountRows } from './AccountRows.js';
 import { PrivacyRows } from './PrivacyRows.js';
 import { SettingsSection } from './SettingsSection.js';
@@ -23,7 +25,7 @@ export function SettingsScreen({ navigation }) {
     <Screen>
       <AppBar title="Settings" />
       <OfflineBanner message="You’re offline. Reconnect to change your account." />
-      <FormScrollView>
+      <FormScrollView contentContainerStyle={styles.content}>
         {account ? (
           <>
             <SettingsSection title="Privacy">
@@ -55,3 +57,7 @@ export function SettingsScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { SectionTitle } from '../../components/SectionTitle.js';
-import { spacing } from '../../styles/tokens.js';
 
 export function SettingsSection({ title, children }) {
   return (
@@ -12,5 +11,5 @@ export function SettingsSection({ title, children }) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 10, marginBottom: spacing.xs },
+  section: { gap: 10 },
 });
