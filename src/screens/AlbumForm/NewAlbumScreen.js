@@ -68,7 +68,7 @@ export function NewAlbumScreen({ route }) {
         <SignedOutState
           icon={Images}
           title="Start an album"
-          message="Sign in to make an album and invite friends to it."
+          message="Sign in to make an album and invite friends."
         />
       )}
     </Screen>

@@ -64,7 +64,7 @@ function InviteForm({ album }) {
         title={hasFriends ? 'Everyone’s here' : 'No friends to invite yet'}
         message={
           hasFriends
-            ? 'All your friends are already members of this album.'
+            ? 'All your friends are already in this album.'
             : 'You can invite people once you’re friends on Dapple.'
         }
         actions={[

@@ -27,7 +27,7 @@ const EMPTY_STATES = {
   public: {
     icon: Globe,
     title: 'No public albums yet',
-    message: 'Start one that anyone can add their photos to.',
+    message: 'Start one that anyone can add photos to.',
     action: {
       label: 'Start a public album',
       routeName: 'NewAlbum',

@@ -11,7 +11,7 @@ export function EditPostFrame({ title, Form }) {
   return (
     <Screen>
       <AppBar title={title} />
-      <OfflineBanner message="You’re offline. Go online to save changes." />
+      <OfflineBanner message="You’re offline. Connect to save changes." />
       {post ? <Form post={post} /> : <PostPlaceholder {...status} />}
     </Screen>
   );
