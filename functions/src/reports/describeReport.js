@@ -3,7 +3,8 @@ export function describeReport(report) {
   // Control characters in a user's text could otherwise drive the terminal.
   const excerpt = report.excerpt.replace(/[\s\p{Cc}]+/gu, ' ');
   return [
-    `Report ${report.id} (${report.createdAt.toDate().toISOString()})`,
+    `Report ${report.id}`,
+    `Date: ${report.createdAt.toDate().toUTCString()}`,
     `Reason: ${report.reason}`,
     `Target: ${report.targetType} ${report.targetId}`,
     `Owner: ${report.targetOwnerId}`,

@@ -10,7 +10,7 @@ async function mailOperator(context, { reportId }) {
   const mail = renderMail({
     subject: `Dapple report: ${report.targetType}, ${report.reason}`,
     heading: 'A report needs review',
-    paragraphs: [describeReport(report)],
+    paragraphs: describeReport(report).split('\n'),
     footer: 'Act on it with "npm run moderate".',
   });
   await context.mailer.sendMail({ to: context.config.operatorEmail, ...mail });
