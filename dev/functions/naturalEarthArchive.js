@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import { feature, mesh } from 'topojson-client';
 import vtPbf from 'vt-pbf';
 import { parseGazetteer } from '../../src/utilities/gazetteer.js';
+import { SAN_FRANCISCO_DISTRICTS } from './sanFranciscoDistricts.js';
 
 const worldAtlas = createRequire(import.meta.url)('world-atlas/countries-10m.json');
 
@@ -52,13 +53,17 @@ function createPlaceFeature({ name, lat, lng, population }) {
   });
 }
 
-/** Natural Earth's land and borders and the gazetteer's names, in the Protomaps schema. */
+function createDistrictFeature({ name, lat, lng }) {
+  return createFeature('Point', [lng, lat], { name, kind: 'neighbourhood', min_zoom: 11 });
+}
+
+/** Natural Earth's land and borders, with the names of cities and districts, in the Protomaps schema. */
 export async function createNaturalEarthArchive(maxZoom) {
   const places = parseGazetteer(await readFile(GAZETTEER_URL, 'utf8'));
   const [landIndex, borderIndex, placeIndex] = [
     getLandFeatures(),
     getBorderFeatures(),
-    places.map(createPlaceFeature),
+    [...places.map(createPlaceFeature), ...SAN_FRANCISCO_DISTRICTS.map(createDistrictFeature)],
   ].map(
     (features) =>
       new GeoJSONVT({ type: 'FeatureCollection', features }, { maxZoom, indexMaxZoom: 0 }),
