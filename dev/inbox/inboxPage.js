@@ -8,20 +8,22 @@ const renderTemplate = Handlebars.compile(`<!doctype html>
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Dapple inbox ({{messages.length}})</title>
 <style>
-  body { margin: 0; font: 15px/1.4 system-ui, sans-serif; color: #342e37; }
+  :root { color-scheme: light dark; --border: 1px solid light-dark(#e8e6ea, #3a343e); }
+  body { margin: 0; font: 15px/1.4 system-ui, sans-serif; color: light-dark(#342e37, #fff);
+    background: light-dark(#fff, #17141a); }
   header { display: flex; justify-content: space-between; padding: 16px; color: #fff;
     background: #e41366; border-bottom: 4px solid #94feec; }
   a { color: inherit; }
   main { display: flex; flex-wrap: wrap-reverse; }
-  nav { flex: 1 1 260px; border-right: 1px solid #e8e6ea; }
+  nav { flex: 1 1 260px; border-right: var(--border); }
   nav a { display: block; padding: 12px 16px; text-decoration: none;
-    border-bottom: 1px solid #e8e6ea; }
-  nav a[aria-current] { background: #fde7f0; }
-  small { display: block; color: #6f6875; }
+    border-bottom: var(--border); }
+  nav a[aria-current] { background: light-dark(#fde7f0, #3d1426); }
+  small { display: block; color: light-dark(#6f6875, #b4acba); }
   article { flex: 4 1 360px; padding: 16px; }
-  article a { margin-right: 16px; color: #c20d55; font-weight: 700; }
+  article a { margin-right: 16px; color: light-dark(#c20d55, #ff7aad); font-weight: 700; }
   h1 { margin: 0; font-size: 22px; }
-  iframe { width: 100%; height: 70vh; border: 1px solid #e8e6ea; border-radius: 16px; }
+  iframe { width: 100%; height: 70vh; border: var(--border); border-radius: 16px; }
 </style>
 <header><strong>Dapple development inbox</strong><a href="/">Refresh</a></header>
 <main>

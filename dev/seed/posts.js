@@ -20,7 +20,11 @@ export const SEED_POSTS = definePosts({
     album: 'longest',
     visibility: 'public',
     ageHours: 300,
-    caption: `${LONG_SENTENCE.repeat(5).slice(0, MAX_CAPTION_LENGTH - 1)}…`,
+    caption:
+      `${LONG_SENTENCE.repeat(4)}We would walk every step of it again tomorrow morning`.padEnd(
+        MAX_CAPTION_LENGTH,
+        '!',
+      ),
     location: {
       lat: 37.9235,
       lng: -122.5965,
