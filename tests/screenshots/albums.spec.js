@@ -9,8 +9,9 @@ import { captureWithText } from '../support/captureWithText.js';
 import { captureMenu, choosePhotoOption, tapMenuAction } from '../support/browserMenu.js';
 import { createSamplePost } from '../support/createSamplePost.js';
 import { backend, getServerUrl } from '../support/emulatorBackend.js';
-import { createTestAlbum, createTestUser } from '../support/factories.js';
+import { addAlbumMember, createTestAlbum, createTestUser } from '../support/factories.js';
 import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
+import { stallQuery } from './stallQuery.js';
 
 const WITH_SMALL_VARIANT = { hasSmallVariant: true };
 
@@ -48,7 +49,9 @@ test('album lists', async ({ page }) => {
 
   await openAlbum(page, SEED_ALBUMS.longest);
   await captureScreen(page, 'album-longest-texts', WITH_SMALL_VARIANT);
-  await getControl(page, '2 members').tap();
+  await captureMenu(page, 'album-options-menu', () => getControl(page, 'Album options').tap());
+  await tapMenuAction(page, 'See members');
+  await captureWithText(page, 'Viewer', 'album-members-viewer');
   await getControl(page, 'Leave album').tap();
   await captureScreen(page, 'album-members-leave');
 });
@@ -78,6 +81,14 @@ test('an album and its settings', async ({ page }) => {
   await getControl(page, 'Public', 'radio').tap();
   await getControl(page, 'Save').tap();
   await captureScreen(page, 'album-settings-widen');
+  await getControl(page, 'Cancel').tap();
+  await getControl(page, 'Only me', 'radio').tap();
+  await getControl(page, 'Save').tap();
+  await captureWithText(page, 'Hide this album from its members?', 'album-settings-hide');
+  await getControl(page, 'Cancel').tap();
+  await page.context().setOffline(true);
+  await captureWithText(page, 'Connect to save changes', 'album-settings-offline');
+  await page.context().setOffline(false);
 
   await page.goto(`/albums/${SEED_ALBUMS.recipes.id}`);
   await getControl(page, 'Invite').tap();
@@ -102,6 +113,15 @@ test('a first album, online and offline', async ({ page }) => {
   await captureScreen(page, 'new-album-empty');
   await getControl(page, 'Create album').tap();
   await captureScreen(page, 'new-album-invalid');
+  await getControl(page, 'Title', 'textbox').fill('Coast walk');
+  await page.context().setOffline(true);
+  await captureWithText(
+    page,
+    'You can still start an album',
+    'new-album-offline',
+    WITH_SMALL_VARIANT,
+  );
+  await page.context().setOffline(false);
 
   await page.goto(`/albums/${await createTestAlbum(user, { title: 'Coast walk' })}`);
   await captureWithText(page, 'Tap Add photo', 'album-empty');
@@ -146,6 +166,8 @@ test('an album while its photos are imported', async ({ page }) => {
   await page.evaluate(stallSecondImport);
   await chooseSamplePhotos(page, ['sunset', 'dandelions']);
   await captureWithText(page, 'Preparing photo 2 of 2', 'album-importing');
+  // Closing the page releases its stalled uploads, which would change the seeded album.
+  await page.context().setOffline(true);
 });
 
 test('an album with photos that its members cannot see', async ({ page }) => {
@@ -165,6 +187,26 @@ test('an album with photos that its members cannot see', async ({ page }) => {
   await captureWithText(page, 'Remove this photo from the album?', 'photo-remove-from-album');
 });
 
+test('an album whose members are all of the user’s friends', async ({ page }) => {
+  const user = await createTestUser(backend, { displayName: 'Noor Haddad' });
+  const albumId = await createTestAlbum(user);
+  await addAlbumMember(user, albumId, await createTestUser(backend));
+  await signIn(page, user);
+  await page.goto(`/albums/${albumId}`);
+  await getControl(page, 'Invite').tap();
+  await captureWithText(page, 'Everyone’s here', 'album-invite-all-members');
+});
+
+test('public albums whose owners are all blocked', async ({ page }) => {
+  const user = await createTestUser(backend, { displayName: 'Noor Haddad' });
+  const ownerIds = new Set(Object.values(SEED_ALBUMS).map((album) => album.ownerId));
+  for (const userId of ownerIds) await user.call('friendships.block', { userId });
+  await signIn(page, user);
+  await getControl(page, 'Albums', 'tab').tap();
+  await getControl(page, 'Public', 'radio').tap();
+  await captureWithText(page, 'No public albums yet', 'albums-public-empty');
+});
+
 test('albums while signed out or without access', async ({ page }) => {
   await page.goto(`/albums/${SEED_ALBUMS.weekend.id}`);
   await captureWithText(page, 'You don’t have access', 'album-denied-signed-out');
@@ -172,6 +214,9 @@ test('albums while signed out or without access', async ({ page }) => {
   await getControl(page, 'Albums', 'tab').tap();
   await openAlbum(page, SEED_ALBUMS.goldenHour);
   await captureScreen(page, 'album-signed-out');
+  await getControl(page, 'Back').tap();
+  await getControl(page, 'New album').tap();
+  await captureWithText(page, 'Start an album', 'new-album-signed-out');
   await getControl(page, 'Back').tap();
   await getControl(page, 'Mine', 'radio').tap();
   await captureScreen(page, 'albums-signed-out');
@@ -190,4 +235,13 @@ test('albums while loading', async ({ page }) => {
   await page.goto('/');
   await getControl(page, 'Albums', 'tab').tap();
   await captureScreen(page, 'albums-loading');
+});
+
+test('an album before its photos have loaded', async ({ page, context }) => {
+  await stallQuery(page, /"collectionId":"posts"/);
+  await page.goto(`/albums/${SEED_ALBUMS.goldenHour.id}`);
+  await expect(getControl(page, 'Loading photos', 'progressbar')).toBeVisible();
+  await captureScreen(page, 'album-photos-loading');
+  await context.setOffline(true);
+  await captureWithText(page, 'No connection', 'album-photos-error');
 });

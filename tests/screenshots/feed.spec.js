@@ -12,6 +12,7 @@ import {
   createTestUser,
 } from '../support/factories.js';
 import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
+import { stallQuery } from './stallQuery.js';
 
 const { brushes, longest, privateCoffee, redBowl } = SEED_POSTS;
 const LONGEST_NAME = 'Bartholomew Featherstonehaugh-Villanueva';
@@ -36,6 +37,17 @@ test('photo while the server is unreachable', async ({ page, context }) => {
   await captureScreen(page, 'photo-loading');
   await context.setOffline(true);
   await captureWithText(page, 'No connection', 'photo-offline');
+});
+
+test('a photo before its comments have loaded', async ({ page, context }) => {
+  await signIn(page, TEST_ACCOUNTS.maya);
+  await page.getByText(TEST_ACCOUNTS.theo.displayName).first().waitFor();
+  await stallQuery(page, /"collectionId":"comments"/);
+  await getControl(page, `Photo: ${redBowl.caption}`).tap();
+  await getControl(page, 'Add a comment', 'textbox').waitFor();
+  await captureScreen(page, 'photo-comments-loading');
+  await context.setOffline(true);
+  await captureWithText(page, 'The comments didn’t load', 'photo-comments-error');
 });
 
 test('likes after the last one is withdrawn', async ({ page }) => {
@@ -87,6 +99,11 @@ test('feed and photo', async ({ page, context }) => {
   await captureWithText(page, redBowl.caption, 'feed-default', WITH_SMALL);
   await captureMenu(page, 'feed-menu', () => page.getByLabel('Photo options').first().tap());
   await tapMenuAction(page, 'Cancel');
+  await captureMenu(page, 'feed-report', async () => {
+    await page.getByLabel('Photo options').first().tap();
+    await tapMenuAction(page, 'Report photo');
+  });
+  await tapMenuAction(page, 'Cancel');
 
   await getControl(page, `Photo: ${brushes.caption}`).tap();
   await captureWithText(page, 'Sent to Mastodon', 'photo-owner', WITH_SMALL);
@@ -112,7 +129,9 @@ test('feed and photo', async ({ page, context }) => {
   await getControl(page, 'Comment, 3 comments').tap();
   await captureScreen(page, 'photo-comments', WITH_SMALL);
   await captureMenu(page, 'photo-comment-menu', () => page.getByText('Trying this tonight.').tap());
-  await tapMenuAction(page, 'Cancel');
+  await tapMenuAction(page, 'Delete comment');
+  await captureWithText(page, 'Delete this comment?', 'photo-comment-delete');
+  await getControl(page, 'Cancel').tap();
   await captureMenu(page, 'photo-send-menu', () => getControl(page, 'Send photo').tap());
   await tapMenuAction(page, 'Cancel');
   await getControl(page, 'Add a comment', 'textbox').fill(
@@ -123,7 +142,11 @@ test('feed and photo', async ({ page, context }) => {
   await getControl(page, 'Add a comment', 'textbox').fill('Bring yours next time!');
   await getControl(page, 'Send comment').tap();
   await captureWithText(page, 'Not sent', 'photo-comment-error');
+  await choosePhotoOption(page, 'Edit caption');
+  await captureWithText(page, 'Connect to save changes', 'edit-caption-offline');
   await getControl(page, 'Back').tap();
+  await getControl(page, 'Back').tap();
+  await captureWithText(page, 'Discard your comment?', 'photo-comment-discard');
   await getControl(page, 'Discard').tap();
   await getControl(page, 'Feed', 'tab').tap();
   await captureScreen(page, 'feed-offline');

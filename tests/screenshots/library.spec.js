@@ -1,3 +1,4 @@
+import { captureMenu, tapMenuAction } from '../support/browserMenu.js';
 import {
   choosePhotoFile,
   chooseSamplePhoto,
@@ -32,8 +33,8 @@ test('Library picker', async ({ page }) => {
       .tap();
   }
   await captureScreen(page, 'library-drafts', WITH_SMALL);
-  await getControl(page, 'Draft options').tap();
-  await page.getByText('Delete draft').tap();
+  await captureMenu(page, 'library-draft-menu', () => getControl(page, 'Draft options').tap());
+  await tapMenuAction(page, 'Delete draft');
   await page.getByRole('alertdialog').waitFor();
   await captureScreen(page, 'library-delete-draft');
   await getControl(page, 'Cancel').tap();

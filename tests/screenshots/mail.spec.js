@@ -46,6 +46,9 @@ test('sending by e-mail', async ({ page }) => {
   await getControl(page, 'To', 'textbox').fill(address);
   await getControl(page, 'Message', 'textbox').fill('Thought you’d like this one!');
   await captureScreen(page, 'mail-photo', { hasSmallVariant: true });
+  await getControl(page, 'Link only', 'radio').tap();
+  await captureScreen(page, 'mail-photo-link');
+  await getControl(page, 'Attach photo', 'radio').tap();
   await page.context().setOffline(true);
   await getControl(page, 'Send').tap();
   await expect(getControl(page, 'Retry')).toBeVisible();
@@ -86,6 +89,11 @@ test('the album picker and recipients on the Share screen', async ({ page }) => 
   await captureScreen(page, 'album-picker-new');
   await getControl(page, 'Create album').tap();
   await getControl(page, 'E-mail, Add people').tap();
+  await getControl(page, 'To', 'textbox').fill('walt@example');
+  await getControl(page, 'Close').tap();
+  await expect(page.getByText('Discard these addresses?')).toBeVisible();
+  await captureScreen(page, 'share-recipients-discard');
+  await getControl(page, 'Keep editing').tap();
   await getControl(page, 'To', 'textbox').fill('walt@example.com, ines@example.com');
   await captureScreen(page, 'share-recipients');
   await getControl(page, 'Done').tap();

@@ -2,10 +2,12 @@ import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
 import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import { captureMenu, tapMenuAction } from '../support/browserMenu.js';
 import { chooseSamplePhoto, setPermission } from '../support/browserPhotoLibrary.js';
+import { captureMail } from '../support/captureMail.js';
 import { captureWithText } from '../support/captureWithText.js';
 import { backend } from '../support/emulatorBackend.js';
 import { createTestUser } from '../support/factories.js';
 import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
+import { interceptNextAction } from './interceptNextAction.js';
 
 const { maya, ken, maximiliana } = TEST_ACCOUNTS;
 const API_URL = `${backend.url}/api`;
@@ -35,7 +37,7 @@ test('friends and profiles', async ({ page, context }) => {
   await failNextAction(page, ErrorCode.INTERNAL);
   await tapRow(page, ken.displayName);
   await captureWithText(page, 'Retry', 'profile-error');
-  const profileRoute = new Promise((resolve) => page.route(API_URL, resolve, { times: 1 }));
+  const profileRoute = interceptNextAction(page);
   await getControl(page, 'Retry').tap();
   await captureWithText(page, 'Public albums', 'profile-loading');
   await (await profileRoute).continue();
@@ -47,7 +49,12 @@ test('friends and profiles', async ({ page, context }) => {
   await openFriendList(page);
   await captureWithText(page, 'This list is private', 'friend-list-private');
   await getControl(page, 'Back').tap();
+  const friendListRoute = interceptNextAction(page);
   await openFriendList(page);
+  await captureWithText(page, 'Ken’s friends', 'friend-list-loading');
+  await (await friendListRoute).abort();
+  await captureWithText(page, 'No connection', 'friend-list-error');
+  await getControl(page, 'Retry').tap();
   await captureWithText(page, maya.displayName, 'friend-list-default');
   await getControl(page, 'Back').tap();
   await getControl(page, 'Back').tap();
@@ -78,6 +85,9 @@ test('friends and profiles', async ({ page, context }) => {
 
   for (const label of ['Back', 'Your profile', 'Settings']) await getControl(page, label).tap();
   await captureWithText(page, 'Reconnect to change your account', 'settings-offline');
+  await getControl(page, 'Edit profile').tap();
+  await captureWithText(page, 'Reconnect to change your profile', 'edit-profile-offline');
+  await getControl(page, 'Back').tap();
   await getControl(page, 'Sign out').tap();
   await captureWithText(page, 'Sign out?', 'settings-sign-out');
   await getControl(page, 'Sign out').tap();
@@ -123,6 +133,9 @@ test('a new account', async ({ page, otherPage }) => {
   await getControl(page, 'Add a photo').tap();
   await chooseSamplePhoto(page, 'dandelions');
   await captureWithText(page, 'Change photo', 'edit-profile-default', WITH_SMALL);
+  await getControl(page, 'Remove').tap();
+  await captureWithText(page, 'Remove your profile photo?', 'edit-profile-remove-photo');
+  await getControl(page, 'Cancel').tap();
   await getControl(page, 'Your name', 'textbox').fill(`${maximiliana.displayName}, Esq.`);
   await getControl(page, 'Save name').tap();
   await captureScreen(page, 'edit-profile-error');
@@ -165,6 +178,7 @@ test('a new account', async ({ page, otherPage }) => {
   await captureWithText(otherPage, 'Unblocking doesn’t', 'blocked-people-default');
   await getControl(otherPage, 'Unblock').tap();
   await captureWithText(otherPage, 'Unblock Noor Haddad?', 'blocked-people-unblock');
+  await captureMail(otherPage, 'operator@example.com', 'mail-received-report');
 
   await Promise.all([user, otherUser].map((client) => client.call('accounts.delete')));
 });

@@ -5,6 +5,7 @@ import { backend, getServerUrl } from '../support/emulatorBackend.js';
 import { createTestUser } from '../support/factories.js';
 import { findMailedLinkPath } from '../support/mailedLinks.js';
 import { captureScreen, getControl, test } from '../support/playwright.js';
+import { interceptNextAction } from './interceptNextAction.js';
 
 const createAddress = (name) => `${name}${Date.now() % 10_000}@example.com`;
 
@@ -48,9 +49,7 @@ test('sign-in link for a new address', async ({ page }) => {
   await page.goto(`${backend.url}/web/${linkPath}`);
   await captureWithText(page, 'Finish signing in', 'sign-in-page-default');
 
-  const redemptionRoute = new Promise((resolve) =>
-    page.route(`${backend.url}/api`, resolve, { times: 1 }),
-  );
+  const redemptionRoute = interceptNextAction(page);
   await page.goto(`/${linkPath}`);
   await captureWithText(page, 'Signing you in', 'sign-in-link-loading');
   await (await redemptionRoute).abort();
@@ -62,6 +61,14 @@ test('sign-in link for a new address', async ({ page }) => {
   await captureWithText(page, 'Use this sign-in link?', 'sign-in-link-signed-in');
   await getControl(page, 'Continue').tap();
   await captureWithText(page, 'That link didn’t work', 'sign-in-link-error');
+});
+
+test('password reset', async ({ page }) => {
+  const user = await createTestUser(backend, { email: createAddress('otto') });
+  await user.call('accounts.requestSignInLink', { email: user.email, isPasswordReset: true });
+  await captureMail(page, user.email, 'mail-received-reset');
+  await page.goto(`/${await findMailedLinkPath(user.email)}`);
+  await captureWithText(page, 'Saving it signs you out', 'new-password-reset');
 });
 
 test('new password and verification', async ({ page }) => {
@@ -76,7 +83,10 @@ test('new password and verification', async ({ page }) => {
   await getControl(page, 'Sign in').tap();
   await getControl(page, 'E-mail', 'textbox').fill(user.email);
   await getControl(page, 'Password', 'textbox').fill(user.password);
+  const verificationRoute = interceptNextAction(page);
   await getControl(page, 'Sign in').tap();
+  await captureWithText(page, 'Confirming your address', 'verify-email-loading');
+  await (await verificationRoute).continue();
   await captureWithText(page, 'That link didn’t work', 'verify-email-error');
 
   await user.call('accounts.requestSignInLink', { email: user.email });

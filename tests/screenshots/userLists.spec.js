@@ -2,8 +2,8 @@ import { TEST_ACCOUNTS } from '../../dev/seed/accounts.js';
 import { SEED_ALBUMS } from '../../dev/seed/albums.js';
 import { SEED_POSTS } from '../../dev/seed/posts.js';
 import { captureWithText } from '../support/captureWithText.js';
-import { getServerUrl } from '../support/emulatorBackend.js';
 import { captureScreen, expect, getControl, signIn, test } from '../support/playwright.js';
+import { stallQuery } from './stallQuery.js';
 
 const ALBUM_PATH = `/albums/${SEED_ALBUMS.weekend.id}`;
 const PHOTO_PATH = `/photos/${SEED_POSTS.brushes.id}`;
@@ -13,13 +13,6 @@ const USER_LISTS = [
   { name: 'album-members', path: ALBUM_PATH, controlName: '4 members', query: /"members"\}/ },
   { name: 'album-invite', path: ALBUM_PATH, controlName: 'Invite', query: /"members"\}/ },
 ];
-
-/** Leaves the Firestore requests whose body matches `query` unanswered. */
-function stallQuery(page, query) {
-  return page.route(`${getServerUrl('firestore')}/**`, async (route) => {
-    if (!query.test(decodeURIComponent(route.request().postData() ?? ''))) await route.continue();
-  });
-}
 
 for (const { name, path, controlName, query } of USER_LISTS) {
   test(`${name} before the list has loaded`, async ({ page, context }) => {

@@ -1,4 +1,4 @@
-import { expect, getControl, saveScreenshot } from './playwright.js';
+import { expect, getControl, runWithLargeText, saveScreenshot } from './playwright.js';
 
 function getMenuAction(page, label) {
   // The confirmation that an action opens can have a button with the same label.
@@ -16,15 +16,22 @@ export async function tapMenuAction(page, label) {
   }).toPass();
 }
 
-/** Like captureScreen, for a menu, which keeps the theme that it opened in. It leaves it open. */
+/**
+ * Captures a menu with large text, in dark and in light, and leaves it open. A menu keeps the theme
+ * and size that it opened with, so `openMenu` is called for each.
+ */
 export async function captureMenu(page, name, openMenu) {
-  async function captureInTheme(colorScheme) {
+  async function captureInTheme(colorScheme, prefix = name) {
     await page.emulateMedia({ colorScheme });
     await openMenu();
     await getMenuAction(page, 'Cancel').waitFor();
-    await saveScreenshot(page, `${name}-${colorScheme}`);
+    await saveScreenshot(page, `${prefix}-${colorScheme}`);
   }
 
+  await runWithLargeText(page, async () => {
+    await captureInTheme('light', `${name}-large-text`);
+    await tapMenuAction(page, 'Cancel');
+  });
   await captureInTheme('dark');
   await tapMenuAction(page, 'Cancel');
   await captureInTheme('light');

@@ -23,8 +23,9 @@ export function applyFontScale(fontScale) {
   window.visualViewport.dispatchEvent(new Event('resize'));
 }
 
-/** Waits until images have loaded and `sampleCount` samples of the DOM are equal, or for 3 seconds. */
-export async function waitForStableDom(sampleCount) {
+/** Waits until images have loaded and 3 samples of the DOM are equal, or for 3 seconds. */
+export async function waitForStableDom() {
+  const SAMPLE_COUNT = 3;
   // A skeleton's opacity never stops changing.
   const getHtml = () => document.body.innerHTML.replace(/<div[^>]*"skeleton"[^>]*>/g, '');
   // A lazy image on a covered screen does not load.
@@ -32,7 +33,7 @@ export async function waitForStableDom(sampleCount) {
   const deadline = performance.now() + 3000;
   let stableCount = 0;
   let previousHtml = getHtml();
-  while (stableCount < sampleCount && performance.now() < deadline) {
+  while (stableCount < SAMPLE_COUNT && performance.now() < deadline) {
     await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 100));
     const html = getHtml();
     const isStable = html === previousHtml && ![...document.images].some(isLoading);

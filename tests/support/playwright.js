@@ -86,22 +86,32 @@ function trackImageRequests(page) {
 }
 
 /** The timeout is not an error, because some tests leave an image request unanswered. */
-async function waitForStablePage(page, sampleCount) {
+async function waitForStablePage(page) {
   const deadline = Date.now() + IMAGE_TIMEOUT_MS;
   const isLoading = () => pendingImageRequests.get(page)?.size > 0;
   let wasLoading;
   do {
     wasLoading = isLoading();
-    await page.evaluate(waitForStableDom, sampleCount);
+    await page.evaluate(waitForStableDom);
   } while ((wasLoading || isLoading()) && Date.now() < deadline);
 }
 
-/** `sampleCount` is the number of equal DOM samples, 100 ms apart, to wait for. */
-export async function saveScreenshot(page, fileName, { sampleCount = 3 } = {}) {
-  await waitForStablePage(page, sampleCount);
+export async function saveScreenshot(page, fileName) {
+  await waitForStablePage(page);
   await mkdir('screenshots', { recursive: true });
   await writeFile(`screenshots/${fileName}.png`, await capturePng(page));
   expect.soft(await page.evaluate(findControlFaults), `Controls in ${fileName}`).toEqual([]);
+}
+
+/** Runs `action` at 320×568 with 130% text, then restores the regular phone. */
+export async function runWithLargeText(page, action) {
+  await emulatePhone(page, SMALL_PHONE);
+  await page.evaluate(applyFontScale, MAX_FONT_SCALE);
+  await page.evaluate(waitForStableDom);
+  await action();
+  await page.evaluate(applyFontScale, 1);
+  await emulatePhone(page, PHONE);
+  await page.evaluate(waitForStableDom);
 }
 
 /**
@@ -111,16 +121,12 @@ export async function saveScreenshot(page, fileName, { sampleCount = 3 } = {}) {
 export async function captureScreen(page, name, { hasSmallVariant = false } = {}) {
   await saveScreenshot(page, `${name}-light`);
   await page.emulateMedia({ colorScheme: 'dark' });
-  await saveScreenshot(page, `${name}-dark`, { sampleCount: 1 });
+  await saveScreenshot(page, `${name}-dark`);
   await page.emulateMedia({ colorScheme: 'light' });
   if (!hasSmallVariant) return;
   await emulatePhone(page, SMALL_PHONE);
   await saveScreenshot(page, `${name}-small-light`);
-  await page.evaluate(applyFontScale, MAX_FONT_SCALE);
-  await saveScreenshot(page, `${name}-large-text-light`);
-  await page.evaluate(applyFontScale, 1);
-  await emulatePhone(page, PHONE);
-  await page.evaluate(waitForStableDom, 3);
+  await runWithLargeText(page, () => saveScreenshot(page, `${name}-large-text-light`));
 }
 
 async function setUpPage(page) {
