@@ -6,6 +6,6 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 // The default is one worker on two cores.
 config.maxWorkers = availableParallelism();
-config.resolver.assetExts.push('tsv', 'woff2');
+config.resolver.assetExts.push('tsv', 'woff');
 
 module.exports = config;

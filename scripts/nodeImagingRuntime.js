@@ -6,9 +6,9 @@ const STICKER_SHEET_PATH = 'assets/stickers/stickers.tsv';
 // CanvasKit has no system fonts, so these stand in for a phone's fallbacks.
 const FONT_PATHS = {
   'DM Sans': '@expo-google-fonts/dm-sans/700Bold/DMSans_700Bold.ttf',
-  'Noto Color Emoji': '@fontsource/noto-color-emoji/files/noto-color-emoji-emoji-400-normal.woff2',
+  'Noto Color Emoji': '@fontsource/noto-color-emoji/files/noto-color-emoji-emoji-400-normal.woff',
   'Noto Sans Arabic': '@expo-google-fonts/noto-sans-arabic/700Bold/NotoSansArabic_700Bold.ttf',
-  'Noto Sans SC': '@fontsource/noto-sans-sc/files/noto-sans-sc-chinese-simplified-700-normal.woff2',
+  'Noto Sans SC': '@fontsource/noto-sans-sc/files/noto-sans-sc-chinese-simplified-700-normal.woff',
 };
 
 async function readAssets() {

@@ -1,7 +1,7 @@
 import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
 import { NotoSansArabic_700Bold } from '@expo-google-fonts/noto-sans-arabic/700Bold';
-import emojiFont from '@fontsource/noto-color-emoji/files/noto-color-emoji-emoji-400-normal.woff2';
-import chineseFont from '@fontsource/noto-sans-sc/files/noto-sans-sc-chinese-simplified-700-normal.woff2';
+import emojiFont from '@fontsource/noto-color-emoji/files/noto-color-emoji-emoji-400-normal.woff';
+import chineseFont from '@fontsource/noto-sans-sc/files/noto-sans-sc-chinese-simplified-700-normal.woff';
 import { Skia } from '@shopify/react-native-skia';
 import { Asset } from 'expo-asset';
 import stickerSheetAsset from '../../assets/stickers/stickers.tsv';
