@@ -32,7 +32,7 @@ export function PlaceSearch({ ref, isLocating, onLocate, onSelect, trailing, chi
   const locateButton = isLocating ? (
     <ActivityIndicator
       aria-label="Finding your location"
-      color={colors.primary}
+      color={colors.primaryText}
       style={styles.spinner}
     />
   ) : (

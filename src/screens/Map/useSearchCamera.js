@@ -9,8 +9,8 @@ const CIRCLE_WIDTH_FRACTION = 0.92;
 const MIN_CIRCLE_POINTS = 120;
 // The app bar, the photo panel and the tab bar, which are outside the map.
 const BARS_HEIGHT_POINTS = 236;
-// These cover the map's top edge.
-const SEARCH_FIELD_POINTS = 64;
+// These cover the map's top edge, measured with the largest text.
+const SEARCH_FIELD_POINTS = 68;
 const RADIUS_SEGMENTS_POINTS = 48;
 // The attribution and the panel's rounded top cover the map's bottom edge.
 const BOTTOM_PADDING_POINTS = 40;
