@@ -1,6 +1,6 @@
-import { describe, it } from 'node:test';
 import { expect } from 'expect';
 import fc from 'fast-check';
+import { describe, it } from 'mocha';
 import addressparser from 'nodemailer/lib/addressparser';
 import { parseRecipients } from './recipients.js';
 

@@ -1,7 +1,7 @@
 import { expect } from 'expect';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
-import { describe, it } from 'node:test';
+import { after, describe, it } from 'mocha';
 import createConfig from '../../app.config.js';
 import { getAppleAssociation } from '../../functions/src/links/appAssociations.js';
 
@@ -98,12 +98,20 @@ describe('the Android configuration', () => {
   });
 });
 
-for (const value of ['', 'dapple.example.com', 'http://dapple.example.com']) {
-  it(`names DAPPLE_WEB_URL when its value is "${value}"`, (testContext) => {
-    const originalValue = process.env.DAPPLE_WEB_URL;
-    testContext.after(() => (process.env.DAPPLE_WEB_URL = originalValue));
-    process.env.DAPPLE_WEB_URL = value;
-
-    expect(createConfig).toThrow('DAPPLE_WEB_URL');
+it("turns off the Reanimated flag that can discard an animation's final values", () => {
+  expect(packageManifest.reanimated.staticFeatureFlags).toEqual({
+    FORCE_REACT_RENDER_FOR_SETTLED_ANIMATIONS: false,
   });
-}
+});
+
+describe('an invalid DAPPLE_WEB_URL', () => {
+  const originalValue = process.env.DAPPLE_WEB_URL;
+  after(() => (process.env.DAPPLE_WEB_URL = originalValue));
+
+  for (const value of ['', 'dapple.example.com', 'http://dapple.example.com']) {
+    it(`is named in the error when its value is "${value}"`, () => {
+      process.env.DAPPLE_WEB_URL = value;
+      expect(createConfig).toThrow('DAPPLE_WEB_URL');
+    });
+  }
+});

@@ -1,6 +1,6 @@
 import { expect } from 'expect';
 import { readFileSync } from 'node:fs';
-import { describe, it } from 'node:test';
+import { describe, it } from 'mocha';
 
 function readJson(path) {
   return JSON.parse(readFileSync(path, 'utf8'));

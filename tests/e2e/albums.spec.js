@@ -87,7 +87,7 @@ test('two friends share an album, from the invitation to an e-mailed link', asyn
   });
 });
 
-/** Resolves once the server has answered a `posts.create` whose response the page never receives. */
+/** Resolves once the server has handled a `posts.create` whose response the page never receives. */
 async function dropPostResponses(page, startUploads) {
   const isPostRequest = (request) => request.postData()?.includes('"posts.create"');
   await page.route('**/api', async (route) => {

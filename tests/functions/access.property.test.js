@@ -1,4 +1,4 @@
-import { it } from 'node:test';
+import { it } from 'mocha';
 import { assertAccessProperty } from '../support/accessModel/assertAccessProperty.js';
 import { setUpBackend } from '../support/functionsHarness.js';
 

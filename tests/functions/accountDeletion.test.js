@@ -1,5 +1,6 @@
-import { before, describe, it, mock } from 'node:test';
+import { mock } from 'node:test';
 import { expect } from 'expect';
+import { before, describe, it } from 'mocha';
 import { createEarlierLogin } from '../support/authTokens.js';
 import { setUpBackendWithNetworks } from '../support/crossPostHarness.js';
 import {
@@ -118,9 +119,9 @@ describe('accounts.delete', () => {
     });
   });
 
-  it('can be repeated after a failure', async (test) => {
+  it('can be repeated after a failure', async () => {
     const user = await createTestUser(backend);
-    test.mock.method(
+    mock.method(
       backend.auth,
       'deleteUsers',
       () => Promise.reject(new Error('Auth is unavailable')),

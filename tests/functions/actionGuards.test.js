@@ -1,5 +1,5 @@
-import { before, describe, it } from 'node:test';
 import { expect } from 'expect';
+import { before, describe, it } from 'mocha';
 import { setUpBackend } from '../support/functionsHarness.js';
 import { dispatchAction } from '../../functions/src/framework/dispatchAction.js';
 import { actions } from '../../functions/src/actionRegistry.js';

@@ -1,5 +1,5 @@
-import { beforeEach, describe, it } from 'node:test';
 import { expect } from 'expect';
+import { beforeEach, describe, it } from 'mocha';
 import {
   addAlbumMember,
   createFriendship,

@@ -1,5 +1,6 @@
-import { before, describe, it } from 'node:test';
+import { mock } from 'node:test';
 import { expect } from 'expect';
+import { before, describe, it } from 'mocha';
 import {
   addAlbumMember,
   createFriendship,
@@ -83,13 +84,13 @@ describe('albums', () => {
       );
     });
 
-    it('queries no posts in the repair of a refused invitation', async (test) => {
+    it('queries no posts in the repair of a refused invitation', async () => {
       const albumId = await createTestAlbum(owner);
       await expectErrorCode(inviteViewer(albumId, nonMemberUser), 'notFriends');
       const { name, payload } = backend.context.taskQueue.pendingTasks.at(-1);
-      const { mock } = test.mock.method(backend.firestore, 'collection');
+      const getCollection = mock.method(backend.firestore, 'collection');
       await backend.context.runTask(name, payload);
-      expect(mock.calls.flatMap((call) => call.arguments)).not.toContain('posts');
+      expect(getCollection.mock.calls.flatMap((call) => call.arguments)).not.toContain('posts');
     });
 
     it('refuses an invitation to a private album', async () => {

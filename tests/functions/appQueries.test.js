@@ -1,4 +1,3 @@
-import { before, beforeEach, describe, it } from 'node:test';
 import { expect } from 'expect';
 import {
   collectionGroup,
@@ -8,6 +7,7 @@ import {
   query,
   where,
 } from 'firebase/firestore';
+import { before, beforeEach, describe, it } from 'mocha';
 import { createAlbumsApi } from '../../src/api/albums.js';
 import { createCommentsApi } from '../../src/api/comments.js';
 import { createLikesApi } from '../../src/api/likes.js';

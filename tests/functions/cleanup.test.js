@@ -1,10 +1,15 @@
-import { before, describe, it } from 'node:test';
+import { mock } from 'node:test';
 import { expect } from 'expect';
 import { Timestamp } from 'firebase-admin/firestore';
-import { createTestPost, createTestUser, uploadTestPhoto } from '../support/factories.js';
+import { before, describe, it } from 'mocha';
+import {
+  createTestPost,
+  createTestUser,
+  uploadTestAvatar,
+  uploadTestPhoto,
+} from '../support/factories.js';
 import { setUpBackend } from '../support/functionsHarness.js';
 import { expectErrorCode, findStoredReferences, getImageStatus } from '../support/observations.js';
-import { uploadTestAvatar } from './testSupport/uploadTestAvatar.js';
 
 const backend = setUpBackend();
 
@@ -41,12 +46,12 @@ describe('cleanup', () => {
     expect(await findStoredReferences(backend, postId)).toEqual([]);
   });
 
-  it('deletes a replaced avatar whose removal failed', async (test) => {
+  it('deletes a replaced avatar whose removal failed', async () => {
     const avatarKey = await uploadTestAvatar(owner);
     await owner.call('accounts.updateProfile', { avatarKey });
     await runCleanupAfterExpiry('avatarUploads');
     const rejectRemoval = () => Promise.reject(new Error('blob store is unavailable'));
-    test.mock.method(backend.blobStore, 'remove', rejectRemoval, { times: 1 });
+    mock.method(backend.blobStore, 'remove', rejectRemoval, { times: 1 });
     await expectErrorCode(owner.call('accounts.updateProfile', { avatarKey: null }), 'internal');
 
     await runCleanupAfterExpiry('avatarUploads');

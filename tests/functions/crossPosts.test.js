@@ -1,5 +1,5 @@
-import { describe, it } from 'node:test';
 import { expect } from 'expect';
+import { describe, it } from 'mocha';
 import sharp from 'sharp';
 import { setUpBackendWithNetworks } from '../support/crossPostHarness.js';
 import { createJpeg, createTestPost, createTestUser } from '../support/factories.js';

@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { after, describe } from 'node:test';
+import { after, describe } from 'mocha';
 import { createDirectoryBlobStore } from '../../dev/functions/directoryBlobStore.js';
 import { defineBlobStoreTests } from '../support/blobStoreContract.js';
 

@@ -1,6 +1,6 @@
 import { expect } from 'expect';
 import { Timestamp } from 'firebase-admin/firestore';
-import { it } from 'node:test';
+import { it } from 'mocha';
 import { createFeedApi } from '../../src/api/feed.js';
 import { createTestUser } from '../support/factories.js';
 import { setUpBackend } from '../support/functionsHarness.js';

@@ -1,5 +1,6 @@
-import { beforeEach, describe, it } from 'node:test';
+import { mock } from 'node:test';
 import { expect } from 'expect';
+import { beforeEach, describe, it } from 'mocha';
 import {
   addAlbumMember,
   createTestAlbum,
@@ -30,7 +31,7 @@ describe('a request that is killed after its first transaction', () => {
   beforeEach(createSharedPost);
 
   /** Afterwards runs the tasks that the request had enqueued before it was killed. */
-  async function runKilledRequest({ mock }, action, input) {
+  async function runKilledRequest(action, input) {
     const { firestore, taskQueue } = backend.context;
     const runTransaction = firestore.runTransaction.bind(firestore);
     const rejectCall = () => Promise.reject(new Error('process was killed'));
@@ -44,38 +45,38 @@ describe('a request that is killed after its first transaction', () => {
     await backend.runTasks();
   }
 
-  it("still hides an album's photos when it narrows the album", async (test) => {
-    await runKilledRequest(test, 'albums.update', { albumId, visibility: 'private' });
+  it("still hides an album's photos when it narrows the album", async () => {
+    await runKilledRequest('albums.update', { albumId, visibility: 'private' });
     expect(await getImageStatus(member, owner, postId)).toBe(404);
   });
 
-  it("still hides an album's photos when it deletes the album", async (test) => {
-    await runKilledRequest(test, 'albums.delete', { albumId });
+  it("still hides an album's photos when it deletes the album", async () => {
+    await runKilledRequest('albums.delete', { albumId });
     expect(await getImageStatus(member, owner, postId)).toBe(404);
   });
 
-  it("still hides an album's photos from a member whom it blocks", async (test) => {
-    await runKilledRequest(test, 'friendships.block', { userId: member.id });
+  it("still hides an album's photos from a member whom it blocks", async () => {
+    await runKilledRequest('friendships.block', { userId: member.id });
     expect(await getImageStatus(member, owner, postId)).toBe(404);
   });
 
-  it('still removes the files of a post that it deletes', async (test) => {
-    await runKilledRequest(test, 'posts.delete', { postId });
+  it('still removes the files of a post that it deletes', async () => {
+    await runKilledRequest('posts.delete', { postId });
     expect(await backend.blobStore.list(`posts/${owner.id}/`)).toEqual([]);
   });
 
-  it('still backfills the feed of a friend whom it accepts', async (test) => {
+  it('still backfills the feed of a friend whom it accepts', async () => {
     const [requester] = await createTestUsers(backend, 1);
     const friendsPostId = await createTestPost(owner);
     await requester.call('friendships.sendRequest', { userId: owner.id });
     await backend.runTasks();
-    await runKilledRequest(test, 'friendships.acceptRequest', { userId: requester.id });
+    await runKilledRequest('friendships.acceptRequest', { userId: requester.id });
     expect(await readFeedPostIds(backend, requester)).toEqual([friendsPostId]);
   });
 
-  it('still applies a feed rule to earlier posts', async (test) => {
+  it('still applies a feed rule to earlier posts', async () => {
     const input = { userId: member.id, rule: 'receiveOnly' };
-    await runKilledRequest(test, 'friendships.setFeedRule', input);
+    await runKilledRequest('friendships.setFeedRule', input);
     expect(await readFeedPostIds(backend, member)).toEqual([]);
   });
 });
@@ -83,11 +84,11 @@ describe('a request that is killed after its first transaction', () => {
 describe('an account deletion', () => {
   beforeEach(createSharedPost);
 
-  it('removes a membership that a friend adds while it runs', async (test) => {
+  it('removes a membership that a friend adds while it runs', async () => {
     const otherAlbumId = await createTestAlbum(owner);
     const invitation = { albumId: otherAlbumId, userIds: [member.id], role: 'viewer' };
     // This task is enqueued just before the friendship ends.
-    test.mock.method(backend.context.taskQueue, 'enqueue', async (name) => {
+    mock.method(backend.context.taskQueue, 'enqueue', async (name) => {
       if (name === 'feed.syncFriendship') await owner.call('albums.invite', invitation);
     });
     await member.call('accounts.delete', {});

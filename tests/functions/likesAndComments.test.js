@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { before, describe, it } from 'node:test';
 import { expect } from 'expect';
+import { before, describe, it } from 'mocha';
 import { createTestComment, createTestFriends, createTestPost } from '../support/factories.js';
 import { setUpBackend } from '../support/functionsHarness.js';
 import { expectErrorCode, findStoredReferences } from '../support/observations.js';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { describe, it } from 'node:test';
+import { mock } from 'node:test';
 import { expect } from 'expect';
+import { describe, it } from 'mocha';
 import { setUpBackend } from '../support/functionsHarness.js';
 import { COMMENT_RATE_LIMIT } from '../../functions/src/comments/comments.js';
 import { consumeRateLimit } from '../../functions/src/framework/rateLimiter.js';
@@ -37,11 +38,11 @@ describe('consumeRateLimit', () => {
     await expect(consumeLimit(subjectId, 5)).resolves.toBeUndefined();
   });
 
-  it('frees each use one window after it was made', async (test) => {
+  it('frees each use one window after it was made', async () => {
     const subjectId = randomUUID();
     const startMs = Date.now();
     let elapsedMs = 0;
-    test.mock.method(Date, 'now', () => startMs + elapsedMs);
+    mock.method(Date, 'now', () => startMs + elapsedMs);
     await consumeLimit(subjectId, 2);
     elapsedMs = 59_000;
     await consumeLimit(subjectId, 3);

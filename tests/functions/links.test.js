@@ -1,5 +1,6 @@
-import { before, describe, it } from 'node:test';
+import { mock } from 'node:test';
 import { expect } from 'expect';
+import { before, describe, it } from 'mocha';
 import sharp from 'sharp';
 import { PRIVACY_POLICY } from '../../functions/shared/privacyPolicy.js';
 import { TERMS_OF_USE } from '../../functions/shared/termsOfUse.js';
@@ -114,9 +115,9 @@ describe('link pages', () => {
     );
   });
 
-  it('responds with an error page when the blob store fails', async (test) => {
+  it('responds with an error page when the blob store fails', async () => {
     const postId = await createTestPost(owner, { visibility: 'public' });
-    test.mock.method(backend.blobStore, 'get', () => Promise.reject(new Error('timeout')));
+    mock.method(backend.blobStore, 'get', () => Promise.reject(new Error('timeout')));
 
     expect(await readPage(`photos/${postId}/preview.jpg`)).toContain('Something went wrong');
   });
@@ -158,7 +159,7 @@ describe('policy pages', () => {
     ['what a deletion removes', 'Your photos and albums'],
     ['what a deletion keeps', 'Anything sent outside Dapple'],
   ]) {
-    it(`says ${topic}`, async () => {
+    it(`states ${topic}`, async () => {
       expect(await readPage('delete-account')).toContain(expectedText);
     });
   }

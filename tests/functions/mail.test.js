@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { after, beforeEach, describe, it } from 'node:test';
 import { expect } from 'expect';
+import { after, beforeEach, describe, it } from 'mocha';
 import sharp from 'sharp';
 import { startInbox } from '../../dev/inbox/inbox.js';
 import { createSmtpMailer } from '../../functions/src/mail/smtpMailer.js';

@@ -1,6 +1,6 @@
 import { expect } from 'expect';
 import fc from 'fast-check';
-import { it } from 'node:test';
+import { it } from 'mocha';
 import { deleteDocuments } from '../../functions/src/framework/documents.js';
 import {
   createFriendship,

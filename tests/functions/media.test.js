@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { before, describe, it } from 'node:test';
+import { mock } from 'node:test';
 import { expect } from 'expect';
+import { before, describe, it } from 'mocha';
 import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
 import {
@@ -9,11 +10,11 @@ import {
   createTestPost,
   createTestUser,
   createTestUsers,
+  uploadTestAvatar,
   uploadTestPhoto,
 } from '../support/factories.js';
 import { setUpBackend } from '../support/functionsHarness.js';
 import { downloadImage, findStoredReferences, getImageStatus } from '../support/observations.js';
-import { uploadTestAvatar } from './testSupport/uploadTestAvatar.js';
 
 const RENDITIONS = ['original', 'feed', 'thumbnail'];
 
@@ -159,8 +160,8 @@ describe('media', () => {
       expect((await user.upload(`posts/${user.id}/photo`, await createJpeg())).status).toBe(401);
     });
 
-    it('responds with status 500 and no details when the blob store fails', async (test) => {
-      test.mock.method(backend.blobStore, 'put', () => Promise.reject(new Error('disk full')));
+    it('responds with status 500 and no details when the blob store fails', async () => {
+      mock.method(backend.blobStore, 'put', () => Promise.reject(new Error('disk full')));
       const response = await owner.upload(getKey(), await createJpeg());
       expect([response.status, await response.json()]).toEqual([
         500,

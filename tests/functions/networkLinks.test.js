@@ -1,6 +1,6 @@
-import { describe, it } from 'node:test';
 import { expect } from 'expect';
 import { collection, doc, getDoc, getDocs, query, setDoc, where } from 'firebase/firestore';
+import { describe, it } from 'mocha';
 import { FAKE_APP_PASSWORD } from '../../dev/networks/hosts.js';
 import { getOAuthStateNetwork } from '../../functions/shared/networks.js';
 import { setUpBackendWithNetworks } from '../support/crossPostHarness.js';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { before, describe, it } from 'node:test';
+import { mock } from 'node:test';
 import { expect } from 'expect';
+import { before, describe, it } from 'mocha';
 import {
   createJpeg,
   createTestAlbum,
@@ -37,9 +38,9 @@ describe('post deletion', () => {
       expect(await findStoredReferences(backend, postId)).toEqual([`uploads/${postId}`]);
     });
 
-    it('is completed by the task queue after the blob store has failed', async (test) => {
+    it('is completed by the task queue after the blob store has failed', async () => {
       const postId = await createTestPost(owner);
-      test.mock.method(backend.blobStore, 'remove', () => Promise.reject(new Error('timeout')), {
+      mock.method(backend.blobStore, 'remove', () => Promise.reject(new Error('timeout')), {
         times: 1,
       });
       await expectErrorCode(owner.call('posts.delete', { postId }), 'internal');
@@ -72,11 +73,11 @@ describe('post deletion', () => {
       });
     }
 
-    it('leaves no file when the files are written after the cancellation', async (test) => {
+    it('leaves no file when the files are written after the cancellation', async () => {
       const postId = randomUUID();
       const { put } = backend.blobStore;
       let cancellation;
-      test.mock.method(backend.blobStore, 'put', async (key, bytes) => {
+      mock.method(backend.blobStore, 'put', async (key, bytes) => {
         await (cancellation ??= owner.call('posts.cancelUpload', { postId }));
         await put(key, bytes);
       });
@@ -104,14 +105,14 @@ describe('post deletion', () => {
       ]);
     });
 
-    it('leaves no album when posts.create is already running', async (test) => {
+    it('leaves no album when posts.create is already running', async () => {
       const input = { postId: await uploadTestPhoto(owner), newAlbumId: randomUUID() };
       const { firestore } = backend;
       const cancelBeforeTransaction = async (writeChange) => {
         await owner.call('posts.cancelUpload', input);
         return firestore.runTransaction(writeChange);
       };
-      test.mock.method(firestore, 'runTransaction', cancelBeforeTransaction, { times: 1 });
+      mock.method(firestore, 'runTransaction', cancelBeforeTransaction, { times: 1 });
       const options = { postId: input.postId, albumId: input.newAlbumId, newAlbum };
       await expectErrorCode(owner.call('posts.create', options), 'postDeleted');
       expect(await readAlbum(input)).toBeNull();

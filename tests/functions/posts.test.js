@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { before, describe, it } from 'node:test';
 import { expect } from 'expect';
+import { before, describe, it } from 'mocha';
 import {
   createTestAlbum,
   createTestFriends,

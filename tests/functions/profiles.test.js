@@ -1,12 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { before, describe, it } from 'node:test';
 import { expect } from 'expect';
+import { before, describe, it } from 'mocha';
 import {
   createFriendship,
-  createJpeg,
   createTestAlbum,
   createTestUser,
   createTestUsers,
+  setTestAvatar,
 } from '../support/factories.js';
 import { setUpBackend } from '../support/functionsHarness.js';
 
@@ -20,13 +19,6 @@ async function listFriendIds(viewer, owner) {
 
 async function searchNames(viewer, text) {
   return (await viewer.call('accounts.search', { text })).map((user) => user.displayName);
-}
-
-async function setAvatar(user) {
-  const avatarKey = `avatars/${user.id}/${randomUUID()}`;
-  await user.upload(avatarKey, await createJpeg());
-  await user.call('accounts.updateProfile', { avatarKey });
-  return avatarKey;
 }
 
 describe('own profile', () => {
@@ -73,14 +65,14 @@ describe('own profile', () => {
 
   it('deletes the file of a replaced avatar', async () => {
     const user = await createTestUser(backend);
-    await setAvatar(user);
-    const avatarKey = await setAvatar(user);
+    await setTestAvatar(user);
+    const avatarKey = await setTestAvatar(user);
     expect(await backend.blobStore.list(`avatars/${user.id}/`)).toEqual([avatarKey]);
   });
 
   it('keeps the avatar when the name changes', async () => {
     const user = await createTestUser(backend);
-    const avatarUrl = await setAvatar(user);
+    const avatarUrl = await setTestAvatar(user);
     await user.call('accounts.updateProfile', { displayName: 'New Name' });
     expect(await backend.readDocument(`userSummaries/${user.id}`)).toEqual({
       displayName: 'New Name',
@@ -90,7 +82,7 @@ describe('own profile', () => {
 
   it("refuses another user's avatar key", async () => {
     const [user, otherUser] = await createTestUsers(backend, 2);
-    const avatarKey = await setAvatar(otherUser);
+    const avatarKey = await setTestAvatar(otherUser);
     await expect(user.call('accounts.updateProfile', { avatarKey })).rejects.toMatchObject({
       errorCode: 'notOwner',
     });

@@ -1,7 +1,8 @@
 import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { describe, it } from 'node:test';
+import { mock } from 'node:test';
 import { expect } from 'expect';
+import { describe, it } from 'mocha';
 import { setUpBackend } from '../support/functionsHarness.js';
 import { runModerationCommand } from '../../functions/src/reports/moderation.js';
 import {
@@ -61,10 +62,10 @@ describe('reports.create', () => {
     ]);
   });
 
-  it('mails the report to the operator after an SMTP failure', async (test) => {
+  it('mails the report to the operator after an SMTP failure', async () => {
     await backend.runTasks();
     const { postId } = await createReportedPost();
-    test.mock.method(
+    mock.method(
       backend.context.mailer,
       'sendMail',
       () => Promise.reject(new Error('SMTP is unavailable')),
@@ -109,13 +110,14 @@ describe('the operator command', () => {
     expect(await runCommand('list')).not.toContain(postId);
   });
 
-  it('saves a reported photo for review', async (test) => {
+  it('saves a reported photo for review', async () => {
     const { owner, postId } = await createReportedPost();
     const outputPath = await runCommand('save-photo', postId);
-    test.after(() => rm(path.dirname(outputPath), { recursive: true }));
+    const savedBytes = await readFile(outputPath);
+    await rm(path.dirname(outputPath), { recursive: true });
 
     const response = await owner.sendRequest(`/media/posts/${owner.id}/${postId}`);
-    expect(await readFile(outputPath)).toEqual(Buffer.from(await response.arrayBuffer()));
+    expect(savedBytes).toEqual(Buffer.from(await response.arrayBuffer()));
   });
 
   it('removes a post and closes its reports', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { after, describe, it } from 'node:test';
 import { expect } from 'expect';
+import { after, describe, it } from 'mocha';
 import { startInbox } from '../../dev/inbox/inbox.js';
 import { createSmtpMailer } from '../../functions/src/mail/smtpMailer.js';
 import { createEarlierLogin, signInWithCustomToken } from '../support/authTokens.js';

@@ -1,5 +1,5 @@
 import { expect } from 'expect';
-import { it } from 'node:test';
+import { it } from 'mocha';
 import sharp from 'sharp';
 import { createNaturalEarthSource } from '../../dev/functions/naturalEarthSource.js';
 import { setUpBackend } from '../support/functionsHarness.js';

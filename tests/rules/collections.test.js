@@ -1,5 +1,4 @@
 import { dirname } from 'node:path/posix';
-import { describe, it } from 'node:test';
 import { expect } from 'expect';
 import {
   collection,
@@ -12,6 +11,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
+import { describe, it } from 'mocha';
 import { ALL_ROLES, setUpRulesEnvironment } from './testSupport/rulesEnvironment.js';
 
 const OWNER = ['owner'];

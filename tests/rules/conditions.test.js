@@ -1,4 +1,3 @@
-import { describe, it } from 'node:test';
 import { expect } from 'expect';
 import {
   collection,
@@ -11,6 +10,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
+import { describe, it } from 'mocha';
 import { ALL_ROLES, setUpRulesEnvironment } from './testSupport/rulesEnvironment.js';
 
 const SIGNED_IN_ROLES = ALL_ROLES.filter((role) => role !== 'signedOut');

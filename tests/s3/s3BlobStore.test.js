@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { after, before, describe, it } from 'node:test';
 import { expect } from 'expect';
+import { after, before, describe, it } from 'mocha';
 import { createS3BlobStore } from '../../functions/src/media/s3BlobStore.js';
 import { defineBlobStoreTests } from '../support/blobStoreContract.js';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ActionSheetIOS, Platform } from 'react-native';
 
-// iOS draws its action sheet natively, so the test answers the call instead of pressing a view.
+// iOS draws its action sheet natively, so the test responds to the call instead of pressing a view.
 const showIosSheet = jest
   .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
   .mockImplementation(() => {});

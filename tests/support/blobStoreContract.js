@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { it } from 'node:test';
 import { expect } from 'expect';
+import { it } from 'mocha';
 import { forEachConcurrently } from '../../functions/src/framework/chunks.js';
 
 /** Defines the tests that every blob store must pass. */

@@ -1,4 +1,4 @@
-import { after } from 'node:test';
+import { after } from 'mocha';
 import { setUpBackend } from './functionsHarness.js';
 import { startFakeNetworks } from '../../dev/networks/fakeNetworks.js';
 import { createLoopbackNetworkAccess } from '../../dev/networks/loopbackNetworkAccess.js';

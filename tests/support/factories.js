@@ -77,6 +77,20 @@ export async function createTestPost(owner, { postId: requestedId, bytes, ...opt
   return postId;
 }
 
+/** Uploads a non-square avatar without putting it on the profile, and returns its key. */
+export async function uploadTestAvatar(owner) {
+  const avatarKey = `avatars/${owner.id}/${randomUUID()}`;
+  await owner.upload(avatarKey, await createJpeg({ width: 900, height: 600 }));
+  return avatarKey;
+}
+
+/** Returns the key of the user's new avatar. */
+export async function setTestAvatar(user) {
+  const avatarKey = await uploadTestAvatar(user);
+  await user.call('accounts.updateProfile', { avatarKey });
+  return avatarKey;
+}
+
 export async function createTestComment(author, postId, body = 'Lovely light') {
   const commentId = randomUUID();
   await author.call('comments.create', { commentId, postId, body });

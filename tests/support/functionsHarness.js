@@ -1,4 +1,4 @@
-import { after, before } from 'node:test';
+import { after, before } from 'mocha';
 import { startTestBackend } from './testBackend.js';
 
 /**

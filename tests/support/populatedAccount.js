@@ -1,19 +1,17 @@
 import { createHash, randomUUID } from 'node:crypto';
 import {
   addAlbumMember,
-  createJpeg,
   createTestAlbum,
   createTestComment,
   createTestPost,
   createTestUser,
   createTestUsers,
+  setTestAvatar,
   uploadTestPhoto,
 } from './factories.js';
 
 async function addAccountData(user, networkAccount) {
-  const avatarKey = `avatars/${user.id}/${randomUUID()}`;
-  await user.upload(avatarKey, await createJpeg());
-  await user.call('accounts.updateProfile', { avatarKey });
+  await setTestAvatar(user);
   await user.call('accounts.requestSignInLink', { email: user.email });
   await networkAccount.linkToUser(user);
   await networkAccount.authorizeUser(user);

@@ -18,8 +18,8 @@ async function closeApp() {
   const { view, firebase } = runningApp;
   runningApp = null;
   await view.unmountAsync();
-  // The emulator keeps evaluating the listeners of a closed connection. This read is answered only
-  // after it has received their removal.
+  // The emulator keeps evaluating the listeners of a closed connection. It responds to this read
+  // only after it has received their removal.
   await findDocument(doc(firebase.firestore, 'posts/absent'));
   await deleteApp(firebase.app);
 }

@@ -1,5 +1,5 @@
-import { describe, it } from 'node:test';
 import { expect } from 'expect';
+import { describe, it } from 'mocha';
 import { maskOffensiveWords } from './maskOffensiveWords.js';
 
 describe('maskOffensiveWords', () => {

@@ -1,5 +1,5 @@
-import { it } from 'node:test';
 import { expect } from 'expect';
+import { it } from 'mocha';
 import { decryptValue, encryptValue } from './encryption.js';
 
 const SECRET = 'test-secret-with-at-least-32-characters';

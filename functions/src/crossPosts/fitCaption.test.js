@@ -1,5 +1,5 @@
-import { it } from 'node:test';
 import { expect } from 'expect';
+import { it } from 'mocha';
 import { fitCaption } from './fitCaption.js';
 
 const isWithinLimit = (text) => text.length <= 20;

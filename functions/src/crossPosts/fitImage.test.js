@@ -1,5 +1,5 @@
-import { it } from 'node:test';
 import { expect } from 'expect';
+import { it } from 'mocha';
 import sharp from 'sharp';
 import { fitImage } from './fitImage.js';
 

@@ -1,8 +1,8 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:https';
-import { after, it } from 'node:test';
 import { expect } from 'expect';
+import { after, it } from 'mocha';
 import forge from 'node-forge';
 import { createLimitedDispatcher } from './limitedDispatcher.js';
 import { createClients } from './mastodonApi/clients.js';

@@ -1,17 +1,23 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { describe, it } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { expect } from 'expect';
+import { afterEach, describe, it } from 'mocha';
 import { buildConnector } from 'undici';
 import { createLimitedDispatcher } from './limitedDispatcher.js';
 import { connectToPublicAddress, isPublicAddress } from './publicConnector.js';
 import { createPublicNetworkAccess } from './publicNetworkAccess.js';
 
-async function startLoopbackServer(testContext, handleRequest) {
+const openServers = [];
+
+afterEach(() => {
+  for (const server of openServers.splice(0)) server.close().closeAllConnections();
+});
+
+async function startLoopbackServer(handleRequest) {
   const server = createServer(handleRequest).listen(0, '127.0.0.1');
   await once(server, 'listening');
-  testContext.after(() => server.close().closeAllConnections());
+  openServers.push(server);
   const { port } = server.address();
   const result = { port, url: `http://127.0.0.1:${port}`, connectionCount: 0 };
   server.on('connection', () => (result.connectionCount += 1));
@@ -54,17 +60,17 @@ describe('the production dispatcher', () => {
     ['https://[::ffff:127.0.0.1]', '::ffff:7f00:1 is not a public address'],
     ['https://localhost', 'localhost is not a public address'],
   ]) {
-    it(`opens no connection to ${origin}`, async (testContext) => {
-      const server = await startLoopbackServer(testContext);
+    it(`opens no connection to ${origin}`, async () => {
+      const server = await startLoopbackServer();
       const dispatcher = await createPublicNetworkAccess().createDispatcher();
       expect(await fetchOutcome(`${origin}:${server.port}`, dispatcher)).toBe(expectedMessage);
       expect(server.connectionCount).toBe(0);
     });
   }
 
-  it('checks the address of a redirect', async (testContext) => {
-    const privateServer = await startLoopbackServer(testContext);
-    const redirectingServer = await startLoopbackServer(testContext, (request, response) => {
+  it('checks the address of a redirect', async () => {
+    const privateServer = await startLoopbackServer();
+    const redirectingServer = await startLoopbackServer((request, response) => {
       response.writeHead(302, { Location: `https://127.0.0.1:${privateServer.port}` }).end();
     });
     // The first server stands in for a public one.
@@ -80,8 +86,8 @@ describe('the production dispatcher', () => {
 });
 
 describe('createLimitedDispatcher', () => {
-  it('ends a response of more than 2 MB', async (testContext) => {
-    const { url } = await startLoopbackServer(testContext, (request, response) => {
+  it('ends a response of more than 2 MB', async () => {
+    const { url } = await startLoopbackServer((request, response) => {
       response.end(Buffer.alloc(2_000_001));
     });
     expect(await fetchOutcome(url, createLimitedDispatcher({}))).toBe(
@@ -89,15 +95,15 @@ describe('createLimitedDispatcher', () => {
     );
   });
 
-  it('rejects a compressed response', async (testContext) => {
-    const { url } = await startLoopbackServer(testContext, (request, response) => {
+  it('rejects a compressed response', async () => {
+    const { url } = await startLoopbackServer((request, response) => {
       response.writeHead(200, { 'Content-Encoding': 'gzip' }).end(gzipSync('{}'));
     });
     expect(await fetchOutcome(url, createLimitedDispatcher({}))).toMatch('response is compressed');
   });
 
-  it('ends a response that keeps sending data past the timeout', async (testContext) => {
-    const { url } = await startLoopbackServer(testContext, (request, response) => {
+  it('ends a response that keeps sending data past the timeout', async () => {
+    const { url } = await startLoopbackServer((request, response) => {
       const timer = setInterval(() => response.write('.'), 10);
       response.on('close', () => clearInterval(timer));
     });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { after, before } from 'node:test';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
+import { after, before } from 'mocha';
 
 /** Each signed-in role is also its user id. `member` is in the owner's album but is no friend. */
 export const ALL_ROLES = ['owner', 'friend', 'member', 'other', 'blocked', 'signedOut'];
