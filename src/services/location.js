@@ -17,6 +17,14 @@ function requestPosition() {
   });
 }
 
+async function requestPermission() {
+  const permission = await Location.requestForegroundPermissionsAsync();
+  if (!permission.granted) {
+    const message = `location permission status is ${permission.status}`;
+    throw new CodedError(ErrorCode.LOCATION_PERMISSION_DENIED, message);
+  }
+}
+
 export const location = {
   /** Does not prompt. */
   async hasPermission() {
@@ -26,11 +34,8 @@ export const location = {
 
   /** Prompts for permission when the system allows it, and resolves to `{ lat, lng }`. */
   async getCurrentPosition() {
-    const permission = await Location.requestForegroundPermissionsAsync();
-    if (!permission.granted) {
-      const message = `location permission status is ${permission.status}`;
-      throw new CodedError(ErrorCode.LOCATION_PERMISSION_DENIED, message);
-    }
+    // Once Android has granted the approximate location, a request prompts for the precise one.
+    if (!(await location.hasPermission())) await requestPermission();
     try {
       const { coords } =
         (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??

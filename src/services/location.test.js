@@ -24,6 +24,14 @@ it('checks the permission without prompting', async () => {
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
+it('requests no permission that is already granted', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+
+  await location.getCurrentPosition();
+
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
 it('returns a recent position without waiting for a new one', async () => {
   Location.getLastKnownPositionAsync.mockResolvedValue({ coords: { latitude: 3, longitude: 4 } });
 
