@@ -28,5 +28,16 @@ it.each([
 
   NetInfo.addEventListener.mock.lastCall[0](nativeState);
 
-  expect(listener).toHaveBeenCalledWith(expectedState);
+  expect(listener).toHaveBeenCalledWith({ ...expectedState, reconnectionCount: 0 });
+});
+
+it('counts a reconnection when a connected network becomes reachable again', () => {
+  const listener = jest.fn();
+  networkMonitor.subscribe(listener);
+
+  for (const isInternetReachable of [true, false, true, true]) {
+    NetInfo.addEventListener.mock.lastCall[0]({ isConnected: true, isInternetReachable });
+  }
+
+  expect(listener.mock.calls.map(([state]) => state.reconnectionCount)).toEqual([0, 0, 1, 1]);
 });

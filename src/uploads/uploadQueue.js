@@ -6,7 +6,7 @@ const DONE_JOB_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 /**
  * Creates the persistent upload queue. Call `load`, then report
- * `{ userId, isConnected, isWifi, isWifiOnly }` through `setConditions`.
+ * `{ userId, isConnected, isWifi, reconnectionCount, isWifiOnly }` through `setConditions`.
  */
 export function createUploadQueue({ keyValueStore, fileStore, mediaStore, postsApi }) {
   const jobStore = createJobStore({ keyValueStore, fileStore });

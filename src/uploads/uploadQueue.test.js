@@ -177,6 +177,13 @@ describe('network', () => {
     expect(getStates()).toEqual(['uploading']);
   });
 
+  it('cancels the retry delay when a connected network regains coverage', async () => {
+    await loseCreateResponse('a');
+    await device.setConditions({ reconnectionCount: 1 });
+
+    expect(getStates()).toEqual(['uploading']);
+  });
+
   it('waits for Wi-Fi when Wi-Fi-only is on', async () => {
     await device.setConditions({ isWifi: false, isWifiOnly: true });
     await enqueuePhotos('a');
