@@ -53,6 +53,7 @@ export const ErrorCode = Object.freeze({
   NETWORK_REJECTED: 'networkRejected',
 
   LOCAL_FILE_MISSING: 'localFileMissing',
+  UPLOAD_JOB_EXPIRED: 'uploadJobExpired',
   STORAGE_WRITE_FAILED: 'storageWriteFailed',
   LIBRARY_PERMISSION_DENIED: 'libraryPermissionDenied',
   CAMERA_PERMISSION_DENIED: 'cameraPermissionDenied',

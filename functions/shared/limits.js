@@ -17,6 +17,8 @@ export const AVATAR_UPLOAD_EDGE_PIXELS = 512;
 export const MAX_UPLOAD_EDGE_PIXELS = 4096;
 export const MAX_UPLOAD_BYTES = 25_000_000;
 export const MAX_UPLOADS_PER_DAY = 1000;
+/** For this long, a repeated upload neither restores a deleted post nor sends its e-mail again. */
+export const IDEMPOTENCY_WINDOW_DAYS = 30;
 
 export const MAX_FRIEND_COUNT = 5000;
 export const MAX_ALBUM_COUNT = 1000;

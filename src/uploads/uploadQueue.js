@@ -1,8 +1,17 @@
+import { ErrorCode } from '../../functions/shared/errorCodes.js';
+import { IDEMPOTENCY_WINDOW_DAYS } from '../../functions/shared/limits.js';
 import { createJobScheduler } from './jobScheduler.js';
 import { createJobStore } from './jobStore.js';
 import { createJob, isPendingJob, JobState } from './uploadJob.js';
 
-const DONE_JOB_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+const DONE_JOB_LIFETIME_MS = DAY_MS;
+
+// A job that is restored from a backup may have been posted, and its post deleted, since then.
+function isExpiredJob({ state, createdAt }) {
+  const isScheduled = state === JobState.QUEUED || state === JobState.WAITING_NETWORK;
+  return isScheduled && Date.now() - createdAt > IDEMPOTENCY_WINDOW_DAYS * DAY_MS;
+}
 
 /**
  * Creates the persistent upload queue. Call `load`, then report
@@ -29,6 +38,13 @@ export function createUploadQueue({ keyValueStore, fileStore, mediaStore, postsA
     return removeJobs((job) => job.state === JobState.DONE && predicate(job));
   }
 
+  async function failExpiredJobs() {
+    const changes = { state: JobState.FAILED, lastError: ErrorCode.UPLOAD_JOB_EXPIRED };
+    const jobs = jobStore.getJobs().filter(isExpiredJob);
+    // If a write fails, the next launch fails that job again.
+    await Promise.allSettled(jobs.map((job) => jobStore.updateJob(job.id, changes)));
+  }
+
   async function retryJob(id, changes) {
     const job = jobStore.getJob(id);
     if (job?.state === JobState.FAILED) {
@@ -46,6 +62,7 @@ export function createUploadQueue({ keyValueStore, fileStore, mediaStore, postsA
 
     async load() {
       await jobStore.loadJobs();
+      await failExpiredJobs();
       await removeDoneJobs((job) => Date.now() - job.postedAt > DONE_JOB_LIFETIME_MS);
     },
 

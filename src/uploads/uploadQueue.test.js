@@ -247,6 +247,17 @@ describe('restart', () => {
     expect(device.server.getPosts()).toMatchObject([{ bytes: device.getPhotoBytes('a') }]);
   });
 
+  it.each([
+    [30, 'uploading'],
+    [31, 'failed'],
+  ])('moves a job that is %i days old to %s', async (dayCount, expectedState) => {
+    await enqueuePhotos('a');
+    await device.advanceTime(dayCount * 86_400_000);
+    await device.restart();
+
+    expect(getStates()).toEqual([expectedState]);
+  });
+
   it('removes done jobs that are older than a day', async () => {
     await enqueuePhotos('a');
     await device.settleAllRequests();

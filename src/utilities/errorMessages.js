@@ -58,6 +58,7 @@ const MESSAGES = {
   [ErrorCode.NETWORK_REJECTED]: 'That network didn’t accept the post.',
 
   [ErrorCode.LOCAL_FILE_MISSING]: 'The photo is no longer on this phone.',
+  [ErrorCode.UPLOAD_JOB_EXPIRED]: `It waited over ${limits.IDEMPOTENCY_WINDOW_DAYS} days. Retry if you still want to post it.`,
   [ErrorCode.STORAGE_WRITE_FAILED]:
     'Your phone’s storage may be full. Free up some space and try again.',
   [ErrorCode.LIBRARY_PERMISSION_DENIED]:

@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { ErrorCode } from '../../shared/errorCodes.js';
-import { MAX_RECIPIENTS_PER_DAY } from '../../shared/limits.js';
+import { IDEMPOTENCY_WINDOW_DAYS, MAX_RECIPIENTS_PER_DAY } from '../../shared/limits.js';
 import { splitIntoChunks } from '../framework/chunks.js';
 import { getDocument } from '../framework/documents.js';
 import { consumeRateLimit, DAY_MS } from '../framework/rateLimiter.js';
@@ -13,7 +13,7 @@ const RECIPIENT_RATE_LIMIT = {
   windowMs: DAY_MS,
   errorCode: ErrorCode.MAIL_RATE_LIMIT,
 };
-const RETENTION_MS = 30 * DAY_MS;
+const RETENTION_MS = IDEMPOTENCY_WINDOW_DAYS * DAY_MS;
 // Longer than a function can run, so an expired lease means that its holder has stopped.
 const LEASE_MS = 10 * 60 * 1000;
 // Each message in progress holds its own Base64 copy of the attachment.

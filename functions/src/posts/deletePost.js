@@ -1,4 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import { IDEMPOTENCY_WINDOW_DAYS } from '../../shared/limits.js';
 import { getStorageKey } from '../../shared/mediaKeys.js';
 import { createNotFoundError, getOwnedItem } from '../access/readAccess.js';
 import { deleteNotifications } from '../activity/notifications.js';
@@ -15,8 +16,7 @@ import { deletePostImages } from '../media/postImages.js';
 import { getUploadReference, readPostAndUpload, UploadState } from '../media/uploadRecords.js';
 import { getLocationReference } from './postLocations.js';
 
-// Covers a device that retries an upload after weeks offline.
-const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
+const TOMBSTONE_LIFETIME_MS = IDEMPOTENCY_WINDOW_DAYS * DAY_MS;
 
 /** Ends all access to the post. The tombstone keeps the fields that `purgePost` needs. */
 function writeTombstone(context, transaction, { id, ownerId, albumId = null, createdAt = null }) {
