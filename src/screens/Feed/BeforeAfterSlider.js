@@ -49,7 +49,8 @@ export function BeforeAfterSlider({ before, after, label, width, style }) {
     <GestureDetector gesture={dragGesture}>
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" does not set the trait that makes VoiceOver's swipes adjust it.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}

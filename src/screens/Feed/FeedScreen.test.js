@@ -50,6 +50,12 @@ function readCachedIds({ keyValueStore }) {
   return json ? JSON.parse(json).posts.map((post) => post.id) : [];
 }
 
+it('gives the before-and-after photo the adjustable role', async () => {
+  await renderFeed({ userId: null });
+
+  expect(screen.getByRole('adjustable', { name: /before and after/ })).toBeOnTheScreen();
+});
+
 describe('live updates', () => {
   it('replaces the empty state with a new post', async () => {
     const { backend } = await renderFeed();
