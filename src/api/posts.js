@@ -38,8 +38,7 @@ export function createPostsApi({ firestore, callAction }) {
 
     updateCaption: (postId, caption) => callAction('posts.updateCaption', { postId, caption }),
 
-    updateSharing: (postId, { caption, location, emailRecipients, ...sharing }) =>
-      callAction('posts.updateSharing', { postId, ...sharing }),
+    updateSharing: (postId, sharing) => callAction('posts.updateSharing', { postId, ...sharing }),
 
     updateLocation: (postId, { location, hideLocation }) =>
       callAction('posts.updateLocation', { postId, location, hideLocation }),

@@ -1,5 +1,5 @@
 import { createRecordStore } from '../utilities/recordStore.js';
-import { isPendingJob, isValidJob, JobState } from './uploadJob.js';
+import { isPendingJob, isValidJob, JobState, migrateVersion1Job } from './uploadJob.js';
 
 /**
  * Holds the jobs in memory and on disk, with their photos. `updateJob` and `removeJob` change the
@@ -8,7 +8,8 @@ import { isPendingJob, isValidJob, JobState } from './uploadJob.js';
 export function createJobStore({ keyValueStore, fileStore }) {
   const records = createRecordStore(keyValueStore, {
     name: 'uploads',
-    version: 1,
+    version: 2,
+    migrations: { 1: migrateVersion1Job },
     isValid: isValidJob,
   });
   const jobsById = new Map();

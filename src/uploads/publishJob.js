@@ -13,29 +13,12 @@ export async function publishJob(
     throw new CodedError(ErrorCode.LOCAL_FILE_MISSING, `${job.localUri} does not exist`);
   }
 
-  const options = job.draftShareOptions;
-  const steps = [
-    () =>
-      mediaStore.upload(
-        fileStore.getUri(job.localUri),
-        getStorageKey(job.ownerId, job.id),
-        onProgress,
-        signal,
-        { isWifiOnly },
-      ),
-    () => postsApi.createPost(job.id, options),
-  ];
-  if (job.hasChangedOptions) {
-    // An attempt whose response was lost may have created the post with the earlier options.
-    steps.push(
-      () => postsApi.updateSharing(job.id, options),
-      () => postsApi.updateLocation(job.id, options),
-      () => postsApi.updateCaption(job.id, options.caption),
-    );
-  }
+  if (signal.aborted) return;
+  const localUri = fileStore.getUri(job.localUri);
+  const storageKey = getStorageKey(job.ownerId, job.id);
+  await mediaStore.upload(localUri, storageKey, onProgress, signal, { isWifiOnly });
 
-  for (const runStep of steps) {
-    if (signal.aborted) return;
-    await runStep();
-  }
+  if (signal.aborted) return;
+  const { draftShareOptions, optionsRevision } = job;
+  await postsApi.createPost(job.id, { ...draftShareOptions, optionsRevision });
 }

@@ -23,7 +23,7 @@ export function createJob({ id, ownerId, shareOptions }) {
     ownerId,
     localUri: getPhotoPath(id),
     draftShareOptions: shareOptions,
-    hasChangedOptions: false,
+    optionsRevision: 0,
     isCellularAllowed: false,
     state: JobState.QUEUED,
     attempts: 0,
@@ -34,6 +34,10 @@ export function createJob({ id, ownerId, shareOptions }) {
   };
 }
 
+export function migrateVersion1Job({ hasChangedOptions, ...job }) {
+  return { ...job, optionsRevision: hasChangedOptions ? 1 : 0 };
+}
+
 export function isValidJob(job) {
   return (
     [job?.id, job?.ownerId, job?.draftShareOptions?.caption].every(
@@ -41,7 +45,7 @@ export function isValidJob(job) {
     ) &&
     job.localUri === getPhotoPath(job.id) &&
     Object.values(JobState).includes(job.state) &&
-    Number.isInteger(job.attempts)
+    [job.attempts, job.optionsRevision].every(Number.isInteger)
   );
 }
 

@@ -82,8 +82,12 @@ export function createUploadQueue({ keyValueStore, fileStore, mediaStore, postsA
 
     retryJob: (id) => retryJob(id, {}),
     retryJobOnCellular: (id) => retryJob(id, { isCellularAllowed: true }),
-    retryJobWithOptions: (id, draftShareOptions) =>
-      retryJob(id, { draftShareOptions, hasChangedOptions: true }),
+
+    /** The revision lets the server update a post that an attempt with a lost response created. */
+    async retryJobWithOptions(id, draftShareOptions) {
+      const job = jobStore.getJob(id);
+      if (job) await retryJob(id, { draftShareOptions, optionsRevision: job.optionsRevision + 1 });
+    },
 
     clearDoneJobs: (ids) => removeDoneJobs((job) => ids.includes(job.id)),
     removeUserJobs: (userId) => removeJobs((job) => job.ownerId === userId),

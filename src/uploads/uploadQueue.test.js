@@ -237,6 +237,23 @@ describe('restart', () => {
     expect(getPostIds()).toEqual(['a', 'b', 'c']);
   });
 
+  it.each([
+    [false, 0],
+    [true, 1],
+  ])(
+    'loads a version 1 job whose hasChangedOptions is %s',
+    async (hasChangedOptions, expectedRevision) => {
+      await device.setConditions({ isConnected: false });
+      await enqueuePhotos('a');
+      const { optionsRevision, ...fields } = getFirstJob();
+      const record = { ...fields, hasChangedOptions, version: 1 };
+      await device.keyValueStore.setItem('uploads/a', JSON.stringify(record));
+      await device.restart();
+
+      expect(getFirstJob()).toEqual({ ...fields, optionsRevision: expectedRevision });
+    },
+  );
+
   it('posts a queued photo after the document directory moves', async () => {
     await device.setConditions({ isConnected: false });
     await enqueuePhotos('a');

@@ -1,8 +1,9 @@
 /**
- * Stores versioned JSON records under the keys `<name>/<id>`. A record that cannot be parsed, has
- * another `version` or fails `isValid` is skipped by `loadAll` and stays in storage.
+ * Stores versioned JSON records under the keys `<name>/<id>`. `migrations` maps each earlier version
+ * to a function that converts its records to `version`. A record that cannot be parsed, has an
+ * unknown version or fails `isValid` is skipped by `loadAll` and stays in storage.
  */
-export function createRecordStore(keyValueStore, { name, version, isValid }) {
+export function createRecordStore(keyValueStore, { name, version, migrations = {}, isValid }) {
   const keyPrefix = `${name}/`;
 
   async function listKeys() {
@@ -12,8 +13,9 @@ export function createRecordStore(keyValueStore, { name, version, isValid }) {
 
   function parseRecord(json) {
     try {
-      const { version: storedVersion, ...record } = JSON.parse(json);
-      return storedVersion === version && isValid(record) ? record : null;
+      const { version: storedVersion, ...fields } = JSON.parse(json);
+      const record = storedVersion === version ? fields : migrations[storedVersion]?.(fields);
+      return record && isValid(record) ? record : null;
     } catch {
       return null;
     }

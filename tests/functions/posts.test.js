@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'expect';
+import { FieldValue } from 'firebase-admin/firestore';
 import { before, describe, it } from 'mocha';
 import {
   createTestAlbum,
@@ -78,6 +79,60 @@ describe('posts', () => {
         photoCount: 3,
         memberCount: 1,
       });
+    });
+  });
+
+  describe('posts.create for an existing post', () => {
+    it('replaces the options when optionsRevision is higher', async () => {
+      const options = { visibility: 'public', location: LOCATION, hideLocation: false };
+      const postId = await createTestPost(owner, options);
+      const changes = { visibility: 'private', caption: 'New', hideLocation: true };
+      await owner.call('posts.create', { postId, ...options, ...changes, optionsRevision: 1 });
+      expect(await readPost(postId)).toMatchObject({
+        ...changes,
+        ...NO_LOCATION,
+        audience: [`user:${owner.id}`],
+      });
+    });
+
+    it('moves the post to the new album of a higher optionsRevision', async () => {
+      const albumIds = [await createTestAlbum(owner), randomUUID()];
+      const postId = await createTestPost(owner, { albumId: albumIds[0] });
+      const newAlbum = { title: 'Coast' };
+      await createTestPost(owner, { postId, albumId: albumIds[1], newAlbum, optionsRevision: 1 });
+      const albums = await Promise.all(albumIds.map((id) => backend.readDocument(`albums/${id}`)));
+      expect(albums).toMatchObject([{ photoCount: 0 }, { photoCount: 1 }]);
+    });
+
+    it('treats a stored post without optionsRevision as revision 0', async () => {
+      const postId = await createTestPost(owner);
+      await backend.firestore
+        .doc(`posts/${postId}`)
+        .update({ optionsRevision: FieldValue.delete() });
+      await owner.call('posts.create', { postId, caption: 'New', optionsRevision: 1 });
+      expect(await readPost(postId)).toMatchObject({ caption: 'New' });
+    });
+
+    it('keeps a later change of sharing when an applied optionsRevision is repeated', async () => {
+      const postId = await createTestPost(owner);
+      const input = { postId, visibility: 'public', optionsRevision: 1 };
+      await owner.call('posts.create', input);
+      await owner.call('posts.updateSharing', { postId, visibility: 'private' });
+      await owner.call('posts.create', input);
+      expect(await readPost(postId)).toMatchObject({ visibility: 'private' });
+    });
+
+    it('changes and sends nothing when optionsRevision is lower', async () => {
+      const postId = await createTestPost(owner, { visibility: 'private', optionsRevision: 1 });
+      const documents = await backend.readAllDocuments();
+      await owner.call('posts.create', {
+        postId,
+        visibility: 'public',
+        networks: ['mastodon'],
+        emailRecipients: ['ken@example.com'],
+        optionsRevision: 0,
+      });
+      expect(await backend.readAllDocuments()).toEqual(documents);
     });
   });
 

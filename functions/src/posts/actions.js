@@ -36,6 +36,7 @@ export const actions = {
       location: locationSchema.nullable().default(null),
       hideLocation: z.boolean().default(true),
       emailRecipients: recipientsSchema.default([]),
+      optionsRevision: z.int().nonnegative().default(0),
     }),
     run: createPost,
   },

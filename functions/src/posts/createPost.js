@@ -6,22 +6,24 @@ import { getPostReference } from '../framework/references.js';
 import { getUploadReference, readOwnPostAndUpload, UploadState } from '../media/uploadRecords.js';
 import { getLocationFields, writePostLocation } from './postLocations.js';
 import { resolveSharingFields } from './postSharing.js';
+import { getOptionsRevision, replaceOptions } from './updatePost.js';
 
-/** Returns the stored upload, or null if it has already become a post. */
-async function findUnpostedUpload(context, target, transaction) {
+/** Returns `{ post, upload }`, of which exactly one is not null. */
+async function readPostOrStoredUpload(context, target, transaction) {
   const { post, upload } = await readOwnPostAndUpload(context, target, transaction);
-  if (post) return null;
-  if (upload?.state !== UploadState.STORED) {
+  if (!post && upload?.state !== UploadState.STORED) {
     throw new CodedError(ErrorCode.UPLOAD_MISSING, `postId ${target.postId} has no stored upload`);
   }
-  return upload;
+  return { post, upload };
 }
 
+/** Inserts the post unless it exists, and returns its stored `optionsRevision`. */
 function insertPost(context, ownerId, input) {
-  const { postId, caption, location, hideLocation } = input;
+  const { postId, caption, location, hideLocation, optionsRevision } = input;
   return context.firestore.runTransaction(async (transaction) => {
-    const upload = await findUnpostedUpload(context, { ownerId, postId }, transaction);
-    if (!upload) return;
+    const target = { ownerId, postId };
+    const { post, upload } = await readPostOrStoredUpload(context, target, transaction);
+    if (post) return getOptionsRevision(post);
     const sharingFields = await resolveSharingFields(context, transaction, { ownerId }, input);
     const createdAt = Timestamp.now();
     transaction.create(getPostReference(context, postId), {
@@ -31,6 +33,7 @@ function insertPost(context, ownerId, input) {
       caption,
       ...sharingFields,
       ...getLocationFields(location, hideLocation),
+      optionsRevision,
       likeCount: 0,
       commentCount: 0,
       createdAt,
@@ -38,23 +41,30 @@ function insertPost(context, ownerId, input) {
     });
     if (location) writePostLocation(context, transaction, { id: postId, ownerId }, location);
     transaction.delete(getUploadReference(context, postId));
+    return optionsRevision;
   });
 }
 
-/** A repeat leaves the post unchanged and only completes its distribution. */
+/**
+ * A repeat with the same `optionsRevision` only completes the post's distribution. A higher revision
+ * first replaces the post's options, and a lower one does nothing.
+ */
 export async function createPost(context, ownerId, input) {
-  const { postId, albumId, newAlbum, networks, emailRecipients } = input;
-  const findUpload = (transaction) => findUnpostedUpload(context, { ownerId, postId }, transaction);
-  if (newAlbum && (await findUpload())) {
+  const { postId, albumId, newAlbum, networks, emailRecipients, optionsRevision } = input;
+  const readUpload = (transaction) =>
+    readPostOrStoredUpload(context, { ownerId, postId }, transaction);
+  if (newAlbum && (await readUpload()).upload) {
     // The second read makes a concurrent cancellation either prevent the album or find it.
     await createAlbum(
       context,
       ownerId,
       { albumId, ...newAlbum },
-      { assertPrecondition: findUpload },
+      { assertPrecondition: readUpload },
     );
   }
-  await insertPost(context, ownerId, input);
+  const storedRevision = await insertPost(context, ownerId, input);
+  if (optionsRevision < storedRevision) return;
+  if (optionsRevision > storedRevision) await replaceOptions(context, ownerId, input);
   await context.runTask('posts.distribute', {
     postId,
     previousAlbumId: null,

@@ -29,9 +29,9 @@ export async function updateLocation(context, callerId, { postId, location, hide
   });
 }
 
-/** An absent `albumId` or `hideLocation` keeps its current value. */
-export async function updateSharing(context, callerId, input) {
-  const { postId, visibility, maxAlbumVisibility, newAlbum, networks } = input;
+/** Like `updateOwnPost`, for changes that also affect albums, feeds and outside networks. */
+async function updateAndDistribute(context, callerId, input, getChanges) {
+  const { postId, newAlbum, networks } = input;
   const { albumId: currentAlbumId } = await getOwnedItem(
     context,
     callerId,
@@ -41,7 +41,18 @@ export async function updateSharing(context, callerId, input) {
   // The repair also runs if the change is refused, so it names no outside network.
   const payload = { postId, previousAlbumId: currentAlbumId, networks: [], emailRecipients: [] };
   await scheduleRepair(context, 'posts.distribute', payload);
-  const previousPost = await updateOwnPost(context, callerId, postId, async (transaction, post) => {
+  const previousPost = await updateOwnPost(context, callerId, postId, getChanges);
+  await context.runTask('posts.distribute', {
+    ...payload,
+    previousAlbumId: previousPost.albumId,
+    networks,
+  });
+}
+
+/** An absent `albumId` or `hideLocation` keeps its current value. */
+export function updateSharing(context, callerId, input) {
+  const { postId, visibility, maxAlbumVisibility } = input;
+  return updateAndDistribute(context, callerId, input, async (transaction, post) => {
     const { albumId = post.albumId, hideLocation = post.hideLocation } = input;
     const sharing = { albumId, visibility, maxAlbumVisibility };
     const location = await getDocument(getLocationReference(context, postId), transaction);
@@ -50,9 +61,26 @@ export async function updateSharing(context, callerId, input) {
       ...getLocationFields(location, hideLocation),
     };
   });
-  await context.runTask('posts.distribute', {
-    ...payload,
-    previousAlbumId: previousPost.albumId,
-    networks,
+}
+
+/** Returns the number of times that the post's options were changed while it was an upload job. */
+export function getOptionsRevision(post) {
+  return post.optionsRevision ?? 0;
+}
+
+/** Applies a `posts.create` input to a post that an attempt with earlier options has created. */
+export function replaceOptions(context, callerId, input) {
+  const { caption, location, hideLocation, optionsRevision } = input;
+  return updateAndDistribute(context, callerId, input, async (transaction, post) => {
+    // A concurrent attempt may have applied this revision or a later one.
+    if (optionsRevision <= getOptionsRevision(post)) return {};
+    const sharingFields = await resolveSharingFields(context, transaction, post, input);
+    writePostLocation(context, transaction, post, location);
+    return {
+      caption,
+      ...sharingFields,
+      ...getLocationFields(location, hideLocation),
+      optionsRevision,
+    };
   });
 }
