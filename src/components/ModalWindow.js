@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ConfirmDialogHost } from './ConfirmDialog.js';
 import { ToastHost } from './Toasts.js';
@@ -28,6 +28,8 @@ export function ModalWindow({ isVisible, isClosing = false, animationType, onClo
           {children}
         </ConfirmDialogHost>
         {isVisible && <ToastHost />}
+        {/* Receives the second tap of a double tap, so that no control in or behind the modal does. */}
+        {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,6 +1,15 @@
-import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+  within,
+} from '@testing-library/react-native';
 import { AccessibilityInfo, Text } from 'react-native';
 import { requestConfirmation } from './ConfirmDialog.js';
+import { FullScreenModal } from './FullScreenModal.js';
 import { ModalWindow } from './ModalWindow.js';
 
 function renderModal() {
@@ -50,6 +59,16 @@ it('cancels an open confirmation when it closes', async () => {
   screen.rerender(<ModalWindow isVisible={false} isClosing />);
 
   expect(await result).toBe(false);
+});
+
+it('keeps a full-screen modal over the screen until its closing transition ends', async () => {
+  const content = <Text>Content</Text>;
+  render(<FullScreenModal isVisible>{content}</FullScreenModal>);
+
+  screen.rerender(<FullScreenModal isVisible={false}>{content}</FullScreenModal>);
+
+  expect(screen.getByText('Content')).toBeOnTheScreen();
+  await waitForElementToBeRemoved(() => screen.getByText('Content'));
 });
 
 it("moves the screen reader's focus to a confirmation", async () => {

@@ -1,23 +1,17 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useModalTransition } from '../hooks/useModalTransition.js';
 import { useTheme } from '../styles/theme.js';
 import { radii, spacing } from '../styles/tokens.js';
 import { IconButton } from './IconButton.js';
 import { ModalWindow } from './ModalWindow.js';
 import { SectionTitle } from './SectionTitle.js';
 
-const TRANSITION = { duration: 240, easing: Easing.out(Easing.cubic) };
 const DISMISS_DRAG_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 
@@ -32,26 +26,8 @@ export function Sheet({ isVisible, title, onOpened, onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
-  const openFraction = useSharedValue(0);
+  const { openFraction, isClosing } = useModalTransition(isVisible, onOpened);
   const dragOffset = useSharedValue(0);
-  const [isMounted, setIsMounted] = useState(isVisible);
-  if (isVisible && !isMounted) setIsMounted(true);
-  const isClosing = isMounted && !isVisible;
-
-  useEffect(() => {
-    openFraction.set(withTiming(isVisible ? 1 : 0, TRANSITION));
-  }, [isVisible, openFraction]);
-
-  const endTransition = useEffectEvent(() => {
-    if (isVisible) onOpened?.();
-    else setIsMounted(false);
-  });
-
-  useEffect(() => {
-    if (!isMounted) return undefined;
-    const timer = setTimeout(() => endTransition(), TRANSITION.duration);
-    return () => clearTimeout(timer);
-  }, [isMounted, isVisible]);
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(spacing.sm)
@@ -101,8 +77,6 @@ export function Sheet({ isVisible, title, onOpened, onClose, children }) {
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
-      {/* Keeps the second tap of a double tap from choosing again while the sheet slides out. */}
-      {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </ModalWindow>
   );
 }

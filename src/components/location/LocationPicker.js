@@ -33,6 +33,8 @@ export function LocationPicker({ initialLocation, onChoose }) {
   const services = useServices();
   const places = usePlaces();
   const [point, setPoint] = useState(initialLocation);
+  // Fixed at mount, so that a choice does not add or remove a button while the picker closes.
+  const [isRemovable] = useState(Boolean(initialLocation));
   const [camera, setCamera] = useState(
     initialLocation ? { center: initialLocation, zoom: LOCATION_ZOOM } : INITIAL_CAMERA,
   );
@@ -85,7 +87,7 @@ export function LocationPicker({ initialLocation, onChoose }) {
           isDisabled={!placeName}
           onPress={() => onChoose({ lat: point.lat, lng: point.lng, placeName })}
         />
-        {initialLocation && (
+        {isRemovable && (
           <Button label="Remove location" variant="secondary" onPress={() => onChoose(null)} />
         )}
       </MapPanel>
