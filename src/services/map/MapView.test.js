@@ -1,9 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { MapView } from './MapView.js';
 
 const mockAnimateToRegion = jest.fn();
 
+jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = require('react');
   const { View } = require('react-native');
@@ -78,7 +80,18 @@ it('moves to a new camera after a pan', () => {
 
   updateMap({ camera: { center: { lat: 7, lng: 8 }, zoom: 12 } });
 
-  expect(mockAnimateToRegion.mock.lastCall).toMatchObject([{ latitude: 7, longitude: 8 }]);
+  expect(mockAnimateToRegion.mock.lastCall[0]).toMatchObject({ latitude: 7, longitude: 8 });
+});
+
+it.each([
+  [500, false],
+  [0, true],
+])('moves in %i ms when reduced motion is %s', (expectedDurationMs, isMotionReduced) => {
+  useReducedMotion.mockReturnValue(isMotionReduced);
+
+  renderMap('ios');
+
+  expect(mockAnimateToRegion).toHaveBeenLastCalledWith(expect.anything(), expectedDurationMs);
 });
 
 describe('on Android', () => {

@@ -1,10 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import LibraryMapView, { Circle, UrlTile } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 import { MAX_TILE_ZOOM } from '../../../functions/shared/limits.js';
 import { SEARCH_CIRCLE_STYLE } from '../../styles/mapStyles.js';
 import { PinMarkers } from './PinMarkers.js';
 import { toCoordinate, toRegion, toViewport } from './regions.js';
+
+const MOVE_DURATION_MS = 500;
 
 /** One native map. It moves to `viewport` when it is ready and whenever `camera` changes. */
 export function NativeMap({
@@ -18,12 +21,16 @@ export function NativeMap({
   onViewportChange,
 }) {
   const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const mapRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [initialRegion] = useState(() => toRegion(viewport, width));
 
   const moveToViewport = useEffectEvent(() => {
-    mapRef.current.animateToRegion(toRegion(viewport, width));
+    mapRef.current.animateToRegion(
+      toRegion(viewport, width),
+      isMotionReduced ? 0 : MOVE_DURATION_MS,
+    );
   });
 
   useEffect(() => {
