@@ -8,14 +8,14 @@ import { EmptyState } from './EmptyState.js';
 
 const NETWORK_ERROR = { errorCode: ErrorCode.NETWORK };
 
-/** Without an `error`, it shows a network error. */
-export function ErrorState({ error: reportedError, onRetry, ...stateProps }) {
+/** Without an `error`, it shows a network error. `Layout` takes the props of EmptyState. */
+export function ErrorState({ error: reportedError, onRetry, Layout = EmptyState, ...stateProps }) {
   const error = reportedError ?? NETWORK_ERROR;
   const isNetworkError = error.errorCode === ErrorCode.NETWORK;
   const message = getErrorMessage(error);
   useAnnouncement(useIsFocused() && message);
   return (
-    <EmptyState
+    <Layout
       icon={isNetworkError ? WifiOff : CircleAlert}
       title={isNetworkError ? 'No connection' : 'That didn’t load'}
       message={message}

@@ -11,12 +11,12 @@ import { Skeleton } from '../Skeleton.js';
 import { PendingPhotoTile } from './PendingPhotoTile.js';
 import { PhotoTile } from './PhotoTile.js';
 
-function GridPlaceholder({ postList, emptyState }) {
+function GridPlaceholder({ postList, emptyState, ErrorLayout }) {
   const isOnline = useSelector(selectIsOnline);
   const { error, isLoading, retry } = postList;
 
   if (error || (isLoading && !isOnline)) {
-    return <ErrorState error={error} onRetry={retry} isScrollable={false} />;
+    return <ErrorState error={error} onRetry={retry} Layout={ErrorLayout} isScrollable={false} />;
   }
   if (!isLoading) return emptyState;
   return (
@@ -30,7 +30,14 @@ function GridPlaceholder({ postList, emptyState }) {
  * A screen's two-column list of photos. `postList` comes from hooks/usePostLists.js. The user's
  * pending uploads to `uploadAlbumId` are shown first. `getTileProps(post)` configures a PhotoTile.
  */
-export function PhotoGrid({ postList, header, emptyState, uploadAlbumId, getTileProps }) {
+export function PhotoGrid({
+  postList,
+  header,
+  emptyState,
+  ErrorLayout,
+  uploadAlbumId,
+  getTileProps,
+}) {
   const { colors } = useTheme();
   const { posts, hasMore, loadMore } = postList;
   const jobs = useSelector(
@@ -62,7 +69,9 @@ export function PhotoGrid({ postList, header, emptyState, uploadAlbumId, getTile
       getItemType={({ job }) => (job ? 'job' : 'post')}
       onEndReached={loadMore}
       header={header}
-      ListEmptyComponent={<GridPlaceholder postList={postList} emptyState={emptyState} />}
+      ListEmptyComponent={
+        <GridPlaceholder postList={postList} emptyState={emptyState} ErrorLayout={ErrorLayout} />
+      }
       ListFooterComponent={
         hasMore ? <ActivityIndicator color={colors.primary} style={styles.footer} /> : null
       }

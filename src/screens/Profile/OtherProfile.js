@@ -1,16 +1,13 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Images from 'lucide-react-native/icons/images';
 import Lock from 'lucide-react-native/icons/lock';
 import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { AlbumGrid } from '../../components/albums/AlbumGrid.js';
-import { Button } from '../../components/Button.js';
 import { ErrorState } from '../../components/ErrorState.js';
 import { FeedRuleCard } from '../../components/people/FeedRuleCard.js';
 import { FriendButton } from '../../components/people/FriendButton.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
 import { useFriendship } from '../../hooks/useFriendship.js';
 import { useUserSummary } from '../../hooks/useUserSummary.js';
-import { getErrorMessage } from '../../utilities/errorMessages.js';
 import { ProfileHeader } from './ProfileHeader.js';
 import { ProfileNotice } from './ProfileNotice.js';
 import { PublicAlbums } from './PublicAlbums.js';
@@ -45,13 +42,12 @@ export function OtherProfile({ userId }) {
         message="You’ll still see the photos this person chooses to share with you."
       />
     ) : (
-      <ProfileNotice
-        icon={CircleAlert}
+      <ErrorState
+        error={error}
+        onRetry={retry}
+        Layout={ProfileNotice}
         title="Their albums didn’t load"
-        message={getErrorMessage(error)}
-      >
-        <Button label="Retry" onPress={retry} />
-      </ProfileNotice>
+      />
     );
     return <AlbumGrid albums={[]} header={header} empty={notice} />;
   }

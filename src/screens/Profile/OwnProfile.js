@@ -29,11 +29,17 @@ function OwnPhotos({ header }) {
       icon={ImagePlus}
       title="No photos yet"
       message="Everything you post is collected here. Only you see this list."
-    >
-      <Button label="Share a photo" onPress={() => navigation.navigate('LibraryPicker')} />
-    </ProfileNotice>
+      actions={[{ label: 'Share a photo', onPress: () => navigation.navigate('LibraryPicker') }]}
+    />
   );
-  return <PhotoGrid postList={useOwnPosts()} header={header} emptyState={emptyState} />;
+  return (
+    <PhotoGrid
+      postList={useOwnPosts()}
+      header={header}
+      emptyState={emptyState}
+      ErrorLayout={ProfileNotice}
+    />
+  );
 }
 
 function OwnAlbums({ userId, header }) {
@@ -43,9 +49,8 @@ function OwnAlbums({ userId, header }) {
       icon={Globe}
       title="No public albums"
       message="People who open your profile see the albums you make public."
-    >
-      <Button label="New album" onPress={() => navigation.navigate('NewAlbum')} />
-    </ProfileNotice>
+      actions={[{ label: 'New album', onPress: () => navigation.navigate('NewAlbum') }]}
+    />
   );
   return <PublicAlbums ownerId={userId} header={header} emptyState={emptyState} />;
 }

@@ -1,11 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { IconBadge } from '../../components/IconBadge.js';
 import { spacing } from '../../styles/tokens.js';
 
-/** A compact state that fits under the profile's header. */
-export function ProfileNotice({ icon, title, message, children }) {
+/** A compact EmptyState that fits under the profile's header. */
+export function ProfileNotice({ icon, title, message, actions = [] }) {
   return (
     <Card style={styles.card}>
       <IconBadge icon={icon} />
@@ -15,7 +16,9 @@ export function ProfileNotice({ icon, title, message, children }) {
       <AppText color="textSecondary" style={styles.message}>
         {message}
       </AppText>
-      {children && <View style={styles.action}>{children}</View>}
+      {actions.map((action) => (
+        <Button key={action.label} style={styles.action} {...action} />
+      ))}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { AlbumGrid, AlbumGridSkeleton } from '../../components/albums/AlbumGrid.
 import { ErrorState } from '../../components/ErrorState.js';
 import { usePagedSubscription } from '../../hooks/usePagedSubscription.js';
 import { useApi } from '../../hooks/useServices.js';
+import { ProfileNotice } from './ProfileNotice.js';
 
 /** Shows a skeleton while `ownerId` is null. */
 export function PublicAlbums({ ownerId, header, emptyState }) {
@@ -15,7 +16,7 @@ export function PublicAlbums({ ownerId, header, emptyState }) {
   const { data: albums, error, retry, loadMore } = usePagedSubscription(ownerId ? subscribe : null);
 
   function renderPlaceholder() {
-    if (error) return <ErrorState error={error} onRetry={retry} isScrollable={false} />;
+    if (error) return <ErrorState error={error} onRetry={retry} Layout={ProfileNotice} />;
     return albums ? emptyState : <AlbumGridSkeleton />;
   }
 
