@@ -8,6 +8,8 @@ import { backend, getServerUrl } from '../support/emulatorBackend.js';
 import {
   createFriendship,
   createTestAlbum,
+  createTestComment,
+  createTestFriends,
   createTestPost,
   createTestUser,
 } from '../support/factories.js';
@@ -48,6 +50,28 @@ test('a photo before its comments have loaded', async ({ page, context }) => {
   await captureScreen(page, 'photo-comments-loading');
   await context.setOffline(true);
   await captureWithText(page, 'The comments didn’t load', 'photo-comments-error');
+});
+
+test('a photo with more than one page of comments', async ({ page }) => {
+  const [owner, friend] = await createTestFriends(backend, 'Noor Haddad', 'Sam Okafor');
+  const postId = await createSamplePost(owner, 'sunset');
+  const dialogue = [
+    [friend, 'Where did you take this?'],
+    [owner, 'From the ridge above the harbor.'],
+    [friend, 'That light is wonderful.'],
+    [owner, 'It lasted about five minutes.'],
+    [friend, 'Which effect is on the sky?'],
+    [owner, 'A little Bloom, painted in.'],
+    [friend, 'I have to try that.'],
+    [owner, 'Come along next time!'],
+  ];
+  for (const [author, body] of Array(4).fill(dialogue).flat()) {
+    await createTestComment(author, postId, body);
+  }
+  await signIn(page, owner);
+  await page.goto(`/photos/${postId}`);
+  await getControl(page, 'Show earlier comments').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'photo-comments-earlier');
 });
 
 test('likes after the last one is withdrawn', async ({ page }) => {
