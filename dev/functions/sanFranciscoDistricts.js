@@ -1,4 +1,4 @@
-/** Labels for the map around the seeded photos. Each coordinate is a district's approximate center. */
+/** Labels for the map around the seeded photos. The coordinates are model-labelled and approximate. */
 export const SAN_FRANCISCO_DISTRICTS = [
   { name: 'Bayview', lat: 37.73, lng: -122.392 },
   { name: 'Bernal Heights', lat: 37.741, lng: -122.414 },
