@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import {
   AccessibilityInfo,
   BackHandler,
@@ -12,12 +12,13 @@ import { useTheme } from '../styles/theme.js';
 import { radii, shadows, spacing } from '../styles/tokens.js';
 import { AppText } from './AppText.js';
 
-const FADE_DURATION_MS = 180;
+const FADE_DURATION_MS = 240;
 
 /** A card over its whole window. `children` are its buttons. */
 export function Dialog({ title, message, onDismiss, children }) {
   const { colors } = useTheme();
   const textsRef = useRef(null);
+  const [isOpening, setIsOpening] = useState(true);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -28,9 +29,11 @@ export function Dialog({ title, message, onDismiss, children }) {
   }, [onDismiss]);
 
   useLayoutEffect(() => {
-    const focusTexts = () => AccessibilityInfo.sendAccessibilityEvent(textsRef.current, 'focus');
-    // A screen reader cannot focus a view that is still transparent.
-    const timer = setTimeout(focusTexts, FADE_DURATION_MS);
+    const timer = setTimeout(() => {
+      setIsOpening(false);
+      // A screen reader cannot focus a view that is still transparent.
+      AccessibilityInfo.sendAccessibilityEvent(textsRef.current, 'focus');
+    }, FADE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [title]);
 
@@ -58,6 +61,10 @@ export function Dialog({ title, message, onDismiss, children }) {
         </ScrollView>
         {children}
       </Animated.View>
+      {/* Keeps the second tap of a double tap from answering the dialog that the first opened. */}
+      {isOpening && (
+        <View testID="touch blocker" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </Animated.View>
   );
 }

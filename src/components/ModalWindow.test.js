@@ -71,6 +71,15 @@ it('keeps a full-screen modal over the screen until its closing transition ends'
   await waitForElementToBeRemoved(() => screen.getByText('Content'));
 });
 
+it('blocks touches on a confirmation until it has faded in', async () => {
+  renderModal();
+
+  openConfirmation();
+
+  expect(screen.getByTestId('touch blocker')).toBeOnTheScreen();
+  await waitForElementToBeRemoved(() => screen.getByTestId('touch blocker'));
+});
+
 it("moves the screen reader's focus to a confirmation", async () => {
   renderModal();
 
