@@ -11,12 +11,12 @@ function getConsequence(post, userId) {
     : 'The photo stays on your profile.';
 }
 
-/** Returns `removeFromAlbum(post)`, which shows a confirmation first. */
+/** Returns `removeFromAlbum(post, onConfirmed?)`, which shows a confirmation first. */
 export function useRemoveFromAlbum() {
   const api = useApi();
   const userId = useSelector(selectUserId);
 
-  return async function removeFromAlbum(post) {
+  return async function removeFromAlbum(post, onConfirmed) {
     const isConfirmed = await requestConfirmation({
       title: 'Remove this photo from the album?',
       message: getConsequence(post, userId),
@@ -24,6 +24,7 @@ export function useRemoveFromAlbum() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    onConfirmed?.();
     await api.albums
       .removePost(post.albumId, post.id)
       .then(() => showToast('Removed from the album'), showErrorToast);

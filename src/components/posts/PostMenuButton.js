@@ -31,7 +31,7 @@ const DELETE_CONFIRMATION = {
   isDestructive: true,
 };
 
-/** Opens a post's menu. `onRemoved` runs after the user deletes or reports it, or blocks its owner. */
+/** Opens a post's menu. `onRemoved` runs when an action deletes the post or hides it from the user. */
 export function PostMenuButton({ post, album, onRemoved, ...buttonProps }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -44,6 +44,7 @@ export function PostMenuButton({ post, album, onRemoved, ...buttonProps }) {
   const blockUser = useBlock();
   const handleSaveError = usePermissionErrorHandler();
 
+  const isOwnPost = post.ownerId === userId;
   const openScreen = (routeName) => navigation.navigate(routeName, { postId: post.id });
   const notifyIfRemoved = (isRemoved) => isRemoved && onRemoved?.();
 
@@ -70,7 +71,8 @@ export function PostMenuButton({ post, album, onRemoved, ...buttonProps }) {
   const removeAction = {
     label: 'Remove from album',
     icon: ImageMinus,
-    onPress: () => removeFromAlbum(post),
+    // Another person's post can become unreadable once it is out of the album.
+    onPress: () => removeFromAlbum(post, isOwnPost ? undefined : onRemoved),
   };
   const ownerActions = [
     { label: 'Edit caption', icon: Pencil, onPress: () => openScreen('EditCaption') },
@@ -107,7 +109,7 @@ export function PostMenuButton({ post, album, onRemoved, ...buttonProps }) {
     },
   ];
 
-  const actions = post.ownerId === userId ? ownerActions : viewerActions;
+  const actions = isOwnPost ? ownerActions : viewerActions;
   return (
     <IconButton
       icon={Ellipsis}

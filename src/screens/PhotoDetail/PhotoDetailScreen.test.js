@@ -10,8 +10,9 @@ import {
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
 import { PhotoDetailScreen } from './PhotoDetailScreen.js';
 
-async function renderPhotoDetail({ comments = [], ...postFields } = {}) {
-  const { api } = createFakePostsApi({ posts: [createPostDocument(0, postFields)], comments });
+async function renderPhotoDetail({ comments = [], albums = [], ...postFields } = {}) {
+  const posts = [createPostDocument(0, postFields)];
+  const { api } = createFakePostsApi({ posts, comments, albums });
   const dependencies = createTestDependencies({ userId: 'maya', api });
   const routes = { Tabs: () => null, PhotoDetail: PhotoDetailScreen };
   const { navigation } = renderScreen(routes, { dependencies });
@@ -76,6 +77,19 @@ it('removes the user’s photo from an album that they can no longer read', asyn
 
   await screen.findByText('Removed from the album');
   expect(api.albums.removePost).toHaveBeenCalledWith('trails', 'post0');
+});
+
+it('closes when the user removes another person’s photo from their album', async () => {
+  const albums = [{ id: 'trails', ownerId: 'maya', title: 'Trails' }];
+  const { api } = await renderPhotoDetail({ ownerId: 'ken', albumId: 'trails', albums });
+  api.albums.removePost = async () => {};
+
+  fireEvent.press(screen.getByLabelText('Photo options'));
+  await chooseMenuAction('Remove from album');
+  fireEvent.press(await screen.findByLabelText('Remove'));
+
+  await screen.findByText('Removed from the album');
+  expect(screen.queryByLabelText('Back')).toBeNull();
 });
 
 it('resends a failed comment under the same id', async () => {
