@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useApi, useServices } from '../hooks/useServices.js';
 import { resumeOAuthLink } from '../screens/LinkNetwork/linkWithOAuth.js';
 import { useTheme } from '../styles/theme.js';
@@ -14,6 +15,7 @@ export function RootNavigator() {
   const api = useApi();
   const services = useServices();
   const { colors, isDark } = useTheme();
+  const isMotionReduced = useReducedMotion();
   const linking = useMemo(
     () => createLinking(services, stackRoutes, (url) => resumeOAuthLink(api, url)),
     [api, services],
@@ -33,7 +35,7 @@ export function RootNavigator() {
             key={name}
             name={name}
             component={component}
-            options={options}
+            options={isMotionReduced ? { ...options, animation: 'fade' } : options}
             getId={getId}
           />
         ))}

@@ -1,9 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
+import { useReducedMotion } from 'react-native-reanimated';
 import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore.js';
+import { pressControl } from '../support/pressControl.js';
 import { renderApp } from '../support/renderApp.js';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
 
 describe('when the stored state cannot be read', () => {
   beforeEach(async () => {
@@ -26,3 +33,19 @@ describe('when the stored state cannot be read', () => {
     expect(await screen.findByRole('tab', { name: 'Feed' })).toBeOnTheScreen();
   });
 });
+
+it.each([
+  ['slide_from_bottom', false],
+  ['fade', true],
+])(
+  'opens New photo with %s when reduced motion is %s',
+  async (expectedAnimation, isMotionReduced) => {
+    useReducedMotion.mockReturnValue(isMotionReduced);
+    await renderApp();
+    await pressControl('New photo');
+    await screen.findByLabelText('Library');
+
+    const nativeScreens = screen.UNSAFE_getAllByType('RNSScreen');
+    expect(nativeScreens.at(-1)).toHaveProp('stackAnimation', expectedAnimation);
+  },
+);
