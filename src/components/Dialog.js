@@ -61,7 +61,7 @@ export function Dialog({ title, message, onDismiss, children }) {
         </ScrollView>
         {children}
       </Animated.View>
-      {/* Keeps the second tap of a double tap from answering the dialog that the first opened. */}
+      {/* Keeps the second tap of a double tap from closing the dialog that the first opened. */}
       {isOpening && (
         <View testID="touch blocker" collapsable={false} style={StyleSheet.absoluteFill} />
       )}

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet } from 'react-native';
+import { useUserSummary } from '../../hooks/useUserSummary.js';
+import { formatRelativeTime } from '../../utilities/formatRelativeTime.js';
 import { Touchable } from '../Touchable.js';
 import { UserAvatar } from '../UserAvatar.js';
 import { PostImage } from './PostImage.js';
@@ -12,10 +14,12 @@ import { TileBadge } from './TileBadge.js';
 export function PhotoTile({ post, hasOwnerAvatar, hasAudienceBadge, onLongPress, style }) {
   const navigation = useNavigation();
   const audienceLabel = hasAudienceBadge ? VISIBILITY_LABELS[post.visibility] : undefined;
+  const owner = useUserSummary(hasOwnerAvatar ? post.ownerId : null);
+  const details = [owner?.displayName, formatRelativeTime(post.createdAt), audienceLabel];
   return (
     <Touchable
       label={getPhotoLabel(post)}
-      accessibilityHint={audienceLabel}
+      accessibilityHint={details.filter(Boolean).join(', ')}
       style={style}
       onPress={() => navigation.navigate('PhotoDetail', { postId: post.id })}
       onLongPress={onLongPress}
