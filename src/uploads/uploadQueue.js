@@ -1,5 +1,6 @@
 import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import { IDEMPOTENCY_WINDOW_DAYS } from '../../functions/shared/limits.js';
+import { getNextRevision } from '../../functions/shared/revisions.js';
 import { createJobScheduler } from './jobScheduler.js';
 import { createJobStore } from './jobStore.js';
 import { createJob, isPendingJob, JobState } from './uploadJob.js';
@@ -86,7 +87,9 @@ export function createUploadQueue({ keyValueStore, fileStore, mediaStore, postsA
     /** The revision lets the server update a post that an attempt with a lost response created. */
     async retryJobWithOptions(id, draftShareOptions) {
       const job = jobStore.getJob(id);
-      if (job) await retryJob(id, { draftShareOptions, optionsRevision: job.optionsRevision + 1 });
+      if (!job) return;
+      const optionsRevision = getNextRevision(job.optionsRevision);
+      await retryJob(id, { draftShareOptions, optionsRevision });
     },
 
     clearDoneJobs: (ids) => removeDoneJobs((job) => ids.includes(job.id)),

@@ -254,6 +254,25 @@ describe('restart', () => {
     },
   );
 
+  it('applies options that are changed after an earlier copy of the job is restored', async () => {
+    await loseCreateResponse('a');
+    const { draftShareOptions, localUri } = getFirstJob();
+    const backedUpRecord = await device.keyValueStore.getItem('uploads/a');
+    await device.queue.retryJobWithOptions('a', { ...draftShareOptions, visibility: 'public' });
+    await device.settleAllRequests();
+
+    await device.setConditions({ isConnected: false });
+    await device.advanceTime(60_000);
+    await device.keyValueStore.setItem('uploads/a', backedUpRecord);
+    await device.fileStore.writeBytes(localUri, device.getPhotoBytes('a'));
+    await device.restart();
+    await device.queue.retryJobWithOptions('a', { ...draftShareOptions, visibility: 'private' });
+    await device.setConditions({ isConnected: true });
+    await device.settleAllRequests();
+
+    expect(device.server.getPosts()).toMatchObject([{ visibility: 'private' }]);
+  });
+
   it('posts a queued photo after the document directory moves', async () => {
     await device.setConditions({ isConnected: false });
     await enqueuePhotos('a');

@@ -113,13 +113,30 @@ describe('posts', () => {
       expect(await readPost(postId)).toMatchObject({ caption: 'New' });
     });
 
-    it('keeps a later change of sharing when an applied optionsRevision is repeated', async () => {
+    it('keeps a later caption when an applied optionsRevision is repeated', async () => {
       const postId = await createTestPost(owner);
-      const input = { postId, visibility: 'public', optionsRevision: 1 };
+      const input = { postId, caption: 'First', optionsRevision: 1 };
       await owner.call('posts.create', input);
+      await owner.call('posts.updateCaption', { postId, caption: 'Second' });
+      await owner.call('posts.create', input);
+      expect(await readPost(postId)).toMatchObject({ caption: 'Second' });
+    });
+
+    it('keeps sharing that was changed after optionsRevision', async () => {
+      const optionsRevision = Date.now();
+      const postId = await createTestPost(owner, { visibility: 'public' });
       await owner.call('posts.updateSharing', { postId, visibility: 'private' });
-      await owner.call('posts.create', input);
+      await owner.call('posts.create', { postId, visibility: 'public', optionsRevision });
       expect(await readPost(postId)).toMatchObject({ visibility: 'private' });
+    });
+
+    it('replaces all but a location that was edited after optionsRevision', async () => {
+      const options = { location: LOCATION, hideLocation: false };
+      const changes = { visibility: 'private', optionsRevision: Date.now() };
+      const postId = await createTestPost(owner, options);
+      await owner.call('posts.updateLocation', { postId, location: null });
+      await owner.call('posts.create', { postId, ...options, ...changes });
+      expect(await readPost(postId)).toMatchObject({ visibility: 'private', ...NO_LOCATION });
     });
 
     it('changes and sends nothing when optionsRevision is lower', async () => {

@@ -1,4 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import { getNextRevision } from '../../shared/revisions.js';
 import { getOwnedItem } from '../access/readAccess.js';
 import { createAlbum } from '../albums/albums.js';
 import { getDocument } from '../framework/documents.js';
@@ -25,7 +26,10 @@ export async function updateCaption(context, callerId, { postId, caption }) {
 export async function updateLocation(context, callerId, { postId, location, hideLocation }) {
   await updateOwnPost(context, callerId, postId, (transaction, post) => {
     writePostLocation(context, transaction, post, location);
-    return getLocationFields(location, hideLocation ?? post.hideLocation);
+    return {
+      ...getLocationFields(location, hideLocation ?? post.hideLocation),
+      locationRevision: getNextRevision(post.locationRevision),
+    };
   });
 }
 
@@ -59,11 +63,11 @@ export function updateSharing(context, callerId, input) {
     return {
       ...(await resolveSharingFields(context, transaction, post, sharing)),
       ...getLocationFields(location, hideLocation),
+      optionsRevision: getNextRevision(post.optionsRevision),
     };
   });
 }
 
-/** Returns the number of times that the post's options were changed while it was an upload job. */
 export function getOptionsRevision(post) {
   return post.optionsRevision ?? 0;
 }
@@ -75,12 +79,10 @@ export function replaceOptions(context, callerId, input) {
     // A concurrent attempt may have applied this revision or a later one.
     if (optionsRevision <= getOptionsRevision(post)) return {};
     const sharingFields = await resolveSharingFields(context, transaction, post, input);
+    const changes = { caption, ...sharingFields, optionsRevision };
+    const hasNewerLocation = post.locationRevision >= optionsRevision;
+    if (hasNewerLocation) return changes;
     writePostLocation(context, transaction, post, location);
-    return {
-      caption,
-      ...sharingFields,
-      ...getLocationFields(location, hideLocation),
-      optionsRevision,
-    };
+    return { ...changes, ...getLocationFields(location, hideLocation) };
   });
 }
