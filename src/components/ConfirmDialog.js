@@ -60,7 +60,14 @@ export function ConfirmDialogHost({ isActive = true, dialogRef, children }) {
       <View aria-hidden={Boolean(request)} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {request && <ConfirmDialog ref={dialogRef} request={request} onResolve={resolveRequest} />}
+      {request && (
+        <ConfirmDialog
+          key={request.title}
+          ref={dialogRef}
+          request={request}
+          onResolve={resolveRequest}
+        />
+      )}
     </>
   );
 }

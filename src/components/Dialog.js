@@ -35,7 +35,7 @@ export function Dialog({ title, message, onDismiss, children }) {
       AccessibilityInfo.sendAccessibilityEvent(textsRef.current, 'focus');
     }, FADE_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [title]);
+  }, []);
 
   return (
     <Animated.View

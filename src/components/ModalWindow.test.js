@@ -80,6 +80,16 @@ it('blocks touches on a confirmation until it has faded in', async () => {
   await waitForElementToBeRemoved(() => screen.getByTestId('touch blocker'));
 });
 
+it('blocks touches on a confirmation that replaces another', async () => {
+  renderModal();
+  openConfirmation();
+  await waitForElementToBeRemoved(() => screen.getByTestId('touch blocker'));
+
+  act(() => void requestConfirmation({ title: 'Discard your comment?', confirmLabel: 'Discard' }));
+
+  expect(screen.getByTestId('touch blocker')).toBeOnTheScreen();
+});
+
 it("moves the screen reader's focus to a confirmation", async () => {
   renderModal();
 
