@@ -53,7 +53,7 @@ const userSummariesSlice = createSlice({
   },
 });
 
-const { setUserSummary } = userSummariesSlice.actions;
+export const { setUserSummary } = userSummariesSlice.actions;
 export const userSummariesReducer = userSummariesSlice.reducer;
 export const { selectUserSummaries, selectUserSummary } = userSummariesSlice.selectors;
 

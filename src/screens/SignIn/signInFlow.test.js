@@ -2,6 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { CodedError, ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { createTestDependencies, renderScreen } from '../../../tests/support/renderScreen.js';
+import { UserAvatar } from '../../components/UserAvatar.js';
+import { useProfileGate } from '../../hooks/useProfileGate.js';
 import { setAccount } from '../../store/sessionSlice.js';
 import { FinishProfileScreen } from './FinishProfileScreen.js';
 import { RegisterScreen } from './RegisterScreen.js';
@@ -180,4 +182,21 @@ describe('opening a sign-in link', () => {
 
     expect(await screen.findByText('Signed in as maya@example.com')).toBeOnTheScreen();
   });
+});
+
+it('shows a new profile that the listener still reports as absent', async () => {
+  function GatedScreen() {
+    useProfileGate();
+    return <UserAvatar userId="maya" />;
+  }
+  const users = {
+    subscribeToSummary: (userId, onChange) => onChange(null),
+    getSummary: async () => null,
+    getProfile: async (id) => ({ id, displayName: 'Maya Lind', avatarUrl: null }),
+  };
+  const dependencies = createTestDependencies({ api: { users }, userId: 'maya' });
+
+  renderScreen({ Tabs: GatedScreen }, { dependencies });
+
+  expect(await screen.findByText('ML', { includeHiddenElements: true })).toBeOnTheScreen();
 });
